@@ -1,0 +1,53 @@
+// What the server needs from each outside service, in its own terms.
+
+/**
+ * The latest known state of a capture, refund or payout. `problem` is PayPal's own word for it,
+ * such as INSTRUMENT_DECLINED. Only a definite refusal is `failed`.
+ * @typedef {object} Outcome
+ * @property {'succeeded' | 'pending' | 'unclaimed' | 'failed'} state
+ * @property {string} [providerId] The capture's, refund's or payout batch's id.
+ * @property {number} [amountCents] What a capture took; absent when that was not US dollars.
+ * @property {string} [problem]
+ */
+
+/**
+ * @typedef {object} OrderState
+ * @property {'waiting' | 'approved' | 'captured' | 'gone'} state `gone` is expired or voided.
+ * @property {Outcome} [capture] Present when `captured`, whatever that capture's own state.
+ */
+
+/**
+ * Each `key` is the id of a committed row, sent as PayPal's idempotency key. A call whose result is
+ * unknown (timeout, 401, 409, 429, 5xx, an unreadable reply) rejects with ProviderUnavailable.
+ * @typedef {object} PayPal
+ * @property {(order: {key: string, amountCents: number, description: string, returnUrl: string, cancelUrl: string}) => Promise<{providerOrderId: string, approvalUrl: string | null}>} createOrder
+ *   A repeated key gives the same order, with no `approvalUrl` once it needs no approval.
+ * @property {(providerOrderId: string) => Promise<OrderState>} readOrder
+ * @property {(capture: {key: string, providerOrderId: string}) => Promise<Outcome>} capture
+ * @property {(captureId: string) => Promise<Outcome & {reversed: boolean}>} readCapture
+ *   `reversed` means that some or all of the money has gone back since.
+ * @property {(refund: {key: string, captureId: string, amountCents: number}) => Promise<Outcome>} refund
+ * @property {(refundId: string) => Promise<Outcome>} readRefund
+ * @property {(payout: {key: string, email: string, amountCents: number}) => Promise<Outcome>} payout
+ *   An accepted batch, new or repeated, is `pending` with its id.
+ * @property {(batchId: string) => Promise<Outcome>} readPayout
+ */
+
+/**
+ * Resolves to null when the grader has no such cert. Rejects with ProviderUnavailable when there
+ * is no usable answer within 7 seconds, which includes an answer without a player or a grade.
+ * @typedef {(grader: import('../../domain/types.js').Grader, certNumber: string) => Promise<import('../../domain/types.js').CertDetails | null>} CertLookup
+ */
+
+/**
+ * @typedef {{state: string, nonce: string, codeVerifier: string}} SignInChecks
+ * @typedef {object} SignInService
+ * @property {() => Promise<{url: string, checks: SignInChecks}>} start
+ *   Rejects with ProviderUnavailable when the issuer cannot be reached.
+ * @property {(callbackQuery: string, checks: SignInChecks) => Promise<{issuer: string, subject: string}>} finish
+ *   Takes the callback's raw query string. Rejects when the user or the issuer refused.
+ */
+
+/** @typedef {{paypal: PayPal, lookUpCert: CertLookup, signIn: SignInService}} Providers */
+
+export {};
