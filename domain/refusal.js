@@ -1,0 +1,58 @@
+export const HTTP_STATUS = {
+  invalid: 400,
+  unauthenticated: 401,
+  forbidden: 403,
+  not_found: 404,
+  cert_not_found: 404,
+  cert_taken: 409,
+  card_locked: 409,
+  offer_changed: 409,
+  wrong_state: 409,
+  too_large: 413,
+  rate_limited: 429,
+  internal: 500,
+  lookup_unavailable: 503,
+  payments_unavailable: 503,
+  sign_in_unavailable: 503,
+};
+
+/** @typedef {keyof typeof HTTP_STATUS} Code */
+
+/** A request that breaks a rule. Its message is written for the user. */
+export class Refusal extends Error {
+  /**
+   * @param {Code} code
+   * @param {string} message
+   * @param {Record<string, string>} [fields]
+   */
+  constructor(code, message, fields) {
+    super(message);
+    this.code = code;
+    this.fields = fields;
+  }
+}
+
+/**
+ * @param {string} message
+ * @param {string} [field]
+ */
+export const invalid = (message, field) =>
+  new Refusal('invalid', message, field ? { [field]: message } : undefined);
+
+/** @param {string} what */
+export const notFound = (what) => new Refusal('not_found', `We can't find that ${what}.`);
+
+/**
+ * Runs a rule for its verdict, as a form does while someone types.
+ * @template T
+ * @param {() => T} rule
+ * @returns {{value: T, refusal?: undefined} | {value?: undefined, refusal: Refusal}}
+ */
+export function attempt(rule) {
+  try {
+    return { value: rule() };
+  } catch (error) {
+    if (error instanceof Refusal) return { refusal: error };
+    throw error;
+  }
+}

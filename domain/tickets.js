@@ -1,0 +1,19 @@
+import { parseCert } from './cards.js';
+import { oneOf, parseFields, requiredText } from './fields.js';
+
+/** @type {readonly import('./types.js').Topic[]} */
+export const TOPICS = ['trade', 'shipping', 'payment', 'account', 'other'];
+export const MAX_MESSAGE_LENGTH = 2000;
+
+/** @param {string | undefined} text */
+const parseBody = (text) =>
+  requiredText(text, 'a message', { max: MAX_MESSAGE_LENGTH, paragraphs: true });
+
+/** @param {{body?: string}} message */
+export const parseMessage = ({ body }) => parseFields({ body: () => parseBody(body) });
+
+/** @param {{topic?: string | null, body?: string, grader?: string | null, certNumber?: string | null}} ticket */
+export const parseTicket = (ticket) => ({
+  ...parseFields({ topic: () => oneOf(ticket.topic, TOPICS), body: () => parseBody(ticket.body) }),
+  ...(ticket.grader || ticket.certNumber ? parseCert(ticket) : { grader: null, certNumber: null }),
+});

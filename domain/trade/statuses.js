@@ -1,0 +1,35 @@
+import { DAY, HOUR } from '../time.js';
+
+/** @import { TradeStatus, TradeTab } from '../types.js' */
+
+/** @type {readonly TradeStatus[]} */
+export const PENDING = ['proposed', 'countered'];
+/** @type {readonly TradeStatus[]} */
+export const INBOUND = ['awaiting_shipment', 'in_transit_to_hub'];
+/** @type {readonly TradeStatus[]} */
+export const UNWOUND = ['cancelled', 'failed_auth'];
+/** @type {readonly TradeStatus[]} */
+export const NEVER_AGREED = [...PENDING, 'declined', 'withdrawn'];
+/** @type {readonly TradeStatus[]} */
+export const CLOSED = ['completed', 'declined', 'withdrawn', ...UNWOUND];
+
+/** @type {readonly TradeTab[]} */
+export const TRADE_TABS = ['incoming', 'outgoing', 'active', 'closed'];
+
+/**
+ * How long a trade may stay in a status, in milliseconds.
+ * @type {Partial<Record<TradeStatus, number>>}
+ */
+export const TIME_ALLOWED = {
+  proposed: 7 * DAY,
+  countered: 7 * DAY,
+  awaiting_payment: 72 * HOUR,
+  awaiting_shipment: 7 * DAY,
+  in_transit_to_hub: 14 * DAY,
+};
+
+/**
+ * @param {{status: TradeStatus | null}} trade
+ * @param {readonly (TradeStatus | null)[]} statuses
+ */
+export const isIn = (trade, statuses) => statuses.includes(trade.status);
