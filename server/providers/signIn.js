@@ -1,0 +1,67 @@
+import * as oidc from 'openid-client';
+import { ProviderUnavailable } from './unavailable.js';
+
+const TIMEOUT_SECONDS = 8;
+
+/**
+ * The library's errors carry whole replies, tokens included, so only their message is passed on.
+ * @param {unknown} error
+ */
+const reasonOf = (error) => (error instanceof Error ? error.message : 'no reason given');
+
+/**
+ * @param {{issuer: string, clientId: string, clientSecret: string, redirectUri: string, allowHttp?: boolean}} settings
+ * @returns {import('./types.js').SignInService}
+ */
+export function createSignIn({ issuer, clientId, clientSecret, redirectUri, allowHttp = false }) {
+  /** @type {oidc.Configuration | undefined} */
+  let configuration;
+
+  // Done on first use, so that the server starts, and later recovers, while the issuer is down.
+  async function discover() {
+    try {
+      configuration ??= await oidc.discovery(new URL(issuer), clientId, clientSecret, undefined, {
+        timeout: TIMEOUT_SECONDS,
+        execute: allowHttp ? [oidc.allowInsecureRequests] : [],
+      });
+      return configuration;
+    } catch (error) {
+      throw new ProviderUnavailable(`The sign-in service is unavailable: ${reasonOf(error)}`);
+    }
+  }
+
+  return {
+    async start() {
+      const checks = {
+        state: oidc.randomState(),
+        nonce: oidc.randomNonce(),
+        codeVerifier: oidc.randomPKCECodeVerifier(),
+      };
+      const url = oidc.buildAuthorizationUrl(await discover(), {
+        redirect_uri: redirectUri,
+        scope: 'openid',
+        // Otherwise the issuer's own session would sign the last user straight back in.
+        prompt: 'login',
+        state: checks.state,
+        nonce: checks.nonce,
+        code_challenge: await oidc.calculatePKCECodeChallenge(checks.codeVerifier),
+        code_challenge_method: 'S256',
+      });
+      return { url: url.href, checks };
+    },
+
+    async finish(callbackQuery, { state, nonce, codeVerifier }) {
+      const callback = new URL(redirectUri);
+      callback.search = callbackQuery;
+      const checks = { expectedState: state, expectedNonce: nonce, pkceCodeVerifier: codeVerifier };
+      const tokens = await oidc
+        .authorizationCodeGrant(await discover(), callback, checks)
+        .catch((error) => {
+          throw new Error(`Sign-in was not completed: ${reasonOf(error)}`);
+        });
+      // Expecting a nonce makes the library insist on an ID token.
+      const { iss, sub } = /** @type {oidc.IDToken} */ (tokens.claims());
+      return { issuer: iss, subject: sub };
+    },
+  };
+}
