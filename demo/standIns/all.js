@@ -1,0 +1,47 @@
+import { createCertLookup } from '../../server/providers/certs.js';
+import { createPayPal } from '../../server/providers/paypal.js';
+import { createSignIn } from '../../server/providers/signIn.js';
+import { startCertService } from './certs.js';
+import { startPayPal } from './paypal.js';
+import { startSignInService } from './signIn.js';
+
+/** Stands for the sign-in stand-in's address, whose port changes at each start. */
+export const DEMO_ISSUER = 'demo';
+
+/**
+ * Starts every stand-in, and points the server's real clients at them.
+ * @param {object} options
+ * @param {() => Date} options.now
+ * @param {string} options.publicUrl
+ * @param {string} [options.stateFile] Where the PayPal stand-in keeps its state.
+ * @param {number} [options.paypalTimeoutMs]
+ * @param {import('./loginPage.js').Person[]} [options.people] Who the login page offers.
+ */
+export async function startStandIns({ now, publicUrl, stateFile, paypalTimeoutMs, people }) {
+  const redirectUri = `${publicUrl}/auth/callback`;
+  const [paypal, certs, signIn] = await Promise.all([
+    startPayPal({ now, stateFile }),
+    startCertService(),
+    startSignInService({ redirectUri, people }),
+  ]);
+  const signInClient = createSignIn({ ...signIn, redirectUri, allowHttp: true });
+
+  /** @type {import('../../server/providers/types.js').Providers} */
+  const providers = {
+    paypal: createPayPal({ ...paypal, baseUrl: paypal.url, timeoutMs: paypalTimeoutMs }),
+    lookUpCert: createCertLookup(certs),
+    signIn: {
+      start: signInClient.start,
+      finish: async (query, checks) => ({
+        ...(await signInClient.finish(query, checks)),
+        issuer: DEMO_ISSUER,
+      }),
+    },
+  };
+
+  async function close() {
+    await Promise.all([paypal.close(), certs.close(), signIn.close()]);
+  }
+
+  return { paypal, certs, signIn, providers, close };
+}

@@ -1,0 +1,167 @@
+import formBody from '@fastify/formbody';
+import Fastify from 'fastify';
+import { openAccount } from './paypal/account.js';
+import { addApprovalPage, approveOrder } from './paypal/approvalPage.js';
+import { faultQueues } from './paypal/faults.js';
+import { capture, createOrder, readOrder } from './paypal/orders.js';
+import { readCapture, readRefund, refund } from './paypal/payments.js';
+import { payout, readPayout } from './paypal/payouts.js';
+import { errorReply } from './paypal/replies.js';
+import { addTokenRoute } from './paypal/tokens.js';
+
+/** @import {Fault} from './paypal/faults.js' */
+/** @import {Reply} from './paypal/replies.js' */
+
+/** @typedef {keyof typeof ROUTES} OperationName */
+/** @typedef {import('fastify').FastifyRequest<{Params: {id: string}, Headers: {'paypal-request-id'?: string}}>} ApiRequest */
+/** @typedef {Pick<ApiRequest, 'method' | 'url' | 'headers' | 'body'>} SeenRequest */
+
+/**
+ * Both hooks are awaited, for each authorised call. `after` runs once the work is saved and before
+ * the reply leaves.
+ * @typedef {object} Observer
+ * @property {(operation: OperationName, request: SeenRequest) => unknown} [before]
+ * @property {(operation: OperationName, request: SeenRequest, reply: Reply) => unknown} [after]
+ */
+
+const ROUTES = {
+  createOrder: { method: 'POST', url: '/v2/checkout/orders', run: createOrder },
+  readOrder: { method: 'GET', url: '/v2/checkout/orders/:id', run: readOrder },
+  capture: { method: 'POST', url: '/v2/checkout/orders/:id/capture', run: capture },
+  readCapture: { method: 'GET', url: '/v2/payments/captures/:id', run: readCapture },
+  refund: { method: 'POST', url: '/v2/payments/captures/:id/refund', run: refund },
+  readRefund: { method: 'GET', url: '/v2/payments/refunds/:id', run: readRefund },
+  payout: { method: 'POST', url: '/v1/payments/payouts', run: payout },
+  readPayout: { method: 'GET', url: '/v1/payments/payouts/:id', run: readPayout },
+};
+const OPERATIONS = /** @type {OperationName[]} */ (Object.keys(ROUTES));
+
+/**
+ * Unless asked for more, PayPal answers a write in its v2 APIs with these three fields alone.
+ * @type {(request: ApiRequest, reply: Reply) => Reply}
+ */
+function asPreferred({ method, url, headers }, reply) {
+  const minimal = method === 'POST' && url.startsWith('/v2/') && reply.status < 300;
+  if (!minimal || headers.prefer === 'return=representation') return reply;
+  const { id, status, links } = reply.body;
+  return { ...reply, body: { id, status, links } };
+}
+
+/** @type {(response: import('fastify').FastifyReply, reply: Reply) => unknown} */
+const send = (response, { status, body }) => response.code(status).send(body);
+
+/**
+ * PayPal's orders, payments and payouts APIs on a free loopback port, with play money.
+ * @param {{now: () => Date, stateFile?: string}} options
+ */
+export async function startPayPal(options) {
+  const account = openAccount(options);
+  const faults = faultQueues(OPERATIONS);
+  /** @type {(() => Promise<unknown>)[]} */
+  const stalled = [];
+  /** @type {Set<Observer>} */
+  const observers = new Set();
+  let down = false;
+
+  const app = Fastify({ forceCloseConnections: true });
+  await app.register(formBody);
+  app.addHook('onRequest', async (_request, response) => {
+    if (down) return send(response, errorReply(503));
+  });
+  const { credentials, isAuthorized } = addTokenRoute(app, account.time);
+  addApprovalPage(app, account);
+
+  /** @type {(operation: OperationName, request: ApiRequest, fault: Fault | undefined) => Reply} */
+  function perform(operation, request, fault) {
+    if (fault === 'error') return errorReply(500);
+    if (fault === 'rate_limit') return errorReply(429);
+    const { params, headers, body, method } = request;
+    const call = { id: params.id, key: headers['paypal-request-id'], body, origin, fault };
+    const reply = ROUTES[operation].run(account, call);
+    if (method === 'POST') account.save();
+    return asPreferred(request, reply);
+  }
+
+  /** @type {(operation: OperationName, request: ApiRequest, response: import('fastify').FastifyReply) => Promise<unknown>} */
+  async function handle(operation, request, response) {
+    const { method, url, headers, body } = request;
+    if (!isAuthorized(headers.authorization)) return send(response, errorReply(401));
+    const seen = { method, url, headers, body };
+    for (const { before } of observers) await before?.(operation, seen);
+
+    const fault = faults.take(operation);
+    async function finish() {
+      const reply = perform(operation, request, fault);
+      for (const { after } of observers) await after?.(operation, seen, reply);
+      if (fault === 'lose_reply') request.socket.destroy();
+      send(response, reply);
+    }
+    if (fault === 'stall') stalled.push(finish);
+    else await finish();
+    return response;
+  }
+
+  for (const operation of OPERATIONS) {
+    const { method, url } = ROUTES[operation];
+    app.route({
+      method,
+      url,
+      /** @param {ApiRequest} request */
+      handler: (request, response) => handle(operation, request, response),
+    });
+  }
+  const origin = await app.listen({ host: '127.0.0.1', port: 0 });
+
+  return {
+    url: origin,
+    ...credentials,
+    ledger: account.ledger,
+    failNext: faults.add,
+    clearFaults: faults.clear,
+    close: () => app.close(),
+
+    /**
+     * False for an order that is unknown or has expired.
+     * @param {string} providerOrderId
+     */
+    approve: (providerOrderId) => Boolean(approveOrder(account, providerOrderId)),
+
+    /** @param {boolean} isDown While true, every request gets a 503. */
+    setDown(isDown) {
+      down = isDown;
+    },
+
+    async finishStalled() {
+      for (const finish of stalled.splice(0)) await finish();
+    },
+
+    /**
+     * Ends every pending capture, refund and payout, and every unclaimed payout.
+     * @param {'succeed' | 'fail'} result
+     */
+    resolvePending(result) {
+      account.resolvePending(result);
+      account.save();
+    },
+
+    /**
+     * Gives an order's money back to its payer, as a chargeback does. False when it holds none.
+     * @param {string} providerOrderId
+     */
+    reverseCapture(providerOrderId) {
+      const taken = account.movement('capture', account.orders.get(providerOrderId)?.captureId);
+      const reversed = taken !== undefined && account.reverse(taken);
+      account.save();
+      return reversed;
+    },
+
+    /**
+     * Gives the function that ends the observation.
+     * @param {Observer} observer
+     */
+    observe(observer) {
+      observers.add(observer);
+      return () => observers.delete(observer);
+    },
+  };
+}

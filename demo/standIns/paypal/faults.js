@@ -1,0 +1,38 @@
+/**
+ * Any operation can meet `error` (a 500, with nothing done), `rate_limit`, `stall` (no answer, and
+ * the work lands on `finishStalled`) or `lose_reply` (the work is done and the socket drops).
+ * `decline` is for any write, `pending` for a capture, refund or payout, `wrong_amount` (a cent
+ * short) for a capture, and `unclaimed` and `returned` for a payout; elsewhere they do nothing.
+ * @typedef {typeof FAULTS[number]} Fault
+ */
+
+const FAULTS = /** @type {const} */ ([
+  'error',
+  'rate_limit',
+  'stall',
+  'lose_reply',
+  'decline',
+  'pending',
+  'wrong_amount',
+  'unclaimed',
+  'returned',
+]);
+
+/**
+ * @template {string} Name
+ * @param {Name[]} operations
+ */
+export function faultQueues(operations) {
+  const queues = new Map(operations.map((name) => [name, /** @type {Fault[]} */ ([])]));
+  return {
+    /** @type {(operation: Name, fault: Fault) => void} */
+    add(operation, fault) {
+      const queue = queues.get(operation);
+      if (!queue || !FAULTS.includes(fault)) throw new Error(`No fault ${operation} ${fault}`);
+      queue.push(fault);
+    },
+    /** @param {Name} operation */
+    take: (operation) => queues.get(operation)?.shift(),
+    clear: () => queues.forEach((queue) => queue.splice(0)),
+  };
+}
