@@ -23,6 +23,9 @@ jest.mock('react-native-webview/lib/NativeRNCWebViewModule', () => ({
   shouldStartLoadWithLockIdentifier: jest.fn(),
 }));
 
+// A test reaches only the servers that it starts, whatever addresses a release is set up with.
+jest.mock('../app.json', () => ({ name: 'SlabTrade', apiUrl: '', sentryDsn: '' }));
+
 setUpTests();
 // The carousel passes dependency arrays for the browser's sake, and each one draws a warning.
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });

@@ -55,6 +55,8 @@ export function startCrashReports() {
     enableAutoBreadcrumbTracking: false,
     enableNetworkBreadcrumbs: false,
     enableNetworkEventBreadcrumbs: false,
+    enableSystemEventBreadcrumbs: false,
+    enableUserInteractionBreadcrumbs: false,
     beforeSend: withoutData,
 
     // Unlike the native transport, this one drops what it cannot send.
