@@ -131,6 +131,16 @@ export default defineConfig(
   },
 
   {
+    files: [...app, 'domain/**'],
+    ignores: ['**/test/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes may lack it. Sort a copy.' },
+      ],
+    },
+  },
+  {
     files: app,
     extends: [reactHooks.configs.flat.recommended],
     languageOptions: { globals: phoneGlobals, parserOptions: { ecmaFeatures: { jsx: true } } },
