@@ -1,14 +1,15 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { colors } from './theme';
 
 /** Covers the approval page while it is on its way in or out. */
 export function ApprovalWebViewLoading() {
   return (
     <View style={[StyleSheet.absoluteFill, styles.cover]}>
-      <ActivityIndicator size="large" color="#E0B658" aria-label="Waiting for PayPal" />
+      <ActivityIndicator size="large" color={colors.accent} aria-label="Waiting for PayPal" />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  cover: { alignItems: 'center', justifyContent: 'center', backgroundColor: '#0E1116' },
+  cover: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.canvas },
 });
