@@ -150,7 +150,7 @@
  * @property {string[]} waitingOn The parties whose move it is; empty when it is nobody's or the hub's.
  * @property {TradeTab | null} tab Null for staff.
  * @property {HubStep | null} hubStep For operators.
- * @property {string | null} hubSince For operators: when the trade reached that step.
+ * @property {string | null} hubSince For operators: when the trade joined the queue.
  * @property {EndReason | null} endReason
  * @property {string | null} endNote The hub's words on a cancel or a failed card.
  * @property {number} labelCostCents

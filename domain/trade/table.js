@@ -50,7 +50,8 @@ export const TRANSITIONS = [
 
   { event: 'request_payment', from: ['accepted'], by: 'system', to: 'awaiting_payment',
     automatic: true, effects: tell('payment_due') },
-  { event: 'start_payment', from: ['awaiting_payment'], by: 'party', whenSide: (side) => !side.paid },
+  { event: 'start_payment', from: ['awaiting_payment'], by: 'party',
+    whenSide: (side) => !side.paid && !side.paying },
   { event: 'paid', from: ['awaiting_payment'], by: 'system', whenSide: (side) => !side.paid,
     sets: { paid: true } },
   { event: 'all_paid', from: ['awaiting_payment'], by: 'system', to: 'awaiting_shipment',

@@ -1,7 +1,11 @@
 /** @import { Custody, EndReason, Role, TradeStatus } from '../types.js' */
 
 /** @typedef {{id: string, role: Role}} Actor */
-/** @typedef {{userId: string, paid: boolean, custody: Custody}} Side */
+
+/**
+ * `paying` is true while a capture of theirs has no final result.
+ * @typedef {{userId: string, paid: boolean, paying: boolean, custody: Custody}} Side
+ */
 
 /**
  * What an offer moves.

@@ -2,3 +2,25 @@
 export class ProviderUnavailable extends Error {
   name = 'ProviderUnavailable';
 }
+
+/**
+ * Turns an outage into the given refusal, and lets any other error through.
+ * @template T
+ * @param {Promise<T>} call
+ * @param {import('../../domain/refusal.js').Refusal} refusal
+ */
+export const orRefuse = (call, refusal) =>
+  call.catch((error) => {
+    throw error instanceof ProviderUnavailable ? refusal : error;
+  });
+
+/**
+ * Turns an outage into `undefined`, and lets any other error through.
+ * @template T
+ * @param {Promise<T>} call
+ */
+export const orUnknown = (call) =>
+  call.catch((error) => {
+    if (error instanceof ProviderUnavailable) return undefined;
+    throw error;
+  });

@@ -1,0 +1,74 @@
+import { createVerifier } from 'fast-jwt';
+import { sql } from 'kysely';
+import { isOnboarded } from '../../domain/profile.js';
+import { Refusal } from '../../domain/refusal.js';
+import { createRateLimiter } from '../http/rateLimits.js';
+import { signedOut } from './sessions.js';
+
+/** @import { FastifyInstance, FastifyRequest } from 'fastify' */
+/** @typedef {{sub: string, sid: string}} Claims */
+
+/**
+ * The role comes from the database at each request; the token's claim only shapes the screens.
+ * @param {import('../context.js').Context} context
+ * @param {string} sessionId
+ */
+const findCaller = ({ db }, sessionId) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['users.id', 'role', 'displayName'])
+    .select(sql`ship_address is not null`.as('shipAddress'))
+    .select(sql`terms_accepted_at is not null`.as('termsAcceptedAt'))
+    .where('sessions.id', '=', sessionId)
+    .executeTakeFirst();
+
+/**
+ * Puts the rate limits, sign-in and roles in front of every route.
+ * @param {FastifyInstance} app
+ * @param {import('../context.js').Context} context
+ */
+export async function guardRoutes(app, context) {
+  const { tokenSecret, rateLimitFactor = 1 } = context.settings;
+  const verify = createVerifier({ key: tokenSecret, algorithms: ['HS256'], cache: 5000 });
+
+  /**
+   * @param {FastifyRequest} request
+   * @returns {Claims | undefined}
+   */
+  function claimsOf(request) {
+    const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    try {
+      return token && verify(token);
+    } catch {
+      return undefined;
+    }
+  }
+
+  const count = await createRateLimiter(app, {
+    factor: rateLimitFactor,
+    keyOf: (request) =>
+      /** @type {Claims | undefined} */ (request.getDecorator('claims'))?.sub ?? request.ip,
+  });
+
+  app.decorateRequest('claims', undefined);
+  app.decorateRequest('caller', null);
+  app.addHook('onRequest', async (request, reply) => {
+    const access = /** @type {import('../http/caller.js').Access} */ (request.routeOptions.config);
+    const claims = claimsOf(request);
+    request.setDecorator('claims', claims);
+    if (access.rateLimit !== false) await count('general', request, reply);
+    if (access.limit) await count(access.limit, request, reply);
+    if (access.public || request.is404) return;
+
+    const user = claims && (await findCaller(context, claims.sid));
+    if (!user) throw signedOut();
+    request.setDecorator('caller', { id: user.id, role: user.role });
+    if (!access.beforeOnboarding && !isOnboarded(user)) {
+      throw new Refusal('forbidden', 'Add your name and address and accept the terms first.');
+    }
+    if (access.roles && !access.roles.includes(user.role)) {
+      throw new Refusal('forbidden', "Your account can't do that.");
+    }
+  });
+}

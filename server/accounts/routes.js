@@ -1,0 +1,133 @@
+import { Type } from 'typebox';
+import { NOTIFICATION_GROUPS } from '../../domain/notifications.js';
+import { ROLES } from '../../domain/profile.js';
+import { callerOf } from '../http/caller.js';
+import {
+  Address,
+  choiceOf,
+  Id,
+  NoContent,
+  nullable,
+  OptionalText,
+  Text,
+  Time,
+} from '../http/shapes.js';
+import { requestDeletion } from './deletion.js';
+import { closeSession, refreshSession } from './sessions.js';
+import { finishSignIn, redeemCode, startSignIn } from './signIn.js';
+import { readUser, updateProfile } from './users.js';
+
+const MutedGroups = Type.Array(choiceOf(NOTIFICATION_GROUPS), { maxItems: 20 });
+const User = Type.Object({
+  id: Id,
+  displayName: nullable(Text),
+  role: choiceOf(ROLES),
+  shipAddress: nullable(Address),
+  payoutEmail: nullable(Text),
+  termsAcceptedAt: nullable(Time),
+  mutedGroups: MutedGroups,
+  createdAt: Time,
+  deletionRequestedAt: nullable(Time),
+  purgeAt: nullable(Time),
+});
+const SignedIn = Type.Object({ accessToken: Text, refreshToken: Text, user: User });
+const Secret = Type.String({ maxLength: 200 });
+const RefreshToken = Type.Object({ refreshToken: Secret });
+
+/** @type {import('../http/shapes.js').Routes} */
+export function signInRoutes(app, context) {
+  const config = { public: true, limit: 'signIn' };
+
+  app.post(
+    '/auth/start',
+    {
+      config,
+      schema: {
+        summary: 'Begin a sign-in: open `url` and keep `secret`',
+        body: Type.Object({ client: Type.Optional(choiceOf(['app', 'web'])) }),
+        response: { 200: Type.Object({ url: Text, secret: Text }) },
+      },
+    },
+    ({ body }) => startSignIn(context, body.client ?? 'app'),
+  );
+
+  app.get(
+    '/auth/callback',
+    { config, schema: { summary: 'Where the issuer sends the user; redirects into the app' } },
+    async ({ url, log }, reply) => {
+      const query = new URL(url, context.settings.publicUrl).search.slice(1);
+      return reply.redirect(await finishSignIn(context, query, log));
+    },
+  );
+
+  app.post(
+    '/auth/token',
+    {
+      config,
+      schema: {
+        summary: 'Redeem the one-time code',
+        body: Type.Object({
+          code: Secret,
+          secret: Secret,
+          deviceId: Type.Optional(nullable(Secret)),
+        }),
+        response: { 200: SignedIn },
+      },
+    },
+    ({ body }) => redeemCode(context, body),
+  );
+
+  app.post(
+    '/auth/refresh',
+    {
+      config,
+      schema: { summary: 'Get new tokens', body: RefreshToken, response: { 200: SignedIn } },
+    },
+    ({ body }) => refreshSession(context, body.refreshToken),
+  );
+
+  app.post(
+    '/auth/sign-out',
+    {
+      config,
+      schema: { summary: 'End this sign-in', body: RefreshToken, response: { 204: NoContent } },
+    },
+    async ({ body }, reply) => {
+      await closeSession(context, body.refreshToken);
+      return reply.code(204).send(null);
+    },
+  );
+}
+
+/** @type {import('../http/shapes.js').Routes} */
+export function profileRoutes(app, context) {
+  const config = { beforeOnboarding: true };
+  const response = { 200: User };
+
+  app.get('/me', { config, schema: { summary: 'Your account', response } }, (request) =>
+    readUser(context, callerOf(request).id),
+  );
+
+  app.patch(
+    '/me',
+    {
+      config,
+      schema: {
+        summary: 'Change the fields given',
+        body: Type.Object({
+          displayName: Type.Optional(Text),
+          shipAddress: Type.Optional(Type.Partial(Address)),
+          payoutEmail: OptionalText,
+          acceptTerms: Type.Optional(Type.Boolean()),
+          mutedGroups: Type.Optional(MutedGroups),
+        }),
+        response,
+      },
+    },
+    (request) => updateProfile(context, callerOf(request).id, request.body),
+  );
+
+  app.delete('/me', { config, schema: { summary: 'Ask for deletion', response } }, (request) =>
+    requestDeletion(context, callerOf(request).id),
+  );
+}

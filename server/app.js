@@ -1,0 +1,103 @@
+import helmet from '@fastify/helmet';
+import Fastify from 'fastify';
+import { sql } from 'kysely';
+import { Type } from 'typebox';
+import { notFound } from '../domain/refusal.js';
+import { guardRoutes } from './accounts/guard.js';
+import { profileRoutes, signInRoutes } from './accounts/routes.js';
+import { cardRoutes } from './cards/routes.js';
+import { serveBrowserApp } from './http/browserApp.js';
+import { sendError } from './http/errors.js';
+import { loggerOptions, logRequests } from './http/logging.js';
+import { describeApi } from './http/openApi.js';
+import { MAX_BODY_BYTES, parseRequests } from './http/requestParsing.js';
+import { nullable, Text } from './http/shapes.js';
+import { notificationRoutes } from './notifications/routes.js';
+import { paymentRoutes } from './payments/routes.js';
+import { supportRoutes } from './support/routes.js';
+import { hubRoutes, tradeRoutes } from './trades/routes.js';
+
+/** @type {import('./http/shapes.js').Routes} */
+function serviceRoutes(app, { db, settings }) {
+  app.get(
+    '/health',
+    {
+      config: { public: true, rateLimit: false },
+      schema: {
+        summary: 'Answers 200 when the database does',
+        response: { 200: Type.Object({ status: Text }) },
+      },
+    },
+    async () => {
+      await sql`select 1`.execute(db);
+      return { status: 'ok' };
+    },
+  );
+
+  const Config = Type.Object({
+    termsUrl: Text,
+    demo: nullable(Type.Object({ notice: Text, certHint: Text })),
+  });
+  app.get(
+    '/config',
+    {
+      config: { public: true },
+      schema: { summary: 'What the app shows before sign-in', response: { 200: Config } },
+    },
+    () => ({ termsUrl: settings.termsUrl, demo: settings.demo }),
+  );
+}
+
+const ROUTES = [
+  serviceRoutes,
+  signInRoutes,
+  profileRoutes,
+  cardRoutes,
+  tradeRoutes,
+  paymentRoutes,
+  hubRoutes,
+  supportRoutes,
+  notificationRoutes,
+];
+
+/**
+ * Builds the app without listening. A route needs sign-in unless its config says `public`.
+ * @param {import('./context.js').Context} context
+ * @param {{logger?: boolean | object}} [options]
+ */
+export async function buildApp(context, { logger = false } = {}) {
+  /** @type {import('./http/shapes.js').App} */
+  const app = Fastify({
+    logger: loggerOptions(logger),
+    disableRequestLogging: true,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: 30_000,
+    trustProxy: context.settings.trustedProxies || false,
+    frameworkErrors: sendError,
+    // Coercion would read a null amount as 0, and a null toggle as off.
+    ajv: { customOptions: { coerceTypes: false, allowUnionTypes: true } },
+  }).withTypeProvider();
+
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler((request, reply) => sendError(notFound('address'), request, reply));
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        imgSrc: ["'self'", 'data:', 'https:'],
+        connectSrc: ["'self'", 'https://*.sentry.io'],
+        upgradeInsecureRequests: null,
+      },
+    },
+  });
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+  parseRequests(app);
+  logRequests(app);
+  await guardRoutes(app, context);
+  await describeApi(app);
+  await serveBrowserApp(app);
+  for (const addRoutes of ROUTES) addRoutes(app, context);
+  return app;
+}

@@ -1,0 +1,133 @@
+import { Type } from 'typebox';
+import { parseCert } from '../../domain/cards.js';
+import { callerOf, creatorOf, TRADERS } from '../http/caller.js';
+import {
+  Card,
+  Cents,
+  CertPreview,
+  CreateHeaders,
+  Id,
+  IdParams,
+  NoContent,
+  nullable,
+  OptionalText,
+  pageOf,
+  PageToken,
+  SearchText,
+  Text,
+} from '../http/shapes.js';
+import { addCard, editCard, readCard, removeCard } from './collection.js';
+import { listCollection, listFeed } from './lists.js';
+import { lookUpFreeCert, lookupUnavailable } from './lookup.js';
+
+const CERT = { grader: Text, certNumber: Text };
+const LISTING = {
+  declaredValueCents: Type.Optional(nullable(Cents)),
+  tradeOpen: Type.Optional(Type.Boolean()),
+};
+const ManualCard = Type.Object({
+  player: Type.Optional(Text),
+  year: Type.Optional(Type.Union([Type.Integer(), Text, Type.Null()])),
+  setName: Type.Optional(Text),
+  variety: OptionalText,
+  cardNumber: OptionalText,
+  grade: Type.Optional(Text),
+});
+
+/** @type {import('../http/shapes.js').Routes} */
+export function cardRoutes(app, context) {
+  const spendsLookup = { ...TRADERS, limit: 'lookup' };
+
+  app.get(
+    '/certs/:grader/:certNumber',
+    {
+      config: spendsLookup,
+      schema: {
+        summary: "Preview the grader's record of a free cert",
+        params: Type.Object(CERT),
+        response: { 200: CertPreview },
+      },
+    },
+    async ({ params }) => {
+      const cert = parseCert(params);
+      const details = await lookUpFreeCert(context, cert);
+      if (!details) throw lookupUnavailable();
+      return { ...cert, ...details };
+    },
+  );
+
+  app.post(
+    '/cards',
+    {
+      config: spendsLookup,
+      schema: {
+        summary: 'Add a card by its cert',
+        headers: CreateHeaders,
+        body: Type.Object({ ...CERT, ...LISTING, manual: Type.Optional(ManualCard) }),
+        response: { 200: Card },
+      },
+    },
+    async (request) => {
+      const owner = creatorOf(request);
+      return readCard(context, owner.id, await addCard(context, owner, request.body));
+    },
+  );
+
+  app.get(
+    '/feed',
+    {
+      schema: {
+        summary: "Other traders' open cards, newest first",
+        querystring: Type.Object({ q: SearchText, page: PageToken }),
+        response: { 200: pageOf(Card) },
+      },
+    },
+    (request) => listFeed(context, callerOf(request).id, request.query),
+  );
+
+  app.get(
+    '/cards',
+    {
+      schema: {
+        summary: "Your cards, or another trader's open ones",
+        querystring: Type.Object({ ownerId: Type.Optional(Id), q: SearchText, page: PageToken }),
+        response: { 200: pageOf(Card) },
+      },
+    },
+    (request) => listCollection(context, callerOf(request).id, request.query),
+  );
+
+  app.get(
+    '/cards/:id',
+    { schema: { summary: 'One card', params: IdParams, response: { 200: Card } } },
+    (request) => readCard(context, callerOf(request).id, request.params.id),
+  );
+
+  app.patch(
+    '/cards/:id',
+    {
+      schema: {
+        summary: "Change your card's value or toggle",
+        params: IdParams,
+        body: Type.Object(LISTING),
+        response: { 200: Card },
+      },
+    },
+    (request) => editCard(context, callerOf(request).id, request.params.id, request.body),
+  );
+
+  app.delete(
+    '/cards/:id',
+    {
+      schema: {
+        summary: 'Remove your card and free its cert',
+        params: IdParams,
+        response: { 204: NoContent },
+      },
+    },
+    async (request, reply) => {
+      await removeCard(context, callerOf(request).id, request.params.id);
+      return reply.code(204).send(null);
+    },
+  );
+}

@@ -1,0 +1,28 @@
+/**
+ * @typedef {object} Settings
+ * @property {string} publicUrl Where users reach this server, with no slash at the end.
+ * @property {string} tokenSecret Signs access tokens.
+ * @property {import('../domain/types.js').Address} hubAddress
+ * @property {string} termsUrl
+ * @property {number} labelCostCents
+ * @property {import('../domain/types.js').Config['demo']} demo
+ * @property {number} [accessTokenSeconds]
+ * @property {number} [rateLimitFactor] Multiplies every rate limit.
+ * @property {string} [trustedProxies] Addresses whose X-Forwarded-For header is believed.
+ */
+
+/**
+ * Built once at start and handed down. Inside a transaction, `db` is that transaction.
+ * @typedef {object} Context
+ * @property {import('kysely').Kysely<import('./db/tables.js').Tables>} db
+ * @property {() => Date} now The clock for trades and money. Sign-ins go by the machine's.
+ * @property {import('./providers/types.js').Providers} providers
+ * @property {Settings} settings
+ */
+
+/**
+ * The signed-in user, as the database has them at this request.
+ * @typedef {import('../domain/trade/types.js').Actor} Caller
+ */
+
+export {};

@@ -1,0 +1,47 @@
+import { createHash } from 'node:crypto';
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+
+/**
+ * @param {import('kysely').Dialect} dialect
+ * @returns {import('../context.js').Context['db']}
+ */
+export const databaseOn = (dialect) => new Kysely({ dialect, plugins: [new CamelCasePlugin()] });
+
+/** @type {Map<string, string>} */
+const statementNames = new Map();
+
+/**
+ * Names each statement that has parameters, so that a connection plans it once. Lists go in as one
+ * array parameter, which keeps the number of different statements small.
+ * @param {string} text
+ * @param {readonly unknown[]} values
+ */
+function prepared(text, values) {
+  if (values.length === 0) return { text };
+  let name = statementNames.get(text);
+  if (!name) statementNames.set(text, (name = createHash('sha1').update(text).digest('hex')));
+  return { name, text, values: [...values] };
+}
+
+/** @param {string} url */
+export function connectPostgres(url) {
+  const pool = new pg.Pool({
+    connectionString: url,
+    connectionTimeoutMillis: 5000,
+    // Compiling takes longer than any query here; an abandoned transaction must not hold its locks.
+    options: '-c jit=off -c timezone=UTC -c idle_in_transaction_session_timeout=30s',
+  });
+  // A lost connection also fails the query that needs it, and the pool then opens another.
+  const ignore = () => {};
+  pool.on('error', ignore);
+  pool.on('connect', (client) => {
+    client.on('error', ignore);
+    const query = client.query.bind(client);
+    Object.assign(client, {
+      query: (/** @type {string} */ text, /** @type {unknown[]} */ values) =>
+        query(prepared(text, values)),
+    });
+  });
+  return databaseOn(new PostgresDialect({ pool }));
+}

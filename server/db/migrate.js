@@ -1,0 +1,15 @@
+import { Migrator } from 'kysely/migration';
+import * as initial from './migrations/0001-initial.js';
+
+// A released migration never changes. Add the next number instead.
+const MIGRATIONS = { '0001-initial': initial };
+
+/**
+ * Safe to run from several servers at once.
+ * @param {import('../context.js').Context['db']} db
+ */
+export async function migrate(db) {
+  const provider = { getMigrations: async () => MIGRATIONS };
+  const { error } = await new Migrator({ db: db.withoutPlugins(), provider }).migrateToLatest();
+  if (error) throw error;
+}

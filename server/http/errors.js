@@ -1,0 +1,40 @@
+import { HTTP_STATUS, invalid, notFound, Refusal } from '../../domain/refusal.js';
+
+/** @import { FastifyError, FastifyReply, FastifyRequest } from 'fastify' */
+
+/** @param {NonNullable<FastifyError['validation']>[number]} fault */
+function describeShapeFault({ instancePath, keyword, params, message }) {
+  const path = [...instancePath.split('/'), params.missingProperty].filter(Boolean).join('.');
+  const wording = /** @type {Record<string, string>} */ ({
+    required: 'This is required.',
+    pattern: 'This is not in the right form.',
+    maxLength: `Use at most ${params.limit} characters.`,
+    maxItems: `Use at most ${params.limit}.`,
+  });
+  return path
+    ? invalid(wording[keyword] ?? `This ${message}.`, path)
+    : invalid('Send a JSON object.');
+}
+
+/** @param {FastifyError | Refusal} error */
+function toRefusal(error) {
+  if (error instanceof Refusal) return error;
+  if (error.validationContext === 'params' || error.statusCode === 404) return notFound('record');
+  if (error.validation) return describeShapeFault(error.validation[0]);
+  if (error.statusCode === 413) return new Refusal('too_large', 'That request is too large.');
+  if ((error.statusCode ?? 500) < 500) return invalid("That request can't be read.");
+  return undefined;
+}
+
+/**
+ * @param {FastifyError | Refusal} error
+ * @param {FastifyRequest} request
+ * @param {FastifyReply} reply
+ */
+export function sendError(error, request, reply) {
+  const refusal = toRefusal(error);
+  if (!refusal) request.log.error({ err: error }, 'request failed');
+  const { code, message, fields } =
+    refusal ?? new Refusal('internal', 'Something went wrong on our side. Please try again.');
+  reply.code(HTTP_STATUS[code]).send({ code, message, fields });
+}

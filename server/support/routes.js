@@ -1,0 +1,138 @@
+import { Type } from 'typebox';
+import { callerOf, creatorOf } from '../http/caller.js';
+import {
+  Card,
+  CreateHeaders,
+  Id,
+  IdParams,
+  nullable,
+  OptionalText,
+  pageOf,
+  PageToken,
+  Text,
+  Time,
+} from '../http/shapes.js';
+import { closeTicket, openTicket, releaseCert, reply } from './tickets.js';
+import { listTickets, viewTicket } from './view.js';
+
+const TicketSummary = Type.Object({
+  id: Id,
+  userId: Id,
+  userName: Text,
+  tradeId: nullable(Id),
+  topic: Text,
+  status: Text,
+  grader: nullable(Text),
+  certNumber: nullable(Text),
+  preview: Text,
+  createdAt: Time,
+  updatedAt: Time,
+});
+const Message = Type.Object({
+  id: Id,
+  ticketId: Id,
+  authorId: Id,
+  fromStaff: Type.Boolean(),
+  body: Text,
+  createdAt: Time,
+});
+const Ticket = Type.Object({
+  ...TicketSummary.properties,
+  messages: Type.Array(Message),
+  actions: Type.Array(Text),
+  disputedCard: nullable(Card),
+});
+
+/** @type {import('../http/shapes.js').Routes} */
+export function supportRoutes(app, context) {
+  const response = { 200: Ticket };
+  const onTicket = { params: IdParams, response };
+  const config = { limit: 'message' };
+
+  /**
+   * @param {import('fastify').FastifyRequest} request
+   * @param {string} ticketId
+   */
+  const view = (request, ticketId) => viewTicket(context, callerOf(request), ticketId);
+
+  app.get(
+    '/tickets',
+    {
+      schema: {
+        summary: 'Your tickets; for staff, the inbox',
+        querystring: Type.Object({ page: PageToken }),
+        response: { 200: pageOf(TicketSummary) },
+      },
+    },
+    (request) => listTickets(context, callerOf(request), request.query.page),
+  );
+
+  app.get(
+    '/tickets/:id',
+    { schema: { summary: 'One ticket, with its messages', ...onTicket } },
+    (request) => view(request, request.params.id),
+  );
+
+  app.post(
+    '/tickets',
+    {
+      config,
+      schema: {
+        summary: 'Open a ticket',
+        headers: CreateHeaders,
+        body: Type.Object({
+          topic: Text,
+          tradeId: Type.Optional(nullable(Id)),
+          grader: OptionalText,
+          certNumber: OptionalText,
+          body: Text,
+        }),
+        response,
+      },
+    },
+    async (request) => view(request, await openTicket(context, creatorOf(request), request.body)),
+  );
+
+  app.post(
+    '/tickets/:id/messages',
+    {
+      config,
+      schema: {
+        summary: 'Reply',
+        headers: CreateHeaders,
+        body: Type.Object({ body: Text }),
+        ...onTicket,
+      },
+    },
+    async (request) => {
+      await reply(context, creatorOf(request), request.params.id, request.body);
+      return view(request, request.params.id);
+    },
+  );
+
+  app.post(
+    '/tickets/:id/close',
+    { schema: { summary: 'Close a ticket', ...onTicket } },
+    async (request) => {
+      await closeTicket(context, callerOf(request), request.params.id);
+      return view(request, request.params.id);
+    },
+  );
+
+  app.post(
+    '/cards/:id/release',
+    {
+      config: { roles: ['operator', 'support'] },
+      schema: {
+        summary: 'Free the cert that a ticket disputes',
+        params: IdParams,
+        body: Type.Object({ ticketId: Id }),
+        response,
+      },
+    },
+    async (request) => {
+      await releaseCert(context, callerOf(request), request.body.ticketId, request.params.id);
+      return view(request, request.body.ticketId);
+    },
+  );
+}

@@ -1,0 +1,159 @@
+import { notFound, Refusal } from '../../domain/refusal.js';
+import { parseMessage, parseTicket } from '../../domain/tickets.js';
+import { requireUnlocked } from '../db/cardRows.js';
+import { createOnce } from '../db/createOnce.js';
+import { nextPosition } from '../db/fragments.js';
+import { inTransaction, lockUsers } from '../db/transaction.js';
+import { notify, notifyStaff } from '../notifications/notify.js';
+import { removeFromMarket } from '../trades/withdrawals.js';
+import { findTicket } from './view.js';
+
+/** @import { Caller, Context } from '../context.js' */
+/** @import { Creator } from '../db/createOnce.js' */
+/** @typedef {Awaited<ReturnType<typeof findTicket>>} FoundTicket */
+
+/**
+ * Locks the ticket's author and the holder of its cert, and reads the ticket as it then stands.
+ * @param {Context} tx
+ * @param {Caller} actor
+ * @param {string} ticketId
+ */
+async function lockTicket(tx, actor, ticketId) {
+  const { userId, disputedCard } = await findTicket(tx, actor, ticketId);
+  const holderId = disputedCard?.ownerId ?? userId;
+  await lockUsers(tx, [userId, holderId]);
+  return { ...(await findTicket(tx, actor, ticketId)), holderId };
+}
+
+/**
+ * @param {FoundTicket} ticket
+ * @param {FoundTicket['actions'][number]} action
+ */
+function requireAction(ticket, action) {
+  if (ticket.status === 'closed') throw new Refusal('wrong_state', 'This ticket is closed.');
+  if (!ticket.actions.includes(action))
+    throw new Refusal('forbidden', "Your account can't do that.");
+}
+
+/**
+ * A ticket keeps its place in the inbox while its status stays the same.
+ * @param {Context} tx
+ * @param {FoundTicket} ticket
+ * @param {FoundTicket['status']} status
+ */
+const setStatus = (tx, ticket, status) =>
+  tx.db
+    .updateTable('tickets')
+    .set({
+      status,
+      updatedAt: tx.now(),
+      position: status === ticket.status ? undefined : nextPosition,
+    })
+    .where('id', '=', ticket.id)
+    .execute();
+
+/**
+ * @param {Context} context
+ * @param {Creator} author
+ * @param {Parameters<typeof parseTicket>[0] & {tradeId?: string | null}} request
+ * @returns {Promise<string>} The ticket's id.
+ */
+export function openTicket(context, author, { tradeId, ...typed }) {
+  const { body, ...subject } = parseTicket(typed);
+  return createOnce(context, author, async (tx, id) => {
+    const [user] = await lockUsers(tx, [author.id]);
+    if (user.purgedAt) throw notFound('account');
+    if (tradeId) {
+      await tx.db
+        .selectFrom('tradeParties')
+        .select('tradeId')
+        .where((eb) => eb.and({ tradeId, userId: author.id }))
+        .executeTakeFirstOrThrow(() => notFound('trade'));
+    }
+    const createdAt = tx.now();
+    await tx.db
+      .insertInto('tickets')
+      .values({ id, userId: author.id, tradeId, ...subject, createdAt, updatedAt: createdAt })
+      .execute();
+    await tx.db
+      .insertInto('ticketMessages')
+      .values({ ticketId: id, authorId: author.id, body, createdAt })
+      .execute();
+    await notifyStaff(tx, 'support', { kind: 'ticket_waiting', ticketId: id }, [author.id]);
+  });
+}
+
+/**
+ * @param {Context} context
+ * @param {Creator} author
+ * @param {string} ticketId
+ * @param {{body: string}} message
+ */
+export const reply = (context, author, ticketId, message) =>
+  createOnce(context, author, async (tx, id) => {
+    const ticket = await lockTicket(tx, author, ticketId);
+    requireAction(ticket, 'reply');
+    await tx.db
+      .insertInto('ticketMessages')
+      .values({ id, ticketId, authorId: author.id, ...parseMessage(message), createdAt: tx.now() })
+      .execute();
+    const fromStaff = author.id !== ticket.userId;
+    await setStatus(tx, ticket, fromStaff ? 'answered' : 'open');
+    if (fromStaff) await notify(tx, [{ userId: ticket.userId, kind: 'ticket_answered', ticketId }]);
+    else if (ticket.status === 'answered') {
+      await notifyStaff(tx, 'support', { kind: 'ticket_waiting', ticketId }, [author.id]);
+    }
+  });
+
+/**
+ * @param {Context} context
+ * @param {Caller} actor
+ * @param {string} ticketId
+ */
+export const closeTicket = (context, actor, ticketId) =>
+  inTransaction(context, async (tx) => {
+    const ticket = await lockTicket(tx, actor, ticketId);
+    requireAction(ticket, 'close');
+    await setStatus(tx, ticket, 'closed');
+    if (actor.id === ticket.userId) return;
+    await tx.db
+      .insertInto('staffActions')
+      .values({ staffId: actor.id, action: 'close_ticket', ticketId, at: tx.now() })
+      .execute();
+  });
+
+/**
+ * Removes the registration that a ticket disputes, so that its author can add the cert.
+ * @param {Context} context
+ * @param {Caller} actor
+ * @param {string} ticketId
+ * @param {string} cardId
+ */
+export const releaseCert = (context, actor, ticketId, cardId) =>
+  inTransaction(context, async (tx) => {
+    const ticket = await lockTicket(tx, actor, ticketId);
+    const { disputedCard: card, holderId } = ticket;
+    if (card?.id !== cardId || card.ownerId !== holderId) {
+      throw new Refusal(
+        'wrong_state',
+        'That card is not the registration that this ticket disputes.',
+      );
+    }
+    requireUnlocked(card);
+    requireAction(ticket, 'release');
+    await removeFromMarket(tx, card);
+    await tx.db
+      .insertInto('staffActions')
+      .values({
+        staffId: actor.id,
+        action: 'release_cert',
+        ticketId,
+        cardId,
+        holderId,
+        at: tx.now(),
+      })
+      .execute();
+    await notify(tx, [
+      { userId: holderId, kind: 'card_released', cert: `${card.grader} ${card.certNumber}` },
+    ]);
+  });

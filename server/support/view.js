@@ -1,0 +1,98 @@
+import { sql } from 'kysely';
+import { notFound } from '../../domain/refusal.js';
+import { findCardByCert } from '../db/cardRows.js';
+import { NEWEST, PAGE_LIMIT, toPage } from '../db/paging.js';
+
+/** @import { RawBuilder } from 'kysely' */
+/** @import { Caller, Context } from '../context.js' */
+
+/** @type {RawBuilder<string>} */
+const userName = sql`(select display_name from users where id = tickets.user_id)`;
+/** @type {RawBuilder<string>} */
+const preview = sql`(select left(body, 140) from ticket_messages where ticket_id = tickets.id order by seq desc limit 1)`;
+
+/**
+ * Everyone sees their own tickets. Support sees all others, and operators those about a trade or a
+ * cert, but staff never see the other side of a trade of their own.
+ * @param {Context['db']} db
+ * @param {Caller} viewer
+ */
+function selectVisible(db, viewer) {
+  const tickets = db
+    .selectFrom('tickets')
+    .selectAll()
+    .select([userName.as('userName'), preview.as('preview')]);
+  if (viewer.role === 'trader') return tickets.where('userId', '=', viewer.id);
+  return tickets.where((eb) => {
+    const ownTrade = eb
+      .selectFrom('tradeParties as party')
+      .whereRef('party.tradeId', '=', 'tickets.tradeId')
+      .where('party.userId', '=', viewer.id);
+    const forHub = eb.or([eb('tradeId', 'is not', null), eb('certNumber', 'is not', null)]);
+    const forRole = viewer.role === 'operator' ? [forHub] : [];
+    return eb.or([eb('userId', '=', viewer.id), eb.and([eb.not(eb.exists(ownTrade)), ...forRole])]);
+  });
+}
+
+/**
+ * @param {Context} context
+ * @param {Caller} viewer
+ * @param {string} [page]
+ */
+export async function listTickets({ db }, viewer, page = NEWEST) {
+  const order = viewer.role === 'trader' ? 'position' : 'inboxPosition';
+  const tickets = await selectVisible(db, viewer)
+    .where(order, '<', page)
+    .orderBy(order, 'desc')
+    .limit(sql.lit(PAGE_LIMIT))
+    .execute();
+  return toPage(tickets, (ticket) => ticket[order]);
+}
+
+/**
+ * The ticket without its messages, and what this viewer may do about it.
+ * @param {Context} context
+ * @param {Caller} viewer
+ * @param {string} ticketId
+ */
+export async function findTicket(context, viewer, ticketId) {
+  const ticket = await selectVisible(context.db, viewer)
+    .where('id', '=', ticketId)
+    .executeTakeFirstOrThrow(() => notFound('ticket'));
+  const { grader, certNumber } = ticket;
+  const isOwn = ticket.userId === viewer.id;
+  const disputedCard =
+    (!isOwn && grader && certNumber && (await findCardByCert(context, { grader, certNumber }))) ||
+    null;
+
+  /** @type {import('../../domain/types.js').Ticket['actions']} */
+  const actions = [];
+  if (ticket.status !== 'closed') {
+    if (isOwn || viewer.role === 'support') actions.push('reply', 'close');
+    if (disputedCard && !disputedCard.lockedTradeId && disputedCard.ownerId !== viewer.id)
+      actions.push('release');
+  }
+  return { ...ticket, disputedCard, actions };
+}
+
+/**
+ * @param {Context} context
+ * @param {Caller} viewer
+ * @param {string} ticketId
+ */
+export async function viewTicket(context, viewer, ticketId) {
+  const ticket = await findTicket(context, viewer, ticketId);
+  const messages = await context.db
+    .selectFrom('ticketMessages')
+    .selectAll()
+    .where('ticketId', '=', ticketId)
+    .orderBy('seq')
+    .execute();
+  return {
+    ...ticket,
+    messages: messages.map((message) => ({
+      ...message,
+      fromStaff: message.authorId !== ticket.userId,
+    })),
+  };
+}

@@ -1,0 +1,82 @@
+import { sql } from 'kysely';
+import { certKey } from '../../domain/cards.js';
+import { withoutSeparators } from '../../domain/fields.js';
+import { NEVER_AGREED } from '../../domain/trade/statuses.js';
+import { NEWEST, PAGE_LIMIT, toPage } from '../db/paging.js';
+import { selectTrades } from './records.js';
+import { viewSummary } from './view.js';
+
+/** @import { Caller, Context } from '../context.js' */
+
+/**
+ * @param {(import('./records.js').TradeRecord & {position: string | number | null})[]} trades
+ * @param {Caller} viewer
+ */
+function viewPage(trades, viewer) {
+  const { items, nextPage } = toPage(trades, (trade) => trade.position);
+  return { items: items.map((trade) => viewSummary(trade, viewer)), nextPage };
+}
+
+/**
+ * Latest activity first.
+ * @param {Context} context
+ * @param {Caller} viewer
+ * @param {{tab?: import('../../domain/types.js').TradeTab, page?: string}} filter
+ */
+export async function listTrades({ db }, viewer, { tab, page = NEWEST }) {
+  const mine = db
+    .selectFrom('tradeParties')
+    .select(['tradeId', 'position'])
+    .where('userId', '=', viewer.id)
+    .$if(tab !== undefined, (query) => query.where('tab', '=', tab ?? null))
+    .where('position', '<', page)
+    .orderBy('position', 'desc')
+    .limit(sql.lit(PAGE_LIMIT));
+  const trades = await selectTrades(db)
+    .innerJoin(mine.as('mine'), 'mine.tradeId', 'trades.id')
+    .select('mine.position')
+    .orderBy('mine.position', 'desc')
+    .execute();
+  return viewPage(trades, viewer);
+}
+
+/**
+ * A label's barcode puts routing digits in front of the tracking number, so only the end is compared.
+ * @param {string} text A package code, tracking number or cert, as typed or scanned.
+ */
+function tradesMatching(text) {
+  const code = withoutSeparators(text).replace(/^#/, '').toUpperCase();
+  const cert = certKey(code.replace(/^(PSA|BGS|SGC|CGC)#?/, ''));
+  return sql`(
+    select trade_id from trade_parties where package_code = ${code}
+    union select trade_id from shipments where right(tracking, 12) = ${code.slice(-12)}
+    union select trade_id from trade_cards where cert_key = ${cert})`;
+}
+
+/**
+ * The queue, oldest first. A search also finds agreed trades that have no hub work, latest first.
+ * @param {Context} context
+ * @param {Caller} operator
+ * @param {{q?: string, page?: string}} filter
+ */
+export async function listHubTrades({ db }, operator, { q, page }) {
+  const others = selectTrades(db)
+    .where('proposerId', '<>', operator.id)
+    .where('recipientId', '<>', operator.id)
+    .limit(sql.lit(PAGE_LIMIT));
+  const query = q?.trim()
+    ? others
+        .innerJoin('tradeParties as proposer', (join) =>
+          join.onRef('tradeId', '=', 'trades.id').onRef('userId', '=', 'proposerId'),
+        )
+        .select('proposer.position')
+        .where(sql`trades.id`, 'in', tradesMatching(q))
+        .where('status', 'not in', NEVER_AGREED)
+        .where('proposer.position', '<', page ?? NEWEST)
+        .orderBy('proposer.position', 'desc')
+    : others
+        .select('hubPosition as position')
+        .where('hubPosition', '>', page ?? '0')
+        .orderBy('hubPosition');
+  return viewPage(await query.execute(), operator);
+}
