@@ -1,9 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { DAY, HOUR } from '../../domain/time.js';
 import { ProviderUnavailable } from '../../server/providers/unavailable.js';
 import {
-  DAY,
-  HOUR,
   orderRequest,
   payoutRequest,
   setUpPayPal,

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { DAY, HOUR } from '../../domain/time.js';
 import { createPayPal } from '../providers/paypal.js';
 import { ProviderUnavailable } from '../providers/unavailable.js';
-import { DAY, HOUR, orderRequest, payoutRequest, setUpPayPal } from './providersPayPalSetup.js';
+import { orderRequest, payoutRequest, setUpPayPal } from './providersPayPalSetup.js';
 import { startScripted } from './providersScripted.js';
 
 const refusal = (problem) => ({ state: 'failed', problem });

@@ -2,9 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { startPayPal } from '../../demo/standIns/paypal.js';
 import { createPayPal } from '../providers/paypal.js';
 
-export const HOUR = 3_600_000;
-export const DAY = 24 * HOUR;
-
 export const orderRequest = (changes) => ({
   key: randomUUID(),
   amountCents: 8750,

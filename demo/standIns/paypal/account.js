@@ -1,5 +1,6 @@
 // The merchant's account at the stand-in: everything that it remembers.
 import { randomBytes } from 'node:crypto';
+import { DAY } from '../../../domain/time.js';
 import { savedJson } from '../../savedJson.js';
 
 /** @import {Reply} from './replies.js' */
@@ -46,9 +47,7 @@ import { savedJson } from '../../savedJson.js';
 
 /** @typedef {ReturnType<typeof openAccount>} Account */
 
-export const HOUR_MS = 3_600_000;
-export const DAY_MS = 24 * HOUR_MS;
-const UNCLAIMED_LIFE_MS = 30 * DAY_MS;
+const UNCLAIMED_LIFE_MS = 30 * DAY;
 
 const STATUS = {
   capture: { succeed: 'COMPLETED', fail: 'DECLINED' },

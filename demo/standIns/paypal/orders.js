@@ -1,6 +1,7 @@
 import Type from 'typebox';
 import { Check } from 'typebox/value';
-import { HOUR_MS, newId } from './account.js';
+import { HOUR } from '../../../domain/time.js';
+import { newId } from './account.js';
 import {
   centsIn,
   errorReply,
@@ -15,8 +16,8 @@ import {
 /** @import {Account, Order} from './account.js' */
 /** @import {Operation} from './replies.js' */
 
-const ORDER_LIFE_MS = 3 * HOUR_MS;
-const KEY_LIFE_MS = 6 * HOUR_MS;
+const ORDER_LIFE_MS = 3 * HOUR;
+const KEY_LIFE_MS = 6 * HOUR;
 const SHORTFALL_CENTS = 1;
 
 const Url = Type.String({ format: 'uri' });

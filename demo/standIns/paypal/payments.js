@@ -1,13 +1,14 @@
 import Type from 'typebox';
 import { Check } from 'typebox/value';
-import { DAY_MS, refundableCents } from './account.js';
+import { DAY } from '../../../domain/time.js';
+import { refundableCents } from './account.js';
 import { centsIn, errorReply, malformed, Money, notFound, paymentBody } from './replies.js';
 
 /** @import {Account, Movement} from './account.js' */
 /** @import {Operation} from './replies.js' */
 
-const KEY_LIFE_MS = 45 * DAY_MS;
-const REFUND_WINDOW_MS = 180 * DAY_MS;
+const KEY_LIFE_MS = 45 * DAY;
+const REFUND_WINDOW_MS = 180 * DAY;
 
 const RefundRequest = Type.Object({ amount: Money });
 

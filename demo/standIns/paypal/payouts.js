@@ -1,13 +1,14 @@
 import Type from 'typebox';
 import { Check } from 'typebox/value';
 import { toDecimal } from '../../../domain/money.js';
-import { DAY_MS, newId } from './account.js';
+import { DAY } from '../../../domain/time.js';
+import { newId } from './account.js';
 import { centsIn, Decimal, notFound, selfLink } from './replies.js';
 
 /** @import {Account, Movement} from './account.js' */
 /** @import {Operation, Reply} from './replies.js' */
 
-const KEY_LIFE_MS = 30 * DAY_MS;
+const KEY_LIFE_MS = 30 * DAY;
 
 const PayoutRequest = Type.Object({
   sender_batch_header: Type.Object({ sender_batch_id: Type.String({ maxLength: 256 }) }),

@@ -1,6 +1,7 @@
-import { HOUR_MS, newId } from './account.js';
+import { HOUR } from '../../../domain/time.js';
+import { newId } from './account.js';
 
-const TOKEN_LIFE_MS = 9 * HOUR_MS;
+const TOKEN_LIFE_MS = 9 * HOUR;
 
 /**
  * Adds the OAuth token route. A token is this start's secret and its own expiry, so none is stored.

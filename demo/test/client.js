@@ -1,0 +1,50 @@
+import assert from 'node:assert/strict';
+
+/** Calls a running demo over HTTP, as nobody or with an access token. */
+export function clientOf(url, accessToken) {
+  async function send(path, body) {
+    const response = await fetch(url + path, {
+      method: body ? 'POST' : 'GET',
+      headers: {
+        ...(body && { 'content-type': 'application/json' }),
+        ...(accessToken && { authorization: `Bearer ${accessToken}` }),
+      },
+      body: body && JSON.stringify(body),
+    });
+    return { status: response.status, body: await response.json() };
+  }
+
+  async function call(path, body) {
+    const reply = await send(path, body);
+    assert.ok(reply.status < 300, `${path}: ${JSON.stringify(reply.body)}`);
+    return reply.body;
+  }
+
+  return {
+    send,
+    call,
+    list: async (path) => (await call(path)).items,
+    advance: (advanceSeconds) => call('/demo/clock', { advanceSeconds }),
+    async signIn(name, role) {
+      const tokens = await call('/demo/sign-in', { name, role });
+      return { ...tokens, ...clientOf(url, tokens.accessToken) };
+    },
+  };
+}
+
+/** A card sold for $80 between two new traders, accepted and not yet paid. */
+export async function acceptedSale(demo, certNumber) {
+  const seller = await demo.signIn(`Seller ${certNumber}`);
+  const buyer = await demo.signIn(`Buyer ${certNumber}`);
+  const listing = { grader: 'PSA', certNumber, declaredValueCents: 10000, tradeOpen: true };
+  const card = await seller.call('/cards', listing);
+  const trade = await buyer.call('/trades', {
+    recipientId: seller.user.id,
+    proposerCardIds: [],
+    recipientCardIds: [card.id],
+    cashCents: 8000,
+    cashPayerId: buyer.user.id,
+  });
+  await seller.call(`/offers/${trade.currentOfferId}/accept`, {});
+  return { seller, buyer, tradePath: `/trades/${trade.id}` };
+}

@@ -1,0 +1,98 @@
+import assert from 'node:assert/strict';
+import { after, describe, test } from 'node:test';
+import { GRADERS } from '../../domain/cards.js';
+import { isOnboarded } from '../../domain/profile.js';
+import { DAY, SECOND } from '../../domain/time.js';
+import { loginBrowser } from '../../server/test/providersLoginBrowser.js';
+import { MAYA, OPERATOR, SUPPORT, THEO } from '../samples/people.js';
+import { startDemo } from '../start.js';
+import { acceptedSale, clientOf } from './client.js';
+
+const running = await startDemo({ port: 0 });
+after(running.close);
+const demo = clientOf(running.url);
+const ledger = () => demo.list('/demo/paypal/ledger');
+
+describe('samples', () => {
+  test('each playable person has something to do', async () => {
+    for (const name of [MAYA, THEO]) {
+      const trader = await demo.signIn(name);
+      const [offer] = await trader.list('/trades?tab=incoming');
+      assert.ok(offer.actions.includes('accept'));
+      const active = await trader.list('/trades?tab=active');
+      assert.ok(active.some(({ actions }) => actions.includes('pay')));
+    }
+    const maya = await demo.signIn(MAYA);
+    assert.equal((await maya.list('/trades?tab=incoming'))[0].currentOffer.version, 3);
+    assert.equal((await maya.list('/trades?tab=closed'))[0].status, 'completed');
+    const queue = await (await demo.signIn(OPERATOR)).list('/hub/trades');
+    assert.ok(queue.some(({ hubStep }) => hubStep === 'check'));
+    assert.equal((await (await demo.signIn(SUPPORT)).list('/tickets'))[0].status, 'open');
+  });
+
+  test('the feed is varied, and leaves the known certs free', async () => {
+    const newcomer = await demo.signIn('Newcomer');
+    const first = await newcomer.call('/feed');
+    assert.ok(first.nextPage);
+    assert.deepEqual(new Set(first.items.map(({ grader }) => grader)), new Set(GRADERS));
+    assert.ok(first.items.some((card) => !card.lookupVerified));
+    assert.deepEqual(await newcomer.list('/feed?q=123456'), []);
+  });
+
+  test('no sample moves money as time passes', async () => {
+    const before = await ledger();
+    assert.equal(before.filter(({ kind }) => kind === 'payout').length, 1);
+    await demo.advance((90 * DAY) / SECOND);
+    assert.deepEqual(await ledger(), before);
+  });
+});
+
+describe('controls', () => {
+  test('a new name is ready to trade, and a known name is the same user', async () => {
+    const { user } = await demo.signIn('Robin');
+    assert.ok(isOnboarded(user) && user.payoutEmail);
+    const again = await demo.signIn(' ROBIN ', 'operator');
+    assert.deepEqual(again.user, { ...user, role: 'operator' });
+    assert.equal((await demo.signIn('Robin')).user.role, 'operator');
+    for (const name of ['A', 'Long'.repeat(20)])
+      assert.ok(isOnboarded((await demo.signIn(name)).user));
+  });
+
+  test('the login page gives the same user as the control', async () => {
+    const { url, secret } = await demo.call('/auth/start', {});
+    const callback = await loginBrowser().logIn(url, MAYA);
+    const back = await fetch(callback, { redirect: 'manual' });
+    const code = new URL(back.headers.get('location'), running.url).searchParams.get('code');
+    const { user } = await demo.call('/auth/token', { code, secret });
+    assert.equal(user.id, (await demo.signIn(MAYA)).user.id);
+  });
+
+  test('the clock finishes due work before it answers', async () => {
+    const { buyer, tradePath } = await acceptedSale(demo, '12345601');
+    const { providerOrderId } = await buyer.call(`${tradePath}/pay`, {});
+    const earlier = (await ledger()).length;
+    await demo.call('/demo/paypal/approve', { providerOrderId });
+    await demo.advance(0);
+    const capture = { kind: 'capture', amountCents: 8500 };
+    assert.deepEqual((await ledger()).slice(earlier), [capture]);
+    await demo.advance((3 * DAY) / SECOND);
+    assert.deepEqual((await ledger()).slice(earlier), [capture, { ...capture, kind: 'refund' }]);
+  });
+
+  test('bad input is refused with a code', async () => {
+    for (const [path, body, code] of [
+      ['/demo/sign-in', { name: ' ' }, 'invalid'],
+      ['/demo/sign-in', { name: 'Robin', role: 'admin' }, 'invalid'],
+      ['/demo/clock', { advanceSeconds: -1 }, 'invalid'],
+      ['/demo/clock', { advanceSeconds: 1e20 }, 'invalid'],
+      ['/demo/paypal/approve', { providerOrderId: 'NONE' }, 'not_found'],
+    ]) {
+      assert.equal((await demo.send(path, body)).body.code, code, JSON.stringify(body));
+    }
+  });
+
+  test('the terms link opens', async () => {
+    const page = await fetch(running.context.settings.termsUrl);
+    assert.match(await page.text(), /Terms of the demo/);
+  });
+});
