@@ -1,5 +1,5 @@
 import helmet from '@fastify/helmet';
-import Fastify from 'fastify';
+import Fastify, { LogController } from 'fastify';
 import { sql } from 'kysely';
 import { Type } from 'typebox';
 import { notFound } from '../domain/refusal.js';
@@ -69,7 +69,7 @@ export async function buildApp(context, { logger = false } = {}) {
   /** @type {import('./http/shapes.js').App} */
   const app = Fastify({
     logger: loggerOptions(logger),
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 30_000,
     trustProxy: context.settings.trustedProxies || false,

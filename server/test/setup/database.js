@@ -1,0 +1,30 @@
+import { randomBytes } from 'node:crypto';
+import { sql } from 'kysely';
+import { openEmbeddedDatabase } from '../../../demo/embeddedDatabase.js';
+import { connectPostgres } from '../../db/connect.js';
+
+/** Makes an empty database on the PostgreSQL server at `serverUrl`. */
+export async function createPostgresDatabase(serverUrl) {
+  const name = `test_${randomBytes(6).toString('hex')}`;
+  const admin = connectPostgres(serverUrl);
+  await sql`create database ${sql.id(name)}`.execute(admin);
+  return {
+    url: Object.assign(new URL(serverUrl), { pathname: `/${name}` }).href,
+    async drop() {
+      await sql`drop database ${sql.id(name)} with (force)`.execute(admin);
+      await admin.destroy();
+    },
+  };
+}
+
+/** An empty database: on the server at TEST_DATABASE_URL when that is set, and else in memory. */
+export async function openTestDatabase() {
+  const serverUrl = process.env.TEST_DATABASE_URL;
+  const created = serverUrl && (await createPostgresDatabase(serverUrl));
+  const db = created ? connectPostgres(created.url) : openEmbeddedDatabase();
+  async function close() {
+    await db.destroy();
+    if (created) await created.drop();
+  }
+  return { db, close };
+}

@@ -1,0 +1,127 @@
+// The steps of a trade, through the API. `world` needs `user`, `certs` and `paypal`.
+
+let lastCert = 50_000_000;
+let lastTracking = 0;
+
+export const newCertNumber = () => String(++lastCert);
+
+export const newParcel = () => ({
+  carrier: 'USPS',
+  tracking: `94001112${String(++lastTracking).padStart(14, '0')}`,
+});
+
+export function addCard(
+  world,
+  owner,
+  { declaredValueCents = 20_000, tradeOpen = true, ...card } = {},
+) {
+  const { grader = 'BGS', certNumber = newCertNumber(), ...details } = card;
+  world.certs.addCert(grader, certNumber, {
+    player: 'Cal Ripken',
+    year: 1982,
+    setName: 'Topps',
+    grade: '9',
+    ...details,
+  });
+  return owner.post('/cards', { grader, certNumber, declaredValueCents, tradeOpen });
+}
+
+export const termsOf = (gives, gets, cashCents = 0, payer = undefined) => ({
+  proposerCardIds: gives.map((card) => card.id),
+  recipientCardIds: gets.map((card) => card.id),
+  cashCents,
+  cashPayerId: payer?.id,
+});
+
+export const propose = (from, to, ...terms) =>
+  from.post('/trades', { recipientId: to.id, ...termsOf(...terms) });
+
+export const answer = (user, trade, verb) => user.post(`/offers/${trade.currentOfferId}/${verb}`);
+
+export async function approve(world, payer, trade) {
+  const { providerOrderId } = await payer.post(`/trades/${trade.id}/pay`);
+  world.paypal.approve(providerOrderId);
+  return providerOrderId;
+}
+
+export async function pay(world, payer, trade) {
+  await approve(world, payer, trade);
+  return payer.post(`/trades/${trade.id}/capture`);
+}
+
+export const track = (sender, trade, parcel = newParcel()) =>
+  sender.post('/shipments', { tradeId: trade.id, ...parcel });
+
+export const receive = (operator, trade, party) =>
+  operator.post(`/trades/${trade.id}/receive`, { partyId: party.id });
+
+export const check = (operator, trade, card, result = 'pass', note = undefined) =>
+  operator.post('/auth-checks', { tradeId: trade.id, cardId: card.id, result, note });
+
+export const shipOut = (operator, trade, receivers) =>
+  operator.post(`/trades/${trade.id}/ship-out`, {
+    packages: receivers.map((party) => ({ partyId: party.id, ...newParcel() })),
+  });
+
+export const shipReturn = (operator, trade, party) =>
+  operator.post(`/trades/${trade.id}/return`, { partyId: party.id, ...newParcel() });
+
+const both = async ({ a, b }, step) => [await step(a), await step(b)];
+
+const STAGES = {
+  proposed: async () => {},
+  awaiting_payment: (_world, { b, trade }) => answer(b, trade, 'accept'),
+  awaiting_shipment: (world, deal) => both(deal, (party) => pay(world, party, deal.trade)),
+  in_transit_to_hub: (_world, deal) => both(deal, (party) => track(party, deal.trade)),
+  authenticating: (_world, deal) =>
+    both(deal, (party) => receive(deal.operator, deal.trade, party)),
+  all_passed: async (_world, { operator, trade, x, y }) => [
+    await check(operator, trade, x),
+    await check(operator, trade, y),
+  ],
+  shipping_out: (_world, { operator, trade, a, b }) => shipOut(operator, trade, [a, b]),
+  completed: (_world, { operator, trade }) => operator.post(`/trades/${trade.id}/complete`),
+};
+
+/**
+ * Takes a new trade as far as `stage`. In it A sends X, worth $200, and $80; B sends Y, worth $300.
+ * `read(user)` gives the trade as it is now, and `goOn(stage)` takes it further.
+ */
+export async function tradeAt(world, stage, people = {}) {
+  const a = people.a ?? (await world.user({ name: 'Ana' }));
+  const b = people.b ?? (await world.user({ name: 'Ben' }));
+  const operator = people.operator ?? (await world.user({ name: 'Olly', role: 'operator' }));
+  const x = await addCard(world, a, { declaredValueCents: 20_000 });
+  const y = await addCard(world, b, { declaredValueCents: 30_000 });
+  const trade = await propose(a, b, [x], [y], 8000, a);
+  const names = Object.keys(STAGES);
+  let reached = 0;
+  const deal = {
+    ...{ a, b, operator, x, y, trade },
+    read: (user = a) => user.get(`/trades/${trade.id}`),
+    async goOn(last) {
+      while (reached < names.indexOf(last)) await STAGES[names[++reached]](world, deal);
+      return deal;
+    },
+  };
+  return deal.goOn(stage);
+}
+
+/** The cents that PayPal's own ledger shows for one trade's payers and receivers. */
+export async function moneyOf(world, { a, b, read }) {
+  const [orders, entries] = [new Map(), world.paypal.ledger()];
+  for (const party of [a, b]) {
+    for (const payment of (await read(party)).payments) orders.set(payment.providerOrderId, party);
+  }
+  const sum = (kind, belongs) =>
+    entries
+      .filter((entry) => entry.kind === kind && belongs(entry))
+      .reduce((total, entry) => total + entry.amountCents, 0);
+  const { payoutEmail } = await b.get('/me');
+  const captured = sum('capture', (entry) => orders.has(entry.providerOrderId));
+  const [refundA, refundB] = [a, b].map((party) =>
+    sum('refund', (entry) => orders.get(entry.providerOrderId) === party),
+  );
+  const payoutB = sum('payout', (entry) => entry.receiver === payoutEmail);
+  return { captured, refundA, refundB, payoutB, kept: captured - refundA - refundB - payoutB };
+}
