@@ -57,6 +57,8 @@ test('one folder, through kills and restarts', async (t) => {
     const { child, kill } = run();
     while (child.exitCode === null && !existsSync(join(folder, 'paypal.json'))) await sleep(5);
     await kill();
+    // Saves the wait for the lock to go stale, which the later restart goes through.
+    rmSync(join(folder, 'demo.lock'), { recursive: true });
     demo = await start();
     const kinds = (await demo.list('/demo/paypal/ledger')).map(({ kind }) => kind);
     assert.deepEqual(kinds, ['capture', 'capture', 'payout', 'capture', 'capture']);

@@ -19,11 +19,11 @@ export const payoutRequest = (changes) => ({
 });
 
 /** The real client against a stand-in of its own, with a clock that only `advance` moves. */
-export async function setUpPayPal(t, { timeoutMs, stateFile } = {}) {
+export async function setUpPayPal(t) {
   let time = Date.parse('2026-03-01T12:00:00Z');
-  const standIn = await startPayPal({ now: () => new Date(time), stateFile });
+  const standIn = await startPayPal({ now: () => new Date(time) });
   t.after(standIn.close);
-  const paypal = createPayPal({ ...standIn, baseUrl: standIn.url, timeoutMs });
+  const paypal = createPayPal({ ...standIn, baseUrl: standIn.url });
 
   async function approved(changes) {
     const { providerOrderId } = await paypal.createOrder(orderRequest(changes));
