@@ -1,0 +1,61 @@
+import { randomUUID } from 'node:crypto';
+import { fileURLToPath } from 'node:url';
+import { addressOf, PUBLIC_URL } from '../../server/test/setup/world.js';
+import { freePort, launch } from './processes.js';
+
+export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
+export const TOKEN_SECRET = randomUUID();
+
+/** Every setting that the production server needs, pointing at `startStandIns`'s services. */
+export const environmentFor = ({ databaseUrl, standIns: { paypal, certs, signIn } }) => ({
+  DATABASE_URL: databaseUrl,
+  PUBLIC_URL,
+  TOKEN_SECRET,
+  HUB_ADDRESS: JSON.stringify(addressOf('Hub')),
+  TERMS_URL: `${PUBLIC_URL}/terms`,
+  OIDC_ISSUER: signIn.issuer,
+  OIDC_CLIENT_ID: signIn.clientId,
+  OIDC_CLIENT_SECRET: signIn.clientSecret,
+  PAYPAL_URL: paypal.url,
+  PAYPAL_CLIENT_ID: paypal.clientId,
+  PAYPAL_CLIENT_SECRET: paypal.clientSecret,
+  PSA_URL: certs.psa.baseUrl,
+  PSA_TOKEN: certs.psa.token,
+  CERT_LOOKUP_URL: certs.otherGradersUrl,
+});
+
+/** The `send` that `clientOn` and `newUser` take, over real HTTP. */
+export const sendTo = (url) => async (method, path, body, headers) => {
+  const reply = await fetch(url + path, {
+    method,
+    headers: { ...(body && { 'content-type': 'application/json' }), ...headers },
+    body: body && JSON.stringify(body),
+    redirect: 'manual',
+  });
+  const text = await reply.text();
+  const isJson = text && reply.headers.get('content-type')?.includes('json');
+  return {
+    status: reply.status,
+    headers: Object.fromEntries(reply.headers),
+    body: isJson ? JSON.parse(text) : text,
+  };
+};
+
+export const isHealthy = (url) =>
+  sendTo(url)('GET', '/health').then(
+    ({ status }) => status === 200,
+    () => false,
+  );
+
+/**
+ * Runs `node server/main.js`, and resolves once it is healthy. `env` is laid over its settings, and
+ * `root` is the folder to run it from.
+ */
+export async function serve({ databaseUrl, standIns, env, root = ROOT }) {
+  const PORT = env?.PORT ?? (await freePort());
+  const settings = { ...environmentFor({ databaseUrl, standIns }), ...env, PORT };
+  const server = launch(process.execPath, ['server/main.js'], { cwd: root, env: settings });
+  const url = `http://127.0.0.1:${PORT}`;
+  await server.until('it was healthy', () => isHealthy(url));
+  return { ...server, url, send: sendTo(url) };
+}
