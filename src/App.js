@@ -1,0 +1,34 @@
+import { useEffect, useState } from 'react';
+import { StatusBar, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { colors, COLUMN_WIDTH } from './components/theme';
+import { Navigation } from './Navigation';
+import { createStore } from './redux/store';
+
+/** Each mounted App has a store of its own, and stops its work when unmounted. */
+export default function App() {
+  const [{ store, start }] = useState(createStore);
+  useEffect(start, [start]);
+  return (
+    <Provider store={store}>
+      <GestureHandlerRootView style={styles.ground}>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <StatusBar barStyle="light-content" />
+            <SafeAreaView role="main" edges={['left', 'right']} style={styles.column}>
+              <Navigation />
+            </SafeAreaView>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </Provider>
+  );
+}
+
+const styles = StyleSheet.create({
+  ground: { flex: 1, backgroundColor: colors.canvas },
+  column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: COLUMN_WIDTH },
+});

@@ -1,0 +1,71 @@
+import { StyleSheet } from 'react-native';
+import { formatMoney } from '../../domain/money.js';
+import { Badge } from './Badge';
+import { Row, Stack } from './Layout';
+import { Slab } from './Slab';
+import { Text } from './Text';
+import { gradeLine, setLine } from './wording/cards';
+
+/** @import { ReactNode } from 'react' */
+/** @import { Card, CertPreview } from '../../domain/types.js' */
+
+/** @typedef {CertPreview & Partial<Card>} AnyCard */
+
+/**
+ * The warnings that follow a card wherever it is shown.
+ * @param {{card: Partial<Card>}} props
+ */
+export function CardBadges({ card }) {
+  const isUnverified = card.lookupVerified === false;
+  if (!isUnverified && !card.failedCheck && !card.lockedTradeId) return null;
+  return (
+    <Row wrap gap="xs">
+      {card.lockedTradeId ? (
+        <Badge label="Locked in a trade" icon="lock-closed" tone="info" />
+      ) : null}
+      {isUnverified && <Badge label="unverified lookup" icon="help-circle" tone="warn" />}
+      {card.failedCheck && <Badge label="Failed hub check" icon="close-circle" tone="bad" />}
+    </Row>
+  );
+}
+
+/**
+ * A slab beside its facts. `note` takes a last line, such as the owner's name. Long names are
+ * shortened unless `whole`.
+ * @param {{card: AnyCard, note?: string, slabWidth?: number, whole?: boolean, children?: ReactNode}} props
+ */
+export function CardSummary({ card, note, slabWidth = 64, whole, children }) {
+  const lines = whole ? undefined : 2;
+  return (
+    <Row gap="lg" style={styles.summary}>
+      <Slab card={card} width={slabWidth} />
+      <Stack gap="xs" fill>
+        <Stack gap="none">
+          <Text variant="strong" numberOfLines={lines}>
+            {card.player}
+          </Text>
+          <Text variant="small" tone="muted" numberOfLines={lines}>
+            {setLine(card)}
+          </Text>
+        </Stack>
+        <Row spread gap="none">
+          <Text variant="label">{gradeLine(card)}</Text>
+          {card.declaredValueCents ? (
+            <Text variant="strong" digits>
+              {formatMoney(card.declaredValueCents)}
+            </Text>
+          ) : null}
+        </Row>
+        {note ? (
+          <Text variant="small" tone="muted" digits>
+            {note}
+          </Text>
+        ) : null}
+        <CardBadges card={card} />
+        {children}
+      </Stack>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { flexGrow: 1, flexShrink: 1 } });

@@ -1,0 +1,29 @@
+import { FEE_PERCENT, formatMoney, MIN_FEE_CENTS } from '../../domain/money.js';
+import { amountsFor } from '../../domain/trade/amounts.js';
+import { Divider, Fact, Panel } from './Layout';
+import { Text } from './Text';
+
+/** @import { Deal } from '../../domain/trade/types.js' */
+
+/**
+ * What a deal costs one party, and what it pays them.
+ * @param {{deal: Deal, partyId: string, totalLabel?: string, withPayout?: boolean}} props
+ */
+export function Costs({ deal, partyId, totalLabel = 'Your total', withPayout = true }) {
+  const { cashCents, feeCents, totalCents, payoutCents, insuredCents } = amountsFor(deal, partyId);
+  const feeRule =
+    feeCents > MIN_FEE_CENTS ? `${FEE_PERCENT}% of ${formatMoney(insuredCents)}` : 'minimum';
+  return (
+    <Panel gap="sm" role="group" aria-label="Costs">
+      {cashCents > 0 && <Fact label="Cash you add" value={formatMoney(cashCents)} />}
+      <Fact label={`Service fee (${feeRule})`} value={formatMoney(feeCents)} />
+      <Divider />
+      <Fact strong label={totalLabel} value={formatMoney(totalCents)} />
+      {withPayout && payoutCents > 0 && (
+        <Text variant="small" tone="good">
+          {`You receive ${formatMoney(payoutCents)} by PayPal when the trade completes.`}
+        </Text>
+      )}
+    </Panel>
+  );
+}

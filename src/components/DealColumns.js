@@ -1,0 +1,112 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { formatMoney } from '../../domain/money.js';
+import { IconButton } from './Button';
+import { CardBadges } from './CardSummary';
+import { Icon } from './Icon';
+import { Divider, Panel, Row, Stack } from './Layout';
+import { Slab } from './Slab';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+import { radius, space, tint } from './theme';
+import { gradeLine, setLine } from './wording/cards';
+
+/** @import { ReactNode } from 'react' */
+/** @import { AnyCard } from './CardSummary' */
+
+/** @typedef {AnyCard & {id: string, ownerId: string, declaredValueCents: number | null}} DealCard */
+/** @typedef {{title: string, cards: DealCard[], cashCents: number, footer?: ReactNode}} DealSide */
+/** @typedef {{onOpen?: (card: DealCard) => void, onRemove?: (card: DealCard) => void}} CardHandlers */
+
+/** @param {{card: DealCard, slabWidth: number} & CardHandlers} props */
+function CardTile({ card, slabWidth, onOpen, onRemove }) {
+  const content = (
+    <Stack gap="sm">
+      <Slab card={card} width={slabWidth} />
+      <Stack gap="none">
+        <Text variant="label" numberOfLines={2}>
+          {card.player}
+        </Text>
+        <Text variant="caption" tone="muted" numberOfLines={3} style={styles.plain}>
+          {setLine(card)}
+        </Text>
+      </Stack>
+      <Row spread gap="none">
+        <Text variant="caption">{gradeLine(card)}</Text>
+        <Text variant="label" digits>
+          {formatMoney(card.declaredValueCents ?? 0)}
+        </Text>
+      </Row>
+      <CardBadges card={card} />
+    </Stack>
+  );
+  if (onOpen) return <Tappable onPress={() => onOpen(card)}>{content}</Tappable>;
+  return (
+    <View>
+      {content}
+      {onRemove && (
+        <View style={styles.remove}>
+          <IconButton
+            label={`Remove ${card.player}`}
+            icon="close-circle"
+            tone="muted"
+            onPress={() => onRemove(card)}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+/**
+ * The two sides of a deal, face to face. Large text puts one above the other.
+ * @param {{sides: DealSide[]} & CardHandlers} props
+ */
+export function DealColumns({ sides, ...handlers }) {
+  const isStacked = useWindowDimensions().fontScale > 1.3;
+  const slabWidth = sides.some(({ cards }) => cards.length > 1) ? 52 : 76;
+  return (
+    <View style={[styles.sides, !isStacked && styles.columns]}>
+      {sides.map(({ title, cards, cashCents, footer }, index) => (
+        <Panel key={index} role="group" aria-label={title} fill={!isStacked} style={styles.side}>
+          <Text variant="overline" tone="muted" role="heading" aria-level={2}>
+            {title}
+          </Text>
+          {cards.map((card, place) => (
+            <Stack key={card.id}>
+              {place > 0 && <Divider />}
+              <CardTile card={card} slabWidth={slabWidth} {...handlers} />
+            </Stack>
+          ))}
+          {cards.length === 0 && (
+            <Text variant="small" tone="muted">
+              No cards
+            </Text>
+          )}
+          {cashCents > 0 && (
+            <Row gap="sm" style={styles.cash}>
+              <Icon name="cash-outline" tone="good" size={18} />
+              <Text variant="label" tone="good" digits fill>
+                {`${formatMoney(cashCents)} cash`}
+              </Text>
+            </Row>
+          )}
+          {footer ? (
+            <Stack gap="sm" style={styles.footer}>
+              {footer}
+            </Stack>
+          ) : null}
+        </Panel>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sides: { gap: space.sm },
+  columns: { flexDirection: 'row' },
+  side: { padding: space.md },
+  plain: { fontWeight: '400' },
+  remove: { position: 'absolute', top: -space.md, right: -space.md },
+  cash: { padding: space.sm, borderRadius: radius.badge, backgroundColor: tint('good') },
+  footer: { marginTop: 'auto' },
+});

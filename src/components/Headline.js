@@ -1,0 +1,33 @@
+import { Badge } from './Badge';
+import { Icon } from './Icon';
+import { Row, Stack } from './Layout';
+import { Text } from './Text';
+import { deadline, timeLeft } from './wording/time';
+import { TRADE_STATUSES } from './wording/trades';
+
+/** @import { TradeSummary } from '../../domain/types.js' */
+
+/**
+ * The top of a trade: its status, whose move it is, and by when.
+ * @param {{trade: TradeSummary, title: string, text?: string, urgent?: boolean}} props
+ */
+export function Headline({ trade, title, text, urgent }) {
+  const tone = urgent ? 'warn' : 'muted';
+  return (
+    <Stack gap="sm" aria-live="polite">
+      <Badge {...TRADE_STATUSES[trade.status]} />
+      <Text variant="title" role="heading" aria-level={2}>
+        {title}
+      </Text>
+      {text ? <Text tone="muted">{text}</Text> : null}
+      {trade.dueAt ? (
+        <Row gap="sm">
+          <Icon name="time-outline" tone={tone} size={18} />
+          <Text variant="label" tone={tone} fill>
+            {`By ${deadline(trade.dueAt)} · ${timeLeft(trade.dueAt)}`}
+          </Text>
+        </Row>
+      ) : null}
+    </Stack>
+  );
+}

@@ -1,0 +1,76 @@
+import { ActivityIndicator, FlatList, RefreshControl, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from './Button';
+import { Divider, Stack } from './Layout';
+import { FailureNotice } from './Notice';
+import { Empty, Pending, StaleBanner, useRefresh } from './States';
+import { colors, space } from './theme';
+import { useAction } from './useAction';
+
+/** @import { ReactElement, ReactNode } from 'react' */
+/** @import { EmptyProps, Read } from './States' */
+/** @import { Result } from './useAction' */
+
+/**
+ * A new `identity`, as after a search, starts the list from its top.
+ * @template Item
+ * @typedef {Read & {items: Item[] | null, identity: string, loadedAt?: number, loadMore: (() => Promise<Result<unknown>>) | null}} List
+ */
+
+/**
+ * A virtualised list with its loading, empty, error and offline states. `toolbar` stays in view.
+ * @template {{id: string}} Item
+ * @param {{list: List<Item>, renderItem: (item: Item) => ReactElement, empty: EmptyProps, toolbar?: ReactNode}} props
+ */
+export function PagedList({ list, renderItem, empty, toolbar }) {
+  const { items, loadMore } = list;
+  const { bottom } = useSafeAreaInsets();
+  const pull = useRefresh(list);
+  const more = useAction(async () => loadMore?.() ?? null);
+
+  const end = loadMore && (
+    <Stack style={styles.end}>
+      {more.failure ? (
+        <>
+          <FailureNotice failure={more.failure} />
+          <Button label="Load more" onPress={more.run} />
+        </>
+      ) : (
+        <ActivityIndicator color={colors.muted} aria-label="Loading more" />
+      )}
+    </Stack>
+  );
+
+  return (
+    <View style={styles.fill}>
+      {toolbar ? <Stack style={styles.toolbar}>{toolbar}</Stack> : null}
+      {items && <StaleBanner read={list} loadedAt={list.loadedAt} />}
+      <FlatList
+        key={list.identity}
+        data={items ?? []}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => renderItem(item)}
+        ItemSeparatorComponent={Divider}
+        ListEmptyComponent={items ? <Empty {...empty} /> : <Pending read={list} />}
+        ListFooterComponent={end ?? undefined}
+        onEndReached={() => void (loadMore && !more.busy && more.run())}
+        onEndReachedThreshold={1}
+        initialNumToRender={8}
+        windowSize={9}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        refreshControl={
+          <RefreshControl refreshing={pull.busy} onRefresh={pull.run} tintColor={colors.muted} />
+        }
+        contentContainerStyle={[styles.content, { paddingBottom: bottom }]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  toolbar: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  content: { flexGrow: 1 },
+  end: { padding: space.lg },
+});

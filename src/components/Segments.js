@@ -1,0 +1,114 @@
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { Count } from './Badge';
+import { Icon } from './Icon';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+import { Labelled } from './TextField';
+import { colors, radius, space } from './theme';
+
+/** @import { FieldValues } from 'react-hook-form' */
+/** @import { IconName } from './Icon' */
+/** @import { FieldProps } from './TextField' */
+
+/**
+ * `count` is how many things there wait for the user.
+ * @template {string} Value
+ * @typedef {{value: Value, label: string, icon?: IconName, count?: number}} Segment
+ */
+
+/**
+ * Switches between views. With icons it is Home's segmented control; without, a row of tabs.
+ * @template {string} Value
+ * @param {{label: string, segments: Segment<Value>[], value: Value, onChange: (value: Value) => void}} props
+ */
+export function Segments({ label: groupLabel, segments, value: chosen, onChange }) {
+  return (
+    <View role="tablist" aria-label={groupLabel} style={styles.row}>
+      {segments.map(({ value, label, icon, count }) => {
+        const isChosen = value === chosen;
+        const tone = isChosen ? 'text' : 'muted';
+        return (
+          <Tappable
+            key={value}
+            role="tab"
+            aria-selected={isChosen}
+            aria-label={count ? `${label}, ${count} waiting for you` : label}
+            onPress={() => onChange(value)}
+            style={
+              icon
+                ? [styles.segment, isChosen && styles.chosenSegment]
+                : [styles.tab, isChosen && styles.chosenTab]
+            }
+          >
+            {icon && <Icon name={icon} tone={tone} size={22} />}
+            <Text variant={icon ? 'caption' : 'label'} tone={tone} center>
+              {label}
+            </Text>
+            <Count count={count} corner={Boolean(icon)} />
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+/**
+ * One of a few choices, all in view. A string is its own label.
+ * @template {FieldValues} Values
+ * @param {FieldProps<Values> & {choices: readonly (string | {value: string, label: string})[]}} props
+ */
+export function ChoiceField({ control, name, label: groupLabel, choices }) {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <Labelled label={groupLabel} error={fieldState.error?.message}>
+      <View role="radiogroup" aria-label={groupLabel} style={[styles.row, styles.choices]}>
+        {choices.map((choice) => {
+          const { value, label } =
+            typeof choice === 'string' ? { value: choice, label: choice } : choice;
+          const isChosen = value === field.value;
+          return (
+            <Tappable
+              key={value}
+              role="radio"
+              aria-checked={isChosen}
+              onPress={() => field.onChange(value)}
+              style={[styles.choice, isChosen && styles.chosenChoice]}
+            >
+              <Text variant="label" tone={isChosen ? 'onAccent' : 'text'} center>
+                {label}
+              </Text>
+            </Tappable>
+          );
+        })}
+      </View>
+    </Labelled>
+  );
+}
+
+const cell = /** @type {const} */ ({ flexGrow: 1, alignItems: 'center', justifyContent: 'center' });
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  segment: { ...cell, minWidth: '25%', gap: 2, padding: 6, borderRadius: radius.control },
+  chosenSegment: { backgroundColor: colors.line },
+  tab: {
+    ...cell,
+    flexDirection: 'row',
+    gap: space.xs,
+    paddingHorizontal: 2,
+    borderBottomWidth: 2,
+    borderColor: colors.line,
+  },
+  chosenTab: { borderColor: colors.text },
+  choices: { gap: space.sm },
+  choice: {
+    ...cell,
+    maxWidth: '100%',
+    paddingHorizontal: space.sm,
+    minWidth: 60,
+    borderRadius: radius.control,
+    backgroundColor: colors.line,
+  },
+  chosenChoice: { backgroundColor: colors.text },
+});

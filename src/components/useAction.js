@@ -1,0 +1,33 @@
+import { useState } from 'react';
+
+/** @typedef {{code?: string, message: string, fields?: Record<string, string>}} Problem */
+
+/**
+ * How a request ended. Null means that there is nothing more to do.
+ * @template Reply
+ * @typedef {{reply: Reply, failure?: undefined} | {failure: Problem} | null} Result
+ */
+
+/**
+ * Tracks one request at a time, for the control that starts it.
+ * @template {unknown[]} Args
+ * @template Reply
+ * @param {(...args: Args) => Promise<Result<Reply>>} send
+ * @param {(reply: Reply) => void} [onDone]
+ */
+export function useAction(send, onDone) {
+  const [busy, setBusy] = useState(false);
+  const [failure, setFailure] = useState(/** @type {Problem | null} */ (null));
+
+  /** @param {Args} args */
+  async function run(...args) {
+    setBusy(true);
+    setFailure(null);
+    const result = await send(...args);
+    setBusy(false);
+    if (result?.failure) setFailure(result.failure);
+    else if (result) onDone?.(result.reply);
+  }
+
+  return { run, busy, failure };
+}

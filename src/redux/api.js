@@ -1,0 +1,90 @@
+import { SECOND } from '../../domain/time.js';
+import { apiUrl } from './device/settings';
+
+/** @import { ErrorReply } from '../../domain/types.js' */
+
+/**
+ * @typedef {object} Call
+ * @property {'GET' | 'POST' | 'PATCH' | 'DELETE'} [method] GET unless given.
+ * @property {string} path
+ * @property {Record<string, string | null | undefined>} [query] Empty values are left out.
+ * @property {object} [body]
+ * @property {string} [idempotencyKey]
+ */
+
+/**
+ * `status` is absent when the server did not answer.
+ * @typedef {Omit<ErrorReply, 'code'> & {code: ErrorReply['code'] | 'offline' | 'timeout', status?: number}} Failure
+ */
+
+/**
+ * @template Reply
+ * @typedef {{reply: Reply, failure?: undefined} | {failure: Failure}} Outcome
+ */
+
+const TIMEOUT = 10 * SECOND;
+
+/** @type {Failure} */
+const OFFLINE = { code: 'offline', message: "You're offline. Reconnect and try again." };
+/** @type {Failure} */
+const TIMED_OUT = {
+  code: 'timeout',
+  message: "You're offline, or the connection is too slow. It is safe to try again.",
+};
+
+/**
+ * @param {number} status
+ * @param {string} text
+ * @returns {Outcome<unknown>}
+ */
+function outcomeOf(status, text) {
+  try {
+    const json = text ? JSON.parse(text) : null;
+    if (status < 300) return { reply: json };
+    if (json.code && json.message) return { failure: { ...json, status } };
+  } catch {
+    // A proxy or a Wi-Fi sign-in page answered in the server's place.
+  }
+  const message = "SlabTrade isn't answering right now. Try again in a moment.";
+  return { failure: { code: 'internal', message, status } };
+}
+
+/** @param {Call} call */
+function urlOf({ path, query = {} }) {
+  const search = Object.entries(query)
+    .flatMap(([name, value]) =>
+      // Half an emoji, as a length limit can leave, has no URL encoding.
+      value ? `${name}=${encodeURIComponent(value.replace(/[\ud800-\udfff]/gu, ''))}` : [],
+    )
+    .join('&');
+  return `${apiUrl}${path}${search && `?${search}`}`;
+}
+
+/**
+ * Never rejects: whatever goes wrong is a failure with a message for the user.
+ * @param {Call} call
+ * @param {string | null} [accessToken]
+ * @returns {Promise<Outcome<unknown>>}
+ */
+export async function callApi(call, accessToken) {
+  const { method = 'GET', body, idempotencyKey } = call;
+  const abort = new AbortController();
+  const timer = setTimeout(() => abort.abort(), TIMEOUT);
+  try {
+    const response = await fetch(urlOf(call), {
+      method,
+      headers: {
+        ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
+        ...(body && { 'Content-Type': 'application/json' }),
+        ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
+      },
+      body: body && JSON.stringify(body),
+      signal: abort.signal,
+    });
+    return outcomeOf(response.status, await response.text());
+  } catch {
+    return { failure: abort.signal.aborted ? TIMED_OUT : OFFLINE };
+  } finally {
+    clearTimeout(timer);
+  }
+}

@@ -1,0 +1,51 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+/** @import { PayloadAction } from '@reduxjs/toolkit' */
+/** @import { Notification, NotificationPage } from '../../domain/types.js' */
+/** @import { ListSource } from './lists' */
+/** @import { Request } from './request' */
+
+/** @type {{byId: Record<string, Notification>, unreadCount: number}} */
+const initialState = { byId: {}, unreadCount: 0 };
+
+export const notificationsSlice = createSlice({
+  name: 'notifications',
+  initialState,
+  reducers: {
+    notificationsReceived(state, /** @type {PayloadAction<NotificationPage>} */ { payload }) {
+      for (const notification of payload.items) state.byId[notification.id] = notification;
+      state.unreadCount = payload.unreadCount;
+    },
+    notificationsRead(
+      state,
+      /** @type {PayloadAction<{id?: string, unreadCount: number}>} */ { payload },
+    ) {
+      for (const notification of Object.values(state.byId)) {
+        if (!payload.id || notification.id === payload.id) notification.unread = false;
+      }
+      state.unreadCount = payload.unreadCount;
+    },
+  },
+});
+
+const { notificationsReceived, notificationsRead } = notificationsSlice.actions;
+
+/** @returns {ListSource<Notification>} */
+export const notificationList = () => ({
+  name: 'notifications',
+  path: '/notifications',
+  received: notificationsReceived,
+  select: (state, id) => state.notifications.byId[id],
+});
+
+/**
+ * @param {string} [id] Without one, all are marked.
+ * @returns {Request<{unreadCount: number}>}
+ */
+export const markRead = (id) => ({
+  key: `markRead/${id ?? 'all'}`,
+  method: 'POST',
+  path: '/notifications/read',
+  body: { ids: id && [id] },
+  received: ({ unreadCount }) => notificationsRead({ id, unreadCount }),
+});

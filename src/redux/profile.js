@@ -1,0 +1,40 @@
+import { useRead, useSelect } from './hooks';
+import { configReceived, userReceived } from './session';
+
+/** @import { ProfileChanges } from '../../domain/profile.js' */
+/** @import { Config, User } from '../../domain/types.js' */
+/** @import { Request } from './request' */
+
+/** @type {Request<Config>} */
+const readConfig = { path: '/config', isPublic: true, received: configReceived };
+
+/** @type {Request<User>} */
+const readProfile = { path: '/me', received: userReceived };
+
+/** The server's public settings, read once. Null until then. */
+export function useConfig() {
+  const config = useSelect((state) => state.session.config);
+  useRead(config ? null : readConfig);
+  return config;
+}
+
+/** The whole profile, which is never cached. */
+export function useProfile() {
+  const read = useRead(readProfile);
+  return { user: useSelect((state) => state.session.user), read };
+}
+
+/**
+ * Keyed by what it changes, so that one save does not drop another.
+ * @param {ProfileChanges} body
+ * @returns {Request<User>}
+ */
+export const saveProfile = (body) => ({
+  ...readProfile,
+  key: `profile/${Object.keys(body)}`,
+  method: 'PATCH',
+  body,
+});
+
+/** @returns {Request<User>} */
+export const deleteMyData = () => ({ ...readProfile, method: 'DELETE' });

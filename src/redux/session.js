@@ -1,0 +1,110 @@
+import { createAction, createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { isOnboarded } from '../../domain/profile.js';
+
+/** @import { ActionCreatorWithPayload, PayloadAction } from '@reduxjs/toolkit' */
+/** @import { Config, SignedIn, User } from '../../domain/types.js' */
+/** @import { State } from './store' */
+
+/**
+ * All that the device remembers of the user: no address and no email.
+ * @typedef {Pick<User, 'id' | 'displayName' | 'role' | 'purgeAt'> & {isOnboarded: boolean}} Account
+ */
+/** @typedef {{account: Account, refreshToken: string}} SavedSession */
+/** @typedef {{tradeId: string, paypal: 'return' | 'cancel'}} PayPalReturn */
+
+/**
+ * @typedef {object} SessionState
+ * @property {boolean} hasLaunched
+ * @property {PayPalReturn | null} paypalReturn Set when PayPal sent the browser back to the app.
+ * @property {boolean} isSigningIn
+ * @property {string | null} signInProblem
+ * @property {Account | null} account
+ * @property {User | null} user Null after a cold start, until the server has answered.
+ * @property {string | null} accessToken
+ * @property {string | null} refreshToken
+ * @property {Config | null} config
+ */
+
+/** @type {SessionState} */
+const initialState = {
+  hasLaunched: false,
+  paypalReturn: null,
+  isSigningIn: false,
+  signInProblem: null,
+  account: null,
+  user: null,
+  accessToken: null,
+  refreshToken: null,
+  config: null,
+};
+
+/** @type {ActionCreatorWithPayload<SignedIn>} */
+export const signedIn = createAction('session/signedIn');
+/** @type {ActionCreatorWithPayload<SignedIn>} */
+export const tokensRenewed = createAction('session/tokensRenewed');
+export const signOutAsked = createAction('session/signOutAsked');
+
+/**
+ * @param {SessionState} state
+ * @param {User} user
+ */
+function setUser(state, user) {
+  const { id, displayName, role, purgeAt } = user;
+  state.user = user;
+  state.account = { id, displayName, role, purgeAt, isOnboarded: isOnboarded(user) };
+}
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    sessionRestored(state, /** @type {PayloadAction<SavedSession>} */ { payload }) {
+      state.account = payload.account;
+      state.refreshToken = payload.refreshToken;
+    },
+    launched(state, /** @type {PayloadAction<PayPalReturn | null>} */ { payload }) {
+      state.hasLaunched = true;
+      state.paypalReturn = payload;
+    },
+    signInAsked(state) {
+      state.isSigningIn = true;
+      state.signInProblem = null;
+    },
+    signInStopped(state, /** @type {PayloadAction<string | null>} */ { payload: problem }) {
+      state.isSigningIn = false;
+      state.signInProblem = problem;
+    },
+    signedOut: ({ config }, /** @type {PayloadAction<string | null>} */ { payload: problem }) => ({
+      ...initialState,
+      hasLaunched: true,
+      signInProblem: problem,
+      config,
+    }),
+    userReceived(state, /** @type {PayloadAction<User>} */ { payload }) {
+      setUser(state, payload);
+    },
+    configReceived(state, /** @type {PayloadAction<Config>} */ { payload }) {
+      state.config = payload;
+    },
+  },
+  extraReducers: (builder) =>
+    builder.addMatcher(isAnyOf(signedIn, tokensRenewed), (state, { payload }) => {
+      state.isSigningIn = false;
+      state.accessToken = payload.accessToken;
+      state.refreshToken = payload.refreshToken;
+      setUser(state, payload.user);
+    }),
+});
+
+export const {
+  sessionRestored,
+  launched,
+  signInAsked,
+  signInStopped,
+  signedOut,
+  userReceived,
+  configReceived,
+} = sessionSlice.actions;
+
+/** @param {State} state */
+export const selectSession = (state) => state.session;

@@ -1,0 +1,57 @@
+import { combineSlices, configureStore, Tuple } from '@reduxjs/toolkit';
+import createSagaMiddleware from 'redux-saga';
+import { all, call, fork, race, take } from 'redux-saga/effects';
+import { cacheRestored, serveCache } from './cache';
+import { cardsSlice } from './cards';
+import { feedSlice } from './feed';
+import { listsSlice } from './lists';
+import { notificationsSlice } from './notifications';
+import { servePolling } from './polling';
+import { serveRequests } from './request';
+import { sessionSlice, signedIn, signedOut } from './session';
+import { serveSignIn } from './signIn';
+import { ticketsSlice } from './tickets';
+import { serveTokens } from './tokens';
+import { tradesSlice } from './trades';
+
+/** @import { Reducer } from '@reduxjs/toolkit' */
+/** @import { SagaIterator } from 'redux-saga' */
+
+const slices = combineSlices(
+  sessionSlice,
+  listsSlice,
+  cardsSlice,
+  feedSlice,
+  tradesSlice,
+  ticketsSlice,
+  notificationsSlice,
+);
+
+/** @typedef {ReturnType<typeof slices>} State */
+
+const USER_CHANGES = [signedIn.type, signedOut.type];
+
+/** @type {Reducer<State>} */
+function reducer(state, action) {
+  if (USER_CHANGES.includes(action.type)) return slices({ session: state?.session }, action);
+  return slices(cacheRestored.match(action) ? { ...state, ...action.payload } : state, action);
+}
+
+/** @returns {SagaIterator} */
+function* rootSaga() {
+  yield fork(serveSignIn);
+  const forOneUser = [serveRequests, serveTokens, servePolling, serveCache];
+  // Starting these afresh drops every reply that was on its way to the last user.
+  while (true) yield race([all(forOneUser.map((saga) => call(saga))), take(USER_CHANGES)]);
+}
+
+/** `start` launches the app, and gives a function that stops all its work. */
+export function createStore() {
+  const sagas = createSagaMiddleware();
+  const store = configureStore({ reducer, middleware: () => new Tuple(sagas), devTools: false });
+  function start() {
+    const task = sagas.run(rootSaga);
+    return () => task.cancel();
+  }
+  return { store, start };
+}

@@ -1,0 +1,115 @@
+import { useState } from 'react';
+import { formatMoney } from '../../../domain/money.js';
+import { Badge } from '../../components/Badge';
+import { Button, ButtonRow } from '../../components/Button';
+import { CardBadges } from '../../components/CardSummary';
+import { Fact, Panel, Stack } from '../../components/Layout';
+import { Screen } from '../../components/Screen';
+import { ConfirmSheet } from '../../components/Sheet';
+import { Pending, StaleBanner } from '../../components/States';
+import { Text } from '../../components/Text';
+import { setLine } from '../../components/wording/cards';
+import { readCard, removeCard, selectCard } from '../../redux/cards';
+import { useAccount, useRead, useSelect, useSend } from '../../redux/hooks';
+import { selectTrade } from '../../redux/trades';
+import { SlabCarousel } from './SlabCarousel';
+
+/** @import { Card } from '../../../domain/types.js' */
+/** @import { AnyCard } from '../../components/CardSummary' */
+/** @import { ScreenProps } from '../../Navigation' */
+
+/** @param {{card: AnyCard, isOwn?: boolean}} props */
+function CardFacts({ card, isOwn }) {
+  const value = card.declaredValueCents;
+  return (
+    <>
+      <SlabCarousel card={card} />
+      <Stack gap="sm">
+        <Text variant={card.player.length > 60 ? 'strong' : 'title'} role="heading" aria-level={2}>
+          {card.player}
+        </Text>
+        <Text tone="muted">{setLine(card)}</Text>
+        {card.lookupVerified && <Badge label="Cert found" icon="checkmark-circle" tone="good" />}
+        <CardBadges card={card} />
+        {!card.lookupVerified && (
+          <Text variant="small" tone="muted">
+            {`${card.grader}'s records could not be reached, so the owner typed these details in. The hub checks them in a trade.`}
+          </Text>
+        )}
+      </Stack>
+      <Panel>
+        <Fact label="Declared value" value={value ? formatMoney(value) : 'Not set'} />
+        <Fact label="Grade" value={card.grade} />
+        <Fact label="Grader" value={card.grader} />
+        <Fact label="Cert number" value={card.certNumber} />
+        <Fact label="Owner" value={isOwn ? 'You' : card.ownerName} />
+        {isOwn && <Fact label="Open to trade" value={card.tradeOpen ? 'Yes' : 'No'} />}
+      </Panel>
+    </>
+  );
+}
+
+/**
+ * Opened from a trade, it shows the card as the offer remembers it.
+ * @param {ScreenProps<'Card'>} props
+ */
+export function CardDetail({ navigation, route }) {
+  const { cardId, tradeId } = route.params;
+  const send = useSend();
+  const account = useAccount();
+  const [isRemoving, setRemoving] = useState(false);
+  const snapshot = useSelect((state) =>
+    selectTrade(state, tradeId ?? '')?.currentOffer.cards.find(({ id }) => id === cardId),
+  );
+  const read = useRead(snapshot ? null : readCard(cardId));
+  const card = useSelect((state) => selectCard(state, cardId));
+
+  if (snapshot) {
+    return (
+      <Screen>
+        <CardFacts card={snapshot} />
+      </Screen>
+    );
+  }
+  if (!card || read.failure?.code === 'not_found') return <Pending read={read} />;
+  const isOwn = card.ownerId === account.id;
+
+  /** @param {Card} card */
+  function actionsFor(card) {
+    const { lockedTradeId } = card;
+    if (isOwn && lockedTradeId) {
+      const open = () => navigation.navigate('Trade', { tradeId: lockedTradeId });
+      return <Button label="View its trade" onPress={open} />;
+    }
+    if (!account.canTrade || lockedTradeId) return null;
+    if (!isOwn) {
+      const propose = () => navigation.navigate('Builder', { card });
+      return <Button kind="primary" label="Propose trade" onPress={propose} />;
+    }
+    return (
+      <ButtonRow
+        buttons={[
+          { kind: 'danger', label: 'Remove', onPress: () => setRemoving(true) },
+          { label: 'Edit', onPress: () => navigation.navigate('EditCard', { card }) },
+        ]}
+      />
+    );
+  }
+
+  return (
+    <Screen banner={<StaleBanner read={read} />} footer={actionsFor(card)}>
+      <CardFacts card={card} isOwn={isOwn} />
+      {isRemoving && (
+        <ConfirmSheet
+          danger
+          title="Remove this card?"
+          text="Any open offer that holds it is withdrawn, and its cert number can be registered again."
+          confirmLabel="Remove card"
+          onConfirm={() => send(removeCard(cardId))}
+          onDone={() => navigation.goBack()}
+          onClose={() => setRemoving(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import { parseProfile } from '../../domain/profile.js';
+import { Notice } from '../components/Notice';
+import { PayoutEmailField, ProfileFields, profileValues } from '../components/ProfileFields';
+import { Screen, Submit } from '../components/Screen';
+import { Pending } from '../components/States';
+import { useRuledForm } from '../components/useRuledForm';
+import { useSend } from '../redux/hooks';
+import { saveProfile, useProfile } from '../redux/profile';
+
+/** @import { User } from '../../domain/types.js' */
+/** @import { ScreenProps } from '../Navigation' */
+
+/** @param {{user: User, onSaved: () => void}} props */
+function ProfileForm({ user, onSaved }) {
+  const send = useSend();
+  const defaultValues = { ...profileValues(user), payoutEmail: user.payoutEmail ?? '' };
+  const form = useRuledForm({
+    defaultValues,
+    parse: parseProfile,
+    send: (changes) => send(saveProfile(changes)),
+    onSaved,
+  });
+  const withAddress = Boolean(defaultValues.shipAddress);
+  return (
+    <Screen footer={<Submit form={form} label="Save" />}>
+      <ProfileFields control={form.control} withAddress={withAddress} />
+      {withAddress && (
+        <>
+          <Notice text="A trade that you have paid for keeps the address it had then. To change that one, ask Support." />
+          <PayoutEmailField control={form.control} name="payoutEmail" optional />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+/** @param {ScreenProps<'EditProfile'>} props */
+export function EditProfile({ navigation }) {
+  const { user, read } = useProfile();
+  if (!user) return <Pending read={read} />;
+  return <ProfileForm user={user} onSaved={() => navigation.goBack()} />;
+}

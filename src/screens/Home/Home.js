@@ -1,0 +1,124 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { SECOND } from '../../../domain/time.js';
+import { Badge, Count } from '../../components/Badge';
+import { IconButton } from '../../components/Button';
+import { Header } from '../../components/Header';
+import { Stack } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
+import { Footer } from '../../components/Screen';
+import { Segments } from '../../components/Segments';
+import { space } from '../../components/theme';
+import { fullDate } from '../../components/wording/time';
+import { useAccount, useList, useSelect } from '../../redux/hooks';
+import { notificationList } from '../../redux/notifications';
+import { useConfig, useProfile } from '../../redux/profile';
+import { Feed } from './Feed';
+import { HubQueue } from './HubQueue';
+import { Inbox } from './Inbox';
+import { MyCards } from './MyCards';
+import { Profile } from './Profile';
+import { Trades, useMovesDue } from './Trades';
+
+/** @import { ComponentType } from 'react' */
+/** @import { Role } from '../../../domain/types.js' */
+/** @import { IconName } from '../../components/Icon' */
+/** @import { ScreenProps } from '../../Navigation' */
+
+/** @typedef {Pick<ScreenProps<'Home'>, 'navigation'>} TabProps */
+
+/** @satisfies {Record<string, {label: string, icon: IconName, Content: ComponentType<TabProps>}>} */
+const TABS = {
+  feed: { label: 'Feed', icon: 'search', Content: Feed },
+  cards: { label: 'My Cards', icon: 'albums', Content: MyCards },
+  trades: { label: 'Trades', icon: 'swap-horizontal', Content: Trades },
+  hub: { label: 'Hub', icon: 'cube', Content: HubQueue },
+  inbox: { label: 'Inbox', icon: 'chatbubbles', Content: Inbox },
+  profile: { label: 'Profile', icon: 'person', Content: Profile },
+};
+
+/** @type {Record<Role, (keyof typeof TABS)[]>} */
+const TABS_OF_ROLE = {
+  trader: ['feed', 'cards', 'trades', 'profile'],
+  operator: ['hub', 'inbox', 'profile'],
+  support: ['inbox', 'profile'],
+};
+
+/** @param {TabProps} props */
+function Bell({ navigation }) {
+  useList(notificationList(), 15 * SECOND);
+  const count = useSelect((state) => state.notifications.unreadCount);
+  return (
+    <IconButton
+      label={count ? `Notifications, ${count} unread` : 'Notifications'}
+      icon="notifications-outline"
+      onPress={() => navigation.navigate('Notifications')}
+    >
+      <Count corner count={count} />
+    </IconButton>
+  );
+}
+
+/** @param {ScreenProps<'Home'>} props */
+export function Home({ navigation }) {
+  useProfile();
+  const { role, purgeAt } = useAccount();
+  const isDemo = Boolean(useConfig()?.demo);
+  const { incoming, active } = useMovesDue();
+  const tabs = TABS_OF_ROLE[role];
+  const [firstTab] = tabs;
+  const [tab, setTab] = useState(firstTab);
+  const { label, Content } = TABS[tab];
+
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android' || tab === firstTab) return undefined;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        setTab(firstTab);
+        return true;
+      });
+      return () => subscription.remove();
+    }, [tab, firstTab]),
+  );
+
+  return (
+    <Stack gap="none" fill>
+      <Header title={label}>
+        {isDemo && (
+          <View>
+            <Badge label="Demo" icon="flask" tone="info" />
+          </View>
+        )}
+        <Bell navigation={navigation} />
+      </Header>
+      {purgeAt ? (
+        <View style={styles.notice}>
+          <Notice
+            tone="warn"
+            title="Your account is hidden"
+            text={`You can finish active trades and tickets. Your data is deleted on ${fullDate(purgeAt)}, or once they have settled.`}
+          />
+        </View>
+      ) : null}
+      <Content navigation={navigation} />
+      <Footer style={styles.footer}>
+        <Segments
+          label="Home"
+          value={tab}
+          onChange={setTab}
+          segments={tabs.map((value) => ({
+            ...TABS[value],
+            value,
+            count: value === 'trades' ? incoming + active : 0,
+          }))}
+        />
+      </Footer>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: space.lg, paddingBottom: space.md },
+  footer: { paddingHorizontal: space.sm, paddingTop: space.sm },
+});

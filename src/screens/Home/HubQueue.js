@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { SECOND } from '../../../domain/time.js';
+import { Badge } from '../../components/Badge';
+import { Row, Stack } from '../../components/Layout';
+import { ListRow } from '../../components/ListRow';
+import { PagedList } from '../../components/PagedList';
+import { SearchBox } from '../../components/SearchBox';
+import { Text } from '../../components/Text';
+import { OfferAtAGlance } from '../../components/TradeRow';
+import { timeAgo } from '../../components/wording/time';
+import { HUB_STEPS, TRADE_STATUSES } from '../../components/wording/trades';
+import { useList } from '../../redux/hooks';
+import { hubQueue } from '../../redux/hub';
+
+/** @import { TradeSummary } from '../../../domain/types.js' */
+
+/** @param {{trade: TradeSummary, onPress: () => void}} props */
+function QueueRow({ trade, onPress }) {
+  const codes = trade.parties.flatMap((party) => party.packageCode ?? []);
+  return (
+    <ListRow onPress={onPress}>
+      <Stack fill>
+        <Row spread gap="xs">
+          <Badge {...(trade.hubStep ? HUB_STEPS[trade.hubStep] : TRADE_STATUSES[trade.status])} />
+          <Text variant="small" tone="muted">
+            {timeAgo(trade.hubSince ?? trade.updatedAt)}
+          </Text>
+        </Row>
+        <OfferAtAGlance
+          offer={trade.currentOffer}
+          sides={trade.parties.map(({ id, displayName }) => ({ id, label: `${displayName}:` }))}
+        />
+        {codes.length > 0 && (
+          <Text variant="small" tone="muted" digits>
+            {`Package ${codes.length > 1 ? 'codes' : 'code'} ${codes.join(' · ')}`}
+          </Text>
+        )}
+      </Stack>
+    </ListRow>
+  );
+}
+
+/** @param {import('./Home').TabProps} props */
+export function HubQueue({ navigation }) {
+  const [q, setQ] = useState('');
+  const list = useList(hubQueue(q), 10 * SECOND);
+  return (
+    <PagedList
+      list={list}
+      toolbar={
+        <SearchBox
+          label="Find a box"
+          placeholder="Package code, tracking or cert"
+          onSearch={setQ}
+        />
+      }
+      empty={
+        q
+          ? {
+              icon: 'search-outline',
+              title: 'No box matches',
+              text: 'Enter the whole package code or tracking number, or the cert of a card inside.',
+            }
+          : {
+              icon: 'checkmark-done-outline',
+              title: 'The queue is clear',
+              text: 'Trades appear here, oldest work first, once both sides have paid.',
+            }
+      }
+      renderItem={(trade) => (
+        <QueueRow
+          trade={trade}
+          onPress={() => navigation.navigate('HubTrade', { tradeId: trade.id })}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { SECOND } from '../../../domain/time.js';
+import { TRADE_TABS } from '../../../domain/trade/statuses.js';
+import { PagedList } from '../../components/PagedList';
+import { Segments } from '../../components/Segments';
+import { TradeRow } from '../../components/TradeRow';
+import { useAccount, useList, useRead, useSelect } from '../../redux/hooks';
+import { readPage } from '../../redux/lists';
+import { countMovesDue, tradeList } from '../../redux/trades';
+
+/** @import { TradeTab } from '../../../domain/types.js' */
+
+/** @type {Record<TradeTab, {label: string, title: string, text: string}>} */
+const TABS = {
+  incoming: {
+    label: 'Incoming',
+    title: 'No offers to answer',
+    text: 'Open cards to trade in My Cards, and offers for them arrive here.',
+  },
+  outgoing: {
+    label: 'Outgoing',
+    title: 'No offers out',
+    text: 'Find a card in the Feed and propose a trade.',
+  },
+  active: {
+    label: 'Active',
+    title: 'No active trades',
+    text: 'Once an offer is accepted, follow it here from payment to delivery.',
+  },
+  closed: {
+    label: 'Closed',
+    title: 'No closed trades',
+    text: 'Trades that complete or end early are kept here.',
+  },
+};
+
+/** @param {TradeTab} tab */
+function useMovesDueIn(tab) {
+  const { id, role } = useAccount();
+  useRead(role === 'trader' ? readPage(tradeList(tab)) : null);
+  return useSelect((state) => countMovesDue(state, tab, id));
+}
+
+/** How many trades wait for the user, in the two tabs where one can. */
+export const useMovesDue = () => ({
+  incoming: useMovesDueIn('incoming'),
+  active: useMovesDueIn('active'),
+});
+
+/** @param {import('./Home').TabProps} props */
+export function Trades({ navigation }) {
+  const { id } = useAccount();
+  /** @type {Partial<Record<TradeTab, number>>} */
+  const due = useMovesDue();
+  const [tab, setTab] = useState(
+    /** @type {TradeTab} */ (due.active && !due.incoming ? 'active' : 'incoming'),
+  );
+  const list = useList(tradeList(tab), 10 * SECOND);
+  const segments = TRADE_TABS.map((value) => ({
+    value,
+    label: TABS[value].label,
+    count: due[value],
+  }));
+  return (
+    <PagedList
+      list={list}
+      toolbar={<Segments label="Trades" segments={segments} value={tab} onChange={setTab} />}
+      empty={{ icon: 'swap-horizontal-outline', ...TABS[tab] }}
+      renderItem={(trade) => (
+        <TradeRow
+          trade={trade}
+          viewerId={id}
+          onPress={() => navigation.navigate('Trade', { tradeId: trade.id })}
+        />
+      )}
+    />
+  );
+}

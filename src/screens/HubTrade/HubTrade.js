@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { Headline } from '../../components/Headline';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { Pending, StaleBanner } from '../../components/States';
+import { Timeline } from '../../components/Timeline';
+import { END_REASONS, HUB_STEPS } from '../../components/wording/trades';
+import { useTrade } from '../../redux/trades';
+import { Money } from './Money';
+import { Package } from './Package';
+import { StepSheet } from './StepSheet';
+
+/** @import { HubStep } from '../../../domain/types.js' */
+/** @import { Step } from './StepSheet' */
+
+/** @type {Record<HubStep, string>} */
+const GUIDANCE = {
+  receive: 'Match the code in each box, and mark it received. It needs no tracking entered.',
+  check: 'Compare each slab with its cert and look at its condition. Then pass or fail it.',
+  ship_out: 'Every card has passed. Pack each side for its new owner, insured for the value shown.',
+  complete: 'Confirm once every parcel has been delivered.',
+  return: 'The trade is off. Send each package back to its sender.',
+  await_late_package:
+    'The trade is off, and a package is still on its way. Receive it, or record that it never arrived.',
+  settle: 'PayPal could not finish moving this money.',
+};
+
+const MAIN_STEPS = /** @type {const} */ ([
+  ['ship_out', 'Ship out'],
+  ['complete', 'Confirm delivery'],
+]);
+
+/** @param {import('../../Navigation').ScreenProps<'HubTrade'>} props */
+export function HubTrade({ navigation, route }) {
+  const { trade, read } = useTrade(route.params.tradeId);
+  const [step, setStep] = useState(/** @type {Step | null} */ (null));
+  if (!trade?.isWhole) return <Pending read={read} />;
+
+  const { hubStep, endReason, endNote, transfers } = trade;
+  const hub = { trade, onStep: setStep };
+  const [action, label] = MAIN_STEPS.find(([name]) => trade.actions.includes(name)) ?? [];
+  return (
+    <Screen
+      banner={<StaleBanner read={read} loadedAt={trade.loadedAt} />}
+      footer={
+        action &&
+        label && <Button kind="primary" label={label} onPress={() => setStep({ action })} />
+      }
+    >
+      <Headline
+        trade={trade}
+        title={hubStep ? HUB_STEPS[hubStep].label : 'Nothing for the hub to do'}
+        text={hubStep ? GUIDANCE[hubStep] : undefined}
+      />
+      {endReason && (
+        <Notice tone="warn" text={[END_REASONS[endReason], endNote].filter(Boolean).join('\n')} />
+      )}
+      <Money
+        {...hub}
+        title="Stuck money"
+        transfers={transfers.filter(({ remedies }) => remedies.length > 0)}
+      />
+      {trade.parties.map((party) => (
+        <Package
+          key={party.id}
+          {...hub}
+          party={party}
+          onOpenTicket={(ticketId) => navigation.navigate('Ticket', { ticketId })}
+        />
+      ))}
+      <Money
+        {...hub}
+        title="Money"
+        transfers={transfers.filter(({ remedies }) => remedies.length === 0)}
+      />
+      <Timeline trade={trade} />
+      {trade.actions.includes('cancel') && (
+        <Button
+          kind="danger"
+          label="Cancel this trade"
+          onPress={() => setStep({ action: 'cancel' })}
+        />
+      )}
+      {step && <StepSheet trade={trade} step={step} onClose={() => setStep(null)} />}
+    </Screen>
+  );
+}

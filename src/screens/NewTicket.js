@@ -1,0 +1,119 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { MAX_MESSAGE_LENGTH, parseTicket, TOPICS } from '../../domain/tickets.js';
+import { viewpoint } from '../../domain/trade/viewpoint.js';
+import { Button } from '../components/Button';
+import { RowGroup } from '../components/Layout';
+import { LinkRow } from '../components/ListRow';
+import { Notice } from '../components/Notice';
+import { PagedList } from '../components/PagedList';
+import { Screen, Submit } from '../components/Screen';
+import { ChoiceField } from '../components/Segments';
+import { Sheet } from '../components/Sheet';
+import { Labelled, TextField } from '../components/TextField';
+import { TradeRow } from '../components/TradeRow';
+import { useRuledForm } from '../components/useRuledForm';
+import { TOPIC_LABELS } from '../components/wording/tickets';
+import { sideInWords } from '../components/wording/trades';
+import { useAccount, useList, useSelect, useSend } from '../redux/hooks';
+import { openTicket } from '../redux/tickets';
+import { allTrades, selectTrade } from '../redux/trades';
+
+/** @import { Control } from 'react-hook-form' */
+
+/** @typedef {{topic: string, tradeId: string, body: string}} TicketValues */
+
+const TOPIC_CHOICES = TOPICS.map((value) => ({ value, label: TOPIC_LABELS[value] }));
+
+/** @param {{onPick: (tradeId: string) => void, onClose: () => void}} props */
+function TradePicker({ onPick, onClose }) {
+  const { id } = useAccount();
+  const list = useList(allTrades());
+  return (
+    <Sheet
+      tall
+      title="Which trade?"
+      onClose={onClose}
+      footer={<Button label="No trade" onPress={() => onPick('')} />}
+    >
+      <PagedList
+        list={list}
+        empty={{
+          icon: 'swap-horizontal-outline',
+          title: 'No trades yet',
+          text: 'Send the ticket without one.',
+        }}
+        renderItem={(trade) => (
+          <TradeRow trade={trade} viewerId={id} onPress={() => onPick(trade.id)} />
+        )}
+      />
+    </Sheet>
+  );
+}
+
+/** @param {{control: Control<TicketValues>}} props */
+function TradeField({ control }) {
+  const { id } = useAccount();
+  const { field, fieldState } = useController({ control, name: 'tradeId' });
+  const [isPicking, setPicking] = useState(false);
+  const trade = useSelect((state) => selectTrade(state, field.value));
+  const other = trade && viewpoint(trade, id).other;
+  return (
+    <Labelled label="Trade" aside="Optional" error={fieldState.error?.message}>
+      <RowGroup>
+        <LinkRow
+          icon="swap-horizontal"
+          label={other ? `Trade with ${other.displayName}` : 'Link a trade'}
+          detail={other && `For ${sideInWords(trade.currentOffer, other.id)}`}
+          onPress={() => setPicking(true)}
+        />
+      </RowGroup>
+      {isPicking && (
+        <TradePicker
+          onClose={() => setPicking(false)}
+          onPick={(tradeId) => {
+            field.onChange(tradeId);
+            setPicking(false);
+          }}
+        />
+      )}
+    </Labelled>
+  );
+}
+
+/** @param {import('../Navigation').ScreenProps<'NewTicket'>} props */
+export function NewTicket({ navigation, route }) {
+  const { tradeId = '', cert } = route.params;
+  const send = useSend();
+  /** @type {TicketValues} */
+  const defaultValues = { topic: tradeId ? 'trade' : cert ? 'account' : '', tradeId, body: '' };
+  const form = useRuledForm({
+    defaultValues,
+    parse(values) {
+      const { topic, body } = parseTicket(values);
+      return { topic, body, tradeId: values.tradeId || undefined, ...cert };
+    },
+    send: (ticket) => send(openTicket(ticket)),
+    onSaved: ({ id }) => navigation.replace('Ticket', { ticketId: id }),
+  });
+  const { control } = form;
+  return (
+    <Screen footer={<Submit form={form} label="Send" />}>
+      {cert && (
+        <Notice
+          title={`${cert.grader} cert ${cert.certNumber}`}
+          text="This cert is already registered. Tell us how you came by the card, and we will look into it."
+        />
+      )}
+      <ChoiceField control={control} name="topic" label="Topic" choices={TOPIC_CHOICES} />
+      {!cert && <TradeField control={control} />}
+      <TextField
+        control={control}
+        name="body"
+        label="Message"
+        multiline
+        limit={MAX_MESSAGE_LENGTH}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,136 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { MAX_MESSAGE_LENGTH, parseMessage } from '../../../domain/tickets.js';
+import { SECOND } from '../../../domain/time.js';
+import { Badge } from '../../components/Badge';
+import { Button, ButtonRow } from '../../components/Button';
+import { CardSummary } from '../../components/CardSummary';
+import { Panel, Row, Section, Stack } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
+import { Screen, Submit } from '../../components/Screen';
+import { ConfirmSheet } from '../../components/Sheet';
+import { Pending, StaleBanner } from '../../components/States';
+import { Text } from '../../components/Text';
+import { TextField } from '../../components/TextField';
+import { useRuledForm } from '../../components/useRuledForm';
+import { TICKET_STATUSES, ticketTitle } from '../../components/wording/tickets';
+import { useAccount, useRead, useSelect, useSend } from '../../redux/hooks';
+import { closeTicket, readTicket, releaseCert, replyToTicket } from '../../redux/tickets';
+import { Message } from './Message';
+
+/** @import { Ticket, TicketMessage } from '../../../domain/types.js' */
+
+/**
+ * For staff: who holds the cert that the ticket disputes.
+ * @param {{ticket: Ticket}} props
+ */
+function Registration({ ticket: { id, disputedCard: card, actions } }) {
+  const send = useSend();
+  const [isAsking, setAsking] = useState(false);
+  if (!card) return <Notice tone="good" text="Nobody holds this cert now. It can be registered." />;
+  return (
+    <Section title="Current registration">
+      <Panel>
+        <CardSummary card={card} note={`Held by ${card.ownerName}`} />
+        {actions.includes('release') && (
+          <Button kind="danger" label="Release cert" onPress={() => setAsking(true)} />
+        )}
+      </Panel>
+      {isAsking && (
+        <ConfirmSheet
+          danger
+          title="Release this cert?"
+          text={`The card is removed from ${card.ownerName}'s collection, and they are told. Anyone can then register it.`}
+          confirmLabel="Release"
+          onConfirm={() => send(releaseCert(card.id, id))}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </Section>
+  );
+}
+
+/** @param {import('../../Navigation').ScreenProps<'Ticket'>} props */
+export function TicketThread({ navigation, route }) {
+  const { ticketId } = route.params;
+  const send = useSend();
+  const account = useAccount();
+  const read = useRead(readTicket(ticketId), 5 * SECOND);
+  const ticket = useSelect((state) => state.tickets.threads[ticketId]);
+  const [isClosing, setClosing] = useState(false);
+  const form = useRuledForm({
+    defaultValues: { body: '' },
+    parse: parseMessage,
+    send: (message) => send(replyToTicket(ticketId, message)),
+    onSaved: () => void form.reset(),
+  });
+  if (!ticket) return <Pending read={read} />;
+
+  const { tradeId, actions } = ticket;
+  const isOwn = ticket.userId === account.id;
+  const mayReply = actions.includes('reply');
+  const tradeScreen = account.role === 'operator' && !isOwn ? 'HubTrade' : 'Trade';
+  /** @param {TicketMessage} message */
+  const authorOf = ({ authorId, fromStaff }) =>
+    authorId === account.id ? 'You' : fromStaff ? 'Support' : ticket.userName;
+
+  return (
+    <Screen
+      followEnd={mayReply}
+      banner={<StaleBanner read={read} />}
+      footer={mayReply && <Submit form={form} label="Send" />}
+    >
+      <Stack>
+        <Row spread gap="sm">
+          <Text variant="heading" role="heading" aria-level={2}>
+            {ticketTitle(ticket)}
+          </Text>
+          <Badge {...TICKET_STATUSES[ticket.status]} />
+        </Row>
+        <ButtonRow
+          buttons={[
+            tradeId
+              ? {
+                  label: 'View trade',
+                  onPress: () => navigation.navigate(tradeScreen, { tradeId }),
+                }
+              : null,
+            actions.includes('close') && { label: 'Close ticket', onPress: () => setClosing(true) },
+          ]}
+        />
+      </Stack>
+      {ticket.certNumber && !isOwn ? <Registration ticket={ticket} /> : null}
+      <Stack role="log" style={styles.thread}>
+        {ticket.messages.map((message) => (
+          <Message
+            key={message.id}
+            message={message}
+            author={authorOf(message)}
+            isOwn={message.authorId === account.id}
+          />
+        ))}
+      </Stack>
+      {ticket.status === 'closed' && <Notice text="This ticket is closed." />}
+      {(mayReply || form.isDirty) && (
+        <TextField
+          control={form.control}
+          name="body"
+          label="Reply"
+          multiline
+          limit={MAX_MESSAGE_LENGTH}
+        />
+      )}
+      {isClosing && (
+        <ConfirmSheet
+          title="Close this ticket?"
+          text="Nobody will be able to reply to it."
+          confirmLabel="Yes, close it"
+          onConfirm={() => send(closeTicket(ticketId))}
+          onClose={() => setClosing(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ thread: { flexGrow: 1 } });

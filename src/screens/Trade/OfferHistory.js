@@ -1,0 +1,69 @@
+import { formatMoney } from '../../../domain/money.js';
+import { offerChanges } from '../../../domain/trade/viewpoint.js';
+import { Divider, Panel, Row, Section, Stack } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { cardNames, gradeLine } from '../../components/wording/cards';
+import { dateAndTime } from '../../components/wording/time';
+import { sideInWords } from '../../components/wording/trades';
+
+/** @import { CardSnapshot, Offer, Trade } from '../../../domain/types.js' */
+
+/** @typedef {(partyId: string | null) => string} NameOf */
+
+/**
+ * @param {Offer} before
+ * @param {Offer} offer
+ * @param {NameOf} nameOf
+ */
+function changesInWords(before, offer, nameOf) {
+  const { added, removed, cashChanged } = offerChanges(before, offer);
+  /** @param {Offer} terms */
+  const cash = ({ cashCents, cashPayerId }) =>
+    cashCents ? `${formatMoney(cashCents)} from ${nameOf(cashPayerId)}` : 'none';
+  /** @param {CardSnapshot} card */
+  const named = (card) => `${cardNames([card])}, ${gradeLine(card)}, from ${nameOf(card.ownerId)}`;
+  const changes = [
+    ...added.map((card) => `Added: ${named(card)}`),
+    ...removed.map((card) => `Removed: ${named(card)}`),
+    ...(cashChanged ? [`Cash: was ${cash(before)}, now ${cash(offer)}`] : []),
+  ];
+  return changes.length > 0 ? changes : ['Same cards and cash'];
+}
+
+/**
+ * Every offer, newest first, each saying what it changed.
+ * @param {{trade: Trade, nameOf: NameOf}} props
+ */
+export function OfferHistory({ trade: { offers, parties }, nameOf }) {
+  if (offers.length < 2) return null;
+  const entries = offers.map((offer, index) => ({
+    offer,
+    lines:
+      index > 0
+        ? changesInWords(offers[index - 1], offer, nameOf)
+        : parties.map(({ id }) => `From ${nameOf(id)}: ${sideInWords(offer, id)}`),
+  }));
+  return (
+    <Section title="Offer history">
+      <Panel>
+        {entries.reverse().map(({ offer, lines }, place) => (
+          <Stack key={offer.id}>
+            {place > 0 && <Divider />}
+            <Stack gap="xs">
+              <Row spread gap="none">
+                <Text variant="label">{`Version ${offer.version}, by ${nameOf(offer.authorId)}`}</Text>
+                <Text variant="small" tone="muted">
+                  {dateAndTime(offer.createdAt)}
+                </Text>
+              </Row>
+              <Text variant="small" tone="muted">
+                {lines.join('\n')}
+              </Text>
+              {offer.note && place > 0 ? <Text variant="small">{`“${offer.note}”`}</Text> : null}
+            </Stack>
+          </Stack>
+        ))}
+      </Panel>
+    </Section>
+  );
+}

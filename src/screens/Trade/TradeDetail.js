@@ -1,0 +1,166 @@
+import { useState } from 'react';
+import { amountsFor, cardsSentBy } from '../../../domain/trade/amounts.js';
+import { isIn, PENDING, UNWOUND } from '../../../domain/trade/statuses.js';
+import { viewpoint } from '../../../domain/trade/viewpoint.js';
+import { Button, ButtonRow } from '../../components/Button';
+import { Costs } from '../../components/Costs';
+import { DealColumns } from '../../components/DealColumns';
+import { Headline } from '../../components/Headline';
+import { Panel, RowGroup, Section, Stack } from '../../components/Layout';
+import { LinkRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { isOffline, Pending, StaleBanner } from '../../components/States';
+import { Text } from '../../components/Text';
+import { Timeline } from '../../components/Timeline';
+import { useAccount } from '../../redux/hooks';
+import { useTrade } from '../../redux/trades';
+import { AnswerSheet } from './AnswerSheet';
+import { OfferHistory } from './OfferHistory';
+import { storyOf } from './story';
+import { usePayPalReturn } from './usePayPalReturn';
+import { Aftermath, Standing } from './Whereabouts';
+
+/** @import { Party, TradeAction } from '../../../domain/types.js' */
+/** @import { ButtonProps } from '../../components/Button' */
+/** @import { Answer } from './AnswerSheet' */
+
+/**
+ * A party's view of a trade. Support sees the same page with names, and no buttons.
+ * @param {import('../../Navigation').ScreenProps<'Trade'>} props
+ */
+export function TradeDetail({ navigation, route }) {
+  const { tradeId } = route.params;
+  const account = useAccount();
+  const { trade, read } = useTrade(tradeId);
+  const paypal = usePayPalReturn(route.params, trade);
+  const [asked, setAsked] = useState(/** @type {Answer | null} */ (null));
+  if (!trade) return <Pending read={read} />;
+
+  const offer = trade.currentOffer;
+  const { own, other, isParty } = viewpoint(trade, account.id);
+  /** @param {string | null} id */
+  const nameOf = (id) => (id === account.id ? 'you' : (id === own.id ? own : other).displayName);
+
+  /** @type {Partial<Record<TradeAction, ButtonProps>>} */
+  const buttons = {
+    withdraw: { label: 'Withdraw', onPress: () => setAsked({ answer: 'withdraw', offer }) },
+    counter: { label: 'Counter', onPress: () => navigation.navigate('Builder', { offer }) },
+    accept: {
+      kind: 'primary',
+      label: 'Accept',
+      onPress: () => setAsked({ answer: 'accept', offer }),
+    },
+    pay: {
+      kind: 'primary',
+      label: 'Pay',
+      busy: paypal.isCapturing,
+      onPress: () => navigation.navigate('Payment', { tradeId }),
+    },
+    add_tracking: {
+      kind: 'primary',
+      label: 'Add tracking',
+      onPress: () => navigation.navigate('Shipping', { tradeId }),
+    },
+    edit_tracking: {
+      label: 'Edit tracking',
+      onPress: () => navigation.navigate('Shipping', { tradeId }),
+    },
+  };
+  const allowed = Object.entries(buttons)
+    .filter(([action]) => trade.actions.some((allowedAction) => allowedAction === action))
+    .map(([, button]) => button);
+
+  /**
+   * @param {Party} party
+   * @param {string} title
+   */
+  const side = ({ id, displayName }, title) => ({
+    title: isParty ? title : `${displayName} gives`,
+    cards: cardsSentBy(offer, id),
+    cashCents: amountsFor(offer, id).cashCents,
+  });
+
+  return (
+    <Screen
+      banner={<StaleBanner read={read} loadedAt={trade.loadedAt} />}
+      footer={allowed.length > 0 && <ButtonRow buttons={allowed} />}
+    >
+      <Stack>
+        <Headline
+          trade={trade}
+          urgent={trade.waitingOn.includes(account.id)}
+          {...storyOf(trade, account.id)}
+        />
+        {paypal.notice && <Notice {...paypal.notice} />}
+        {isParty && (
+          <Aftermath
+            trade={trade}
+            own={own}
+            onEditEmail={() => navigation.navigate('EditProfile')}
+          />
+        )}
+      </Stack>
+
+      <Section
+        title={`Offer by ${nameOf(offer.authorId)}`}
+        aside={<Text variant="caption" tone="muted">{`Version ${offer.version}`}</Text>}
+      >
+        <DealColumns
+          sides={[side(own, 'You give'), side(other, 'You get')]}
+          onOpen={({ id }) => navigation.navigate('Card', { cardId: id, tradeId })}
+        />
+        {offer.note ? (
+          <Panel>
+            <Text selectable>{`“${offer.note}”`}</Text>
+          </Panel>
+        ) : null}
+        {isParty && (!trade.endReason || (isIn(trade, UNWOUND) && own.paid)) && (
+          <Costs
+            deal={offer}
+            partyId={own.id}
+            totalLabel={own.paid ? 'You paid' : undefined}
+            withPayout={trade.tab !== 'closed'}
+          />
+        )}
+        {trade.actions.includes('decline') && (
+          <Button
+            kind="danger"
+            label="Decline"
+            onPress={() => setAsked({ answer: 'decline', offer })}
+          />
+        )}
+      </Section>
+
+      <Timeline trade={trade} />
+      <Standing
+        trade={trade}
+        parties={[own, other].map((party) => ({
+          party,
+          name: party.id === account.id ? 'You' : party.displayName,
+          whose: party.id === account.id ? 'Your' : `${party.displayName}'s`,
+        }))}
+      />
+      <OfferHistory trade={trade} nameOf={nameOf} />
+      {isParty && (
+        <RowGroup>
+          <LinkRow
+            icon="help-buoy-outline"
+            label="Get help with this trade"
+            onPress={() => navigation.navigate('NewTicket', { tradeId })}
+          />
+        </RowGroup>
+      )}
+
+      {asked && isIn(trade, PENDING) && (
+        <AnswerSheet
+          {...asked}
+          ownId={own.id}
+          otherId={other.id}
+          warning={read.failure && isOffline(read.failure) ? read.failure : null}
+          onClose={() => setAsked(null)}
+        />
+      )}
+    </Screen>
+  );
+}

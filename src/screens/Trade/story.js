@@ -1,0 +1,155 @@
+// A trade's state, and who is looking, decide the words at the top of the screen.
+import { formatMoney } from '../../../domain/money.js';
+import { amountsFor } from '../../../domain/trade/amounts.js';
+import { viewpoint } from '../../../domain/trade/viewpoint.js';
+import { END_REASONS } from '../../components/wording/trades';
+
+/** @import { Custody, Party, Trade, TradeStatus, Transfer } from '../../../domain/types.js' */
+/** @import { NoticeProps } from '../../components/Notice' */
+
+/** @typedef {{title: string, text?: string}} Story */
+/** @typedef {(view: {trade: Trade, own: Party, them: string, isMyMove: boolean}) => Story} Teller */
+
+/** @type {Teller} */
+const offer = ({ them, isMyMove }) =>
+  isMyMove
+    ? { title: 'Your move', text: `Accept, counter or decline ${them}'s offer.` }
+    : { title: `Waiting for ${them}`, text: 'They can accept, counter or decline your offer.' };
+
+/** @type {Teller} */
+function payment({ trade, own, them, isMyMove }) {
+  const total = formatMoney(amountsFor(trade.currentOffer, own.id).totalCents);
+  if (isMyMove) {
+    return {
+      title: `Your move: pay ${total}`,
+      text: 'The cards are locked. Once you have both paid, they can ship.',
+    };
+  }
+  if (own.paid) {
+    return {
+      title: `Waiting for ${them}`,
+      text: `You have paid. If they don't pay in time, your ${total} is refunded.`,
+    };
+  }
+  return {
+    title: 'PayPal is confirming your payment',
+    text: 'There is nothing more to do. This page will update.',
+  };
+}
+
+/** @type {Teller} */
+function inbound({ trade, own, them, isMyMove }) {
+  if (isMyMove) {
+    return {
+      title: 'Your move: ship to the hub',
+      text: 'You have both paid. Post your cards and add the tracking number.',
+    };
+  }
+  if (trade.waitingOn.length > 0) {
+    const mine = own.custody === 'none' ? 'You have nothing to ship.' : 'Your part is done.';
+    return { title: `Waiting for ${them}`, text: `${mine} They still have to ship their cards.` };
+  }
+  return { title: 'On the way to the hub', text: 'We will tell you when each package arrives.' };
+}
+
+/**
+ * @param {string} title
+ * @returns {Teller}
+ */
+const ending =
+  (title) =>
+  ({ trade }) => ({ title, text: trade.endReason ? END_REASONS[trade.endReason] : undefined });
+
+/** @type {Record<TradeStatus, Teller>} */
+const TELLERS = {
+  proposed: offer,
+  countered: offer,
+  accepted: payment,
+  awaiting_payment: payment,
+  awaiting_shipment: inbound,
+  in_transit_to_hub: inbound,
+  authenticating: () => ({
+    title: "The hub's move",
+    text: 'Every card has arrived, and is being checked against its cert.',
+  }),
+  shipping_out: () => ({
+    title: 'Authenticated and on the way',
+    text: 'Every card passed. The trade completes once the hub confirms delivery.',
+  }),
+  completed: ({ trade, own, them }) => ({
+    title: `You traded with ${them}`,
+    text: trade.currentOffer.cards.some(({ ownerId }) => ownerId !== own.id)
+      ? 'Your new cards are in My Cards.'
+      : 'Your cards are with their new owner.',
+  }),
+  declined: ending('No deal'),
+  withdrawn: ending('No deal'),
+  cancelled: ending('This trade is off'),
+  failed_auth: ending('This trade is off'),
+};
+
+/**
+ * @param {Trade} trade
+ * @param {string} viewerId
+ * @returns {Story}
+ */
+export function storyOf(trade, viewerId) {
+  const { own, other, isParty } = viewpoint(trade, viewerId);
+  if (!isParty) {
+    const waitingFor = trade.parties.filter(({ id }) => trade.waitingOn.includes(id));
+    const waiting = waitingFor.map(({ displayName }) => displayName).join(' and ');
+    return {
+      title: `${own.displayName} and ${other.displayName}`,
+      text: waiting
+        ? `Waiting for ${waiting}.`
+        : trade.endReason
+          ? END_REASONS[trade.endReason]
+          : undefined,
+    };
+  }
+  const isMyMove = trade.waitingOn.includes(viewerId);
+  return TELLERS[trade.status]({ trade, own, them: other.displayName, isMyMove });
+}
+
+/**
+ * Where a party's cards are, after a trade has been called off.
+ * @type {Record<Custody, string | null>}
+ */
+export const CARDS_AFTER_ENDING = {
+  none: null,
+  forwarded: null,
+  with_sender: 'Your cards are unlocked. Do not ship them.',
+  tracked:
+    'Your cards are on their way to the hub, which will send them back. They stay locked until then.',
+  at_hub: 'Your cards are safe at the hub, which will send them back. They stay locked until then.',
+  returned: 'The hub has shipped your cards back to you. They are unlocked, and closed to trade.',
+  never_arrived:
+    'Your package never reached the hub. Claim on its insurance with the carrier; Support can help.',
+};
+
+/**
+ * @param {Transfer} transfer A refund or a payout.
+ * @returns {NoticeProps}
+ */
+export function transferStory({ kind, state, amountCents }) {
+  const yours = `Your ${kind} of ${formatMoney(amountCents)}`;
+  /** @type {NoticeProps} */
+  const underWay = { icon: 'time', text: `${yours} is on its way through PayPal.` };
+  const afterFailure =
+    kind === 'payout'
+      ? 'Check your payout email and save it, and we will send it again.'
+      : 'The hub has been told, and will put it right.';
+  /** @type {Record<Transfer['state'], NoticeProps>} */
+  const stories = {
+    open: underWay,
+    pending: underWay,
+    succeeded: { tone: 'good', text: `${yours} has been sent to your PayPal account.` },
+    settled_outside: { tone: 'good', text: `${yours} was settled outside the app.` },
+    unclaimed: {
+      tone: 'warn',
+      text: `${yours} is unclaimed. Sign in to PayPal with your payout email to claim it.`,
+    },
+    failed: { tone: 'warn', text: `${yours} failed, and is still owed to you. ${afterFailure}` },
+  };
+  return stories[state];
+}

@@ -1,0 +1,48 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useAction } from '../../components/useAction';
+import { useSend } from '../../redux/hooks';
+import { capturePayment } from '../../redux/trades';
+
+/** @import { Trade } from '../../../domain/types.js' */
+/** @import { NoticeProps } from '../../components/Notice' */
+/** @import { Routes } from '../../Navigation' */
+
+/**
+ * Coming back from PayPal proves nothing, so this asks the server to capture, and words the result.
+ * @param {Routes['Trade']} params A new object for each return.
+ * @param {Trade | undefined} trade
+ * @returns {{isCapturing: boolean, notice: NoticeProps | null}}
+ */
+export function usePayPalReturn(params, trade) {
+  const send = useSend();
+  const { run, busy, failure } = useAction(() => send(capturePayment(params.tradeId)));
+  const capture = useEffectEvent(run);
+  useEffect(() => {
+    if (params.paypal === 'return') capture();
+  }, [params]);
+
+  /** @returns {NoticeProps | null} */
+  function notice() {
+    if (!trade?.actions.includes('pay')) return null;
+    if (busy) return { icon: 'time', text: 'Confirming your payment with PayPal…' };
+    if (params.paypal === 'cancel') {
+      return { text: 'You left PayPal before approving. Nothing was charged.' };
+    }
+    if (failure) {
+      return {
+        tone: 'warn',
+        title: "We couldn't confirm your payment",
+        text: `${failure.message} If you approved it, we will finish it for you.`,
+        action: { label: 'Check again', onPress: run },
+      };
+    }
+    if (trade.payments.at(-1)?.status !== 'failed') return null;
+    return {
+      tone: 'bad',
+      title: 'Your payment did not go through',
+      text: 'Nothing was charged. Pay again, with another card or account if PayPal declined it.',
+    };
+  }
+
+  return { isCapturing: busy, notice: notice() };
+}
