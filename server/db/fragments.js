@@ -13,3 +13,17 @@ export const anyOf = (values) => sql`any(${values})`;
  * @type {import('kysely').RawBuilder<string>}
  */
 export const nextPosition = sql`nextval('activity')`;
+
+/**
+ * Any number of rows as a table, in one parameter for each column.
+ * @template {object} Row
+ * @param {Row[]} rows
+ * @param {{[Column in keyof Row]?: string}} types Each column's type in SQL, in order.
+ */
+export function recordsOf(rows, types) {
+  const names = /** @type {(keyof Row & string)[]} */ (Object.keys(types));
+  const columns = names.map(
+    (name) => sql`${rows.map((row) => row[name] ?? null)}::${sql.raw(`${types[name]}[]`)}`,
+  );
+  return sql`(select * from unnest(${sql.join(columns)}) as given (${sql.join(names.map((name) => sql.ref(name)))}))`;
+}

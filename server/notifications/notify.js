@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { recordsOf } from '../db/fragments.js';
 
 /** @import { Context } from '../context.js' */
 /** @typedef {Pick<import('../db/tables.js').Row<'notifications'>, 'kind'> & {tradeId?: string, ticketId?: string, cert?: string, dueAt?: Date | null}} Notice */
@@ -9,11 +10,16 @@ import { sql } from 'kysely';
  */
 export async function notify(tx, notices) {
   if (notices.length === 0) return;
-  const createdAt = tx.now();
-  await tx.db
-    .insertInto('notifications')
-    .values(notices.map((notice) => ({ ...notice, createdAt })))
-    .execute();
+  const rows = recordsOf(notices, {
+    userId: 'uuid',
+    kind: 'text',
+    tradeId: 'uuid',
+    ticketId: 'uuid',
+    cert: 'text',
+    dueAt: 'timestamptz',
+  });
+  await sql`insert into notifications (user_id, kind, trade_id, ticket_id, cert, due_at, created_at)
+    select *, ${tx.now()}::timestamptz from ${rows} as notice`.execute(tx.db);
 }
 
 /**

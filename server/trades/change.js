@@ -1,96 +1,78 @@
 // The one place that writes a trade's status. Commands, timers and payment results all come here.
 import { sql } from 'kysely';
 import { invalid } from '../../domain/refusal.js';
-import { hubStepFor, tabFor, waitingOn } from '../../domain/trade/moves.js';
-import { PENDING } from '../../domain/trade/statuses.js';
+import { waitingOn } from '../../domain/trade/moves.js';
+import { isIn, PENDING } from '../../domain/trade/statuses.js';
 import { isOverdue, requireAllowed, sideOf, transition } from '../../domain/trade/transition.js';
-import { anyOf, nextPosition } from '../db/fragments.js';
+import { anyOf } from '../db/fragments.js';
 import { inTransaction, lockUsers } from '../db/transaction.js';
-import { notify, notifyStaff } from '../notifications/notify.js';
+import { notify } from '../notifications/notify.js';
 import { handOverCards, lockCards, unlockCards } from './cardMoves.js';
 import { queuePayout, queueRefund } from './owedMoney.js';
 import { loadTrade, requireVisible, selectTrades } from './records.js';
+import { saveSides, saveSteps, saveTrades } from './writes.js';
 
 /** @import { Effect, TradeEvent } from '../../domain/trade/types.js' */
 /** @import { Caller, Context } from '../context.js' */
 /** @import { TradeRecord } from './records.js' */
-
-const STEPS_THAT_CALL_AN_OPERATOR = ['check', 'return', 'settle'];
-
-/**
- * Writes the trade's own row, with a new revision and its place in the hub's queue.
- * @param {Context} tx
- * @param {TradeRecord} trade
- * @param {string} [actorId]
- * @returns {Promise<TradeRecord>}
- */
-async function saveTrade(tx, trade, actorId) {
-  const hubStep = trade.needsOperator ? 'settle' : hubStepFor(trade);
-  const saved = await tx.db
-    .updateTable('trades')
-    .set((eb) => ({
-      status: trade.status,
-      currentOfferId: trade.offer.id,
-      dueAt: trade.dueAt,
-      endReason: trade.endReason,
-      endNote: trade.endNote,
-      revision: eb('revision', '+', 1),
-      updatedAt: tx.now(),
-      hubStep,
-      hubSince: hubStep && (trade.hubSince ?? tx.now()),
-      hubPosition: hubStep && (trade.hubPosition ?? nextPosition),
-    }))
-    .where('id', '=', trade.id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  if (hubStep && hubStep !== trade.hubStep && STEPS_THAT_CALL_AN_OPERATOR.includes(hubStep)) {
-    const except = [actorId, trade.proposerId, trade.recipientId];
-    await notifyStaff(tx, 'operator', { kind: 'hub_work', tradeId: trade.id }, except);
-  }
-  return { ...trade, ...saved };
-}
 
 /**
  * For a change to a locked trade's money or address that is no transition.
  * @param {Context} tx
  * @param {{id: string}} trade
  */
-export const saveMoneyChange = async (tx, { id }) => saveTrade(tx, await loadTrade(tx, id));
+export const saveMoneyChange = async (tx, { id }) => saveTrades(tx, [await loadTrade(tx, id)]);
 
 /**
  * @param {Context} tx
  * @param {TradeRecord} trade
+ * @param {Exclude<Effect, {type: 'notify'}>} effect
  */
-async function saveSides(tx, trade) {
-  const rows = trade.sides.map(({ userId, paid, custody }) => {
-    const tab = tabFor(trade, userId);
-    return sql`(${userId}::uuid, ${paid}::boolean, ${custody}, ${tab})`;
-  });
-  await sql`update trade_parties party
-    set paid = side.paid, custody = side.custody, tab = side.tab, position = ${nextPosition}
-    from (values ${sql.join(rows)}) as side (user_id, paid, custody, tab)
-    where party.trade_id = ${trade.id} and party.user_id = side.user_id`.execute(tx.db);
+async function carryOut(tx, trade, effect) {
+  if (effect.type === 'unlock_cards') await unlockCards(tx, trade, effect);
+  if (effect.type === 'hand_over_cards') await handOverCards(tx, trade);
+  if (effect.type === 'refund') await queueRefund(tx, trade, effect);
+  if (effect.type === 'payout') await queuePayout(tx, trade, effect);
+  if (effect.type === 'lock_cards') {
+    await lockCards(tx, trade);
+    const cardIds = trade.offer.cards.map((card) => card.id);
+    await voidTrades(tx, tradesHolding(tx, cardIds), { reason: 'card_locked' });
+  }
 }
 
 /**
  * @param {Context} tx
- * @param {TradeRecord} trade
- * @param {Effect[]} effects
+ * @param {{trade: TradeRecord, event: TradeEvent}[]} changes Each trade is locked by this transaction.
  */
-async function carryOut(tx, trade, effects) {
+async function applyEvents(tx, changes) {
+  const results = changes.map(({ trade, event }) => {
+    const result = transition(trade, event, tx.now());
+    return {
+      ...result,
+      trade: { ...trade, .../** @type {Partial<TradeRecord>} */ (result.trade) },
+    };
+  });
+  const trades = results.map(({ trade }) => trade);
+  await saveTrades(tx, trades, changes[0].event.actor?.id);
+  await saveSides(tx, trades);
+  await saveSteps(
+    tx,
+    results.flatMap(({ trade, steps }) => steps.map((step) => ({ ...step, tradeId: trade.id }))),
+  );
+  const dropped = trades
+    .filter((trade) => isIn(trade, ['declined', 'withdrawn']))
+    .map(({ id }) => id);
+  if (dropped.length > 0)
+    await tx.db.deleteFrom('tradeCards').where('tradeId', '=', anyOf(dropped)).execute();
+
   const notices = [];
-  for (const effect of effects) {
-    if (effect.type === 'lock_cards') {
-      await lockCards(tx, trade);
-      const cardIds = trade.offer.cards.map((card) => card.id);
-      await voidTrades(tx, tradesHolding(tx, cardIds), { reason: 'card_locked' });
-    } else if (effect.type === 'unlock_cards') await unlockCards(tx, trade, effect);
-    else if (effect.type === 'hand_over_cards') await handOverCards(tx, trade);
-    else if (effect.type === 'refund') await queueRefund(tx, trade, effect);
-    else if (effect.type === 'payout') await queuePayout(tx, trade, effect);
-    else if (effect.type === 'notify') {
-      const dueAt = waitingOn(trade).includes(effect.partyId) ? trade.dueAt : null;
-      notices.push({ userId: effect.partyId, kind: effect.kind, tradeId: trade.id, dueAt });
+  for (const { trade, effects } of results) {
+    for (const effect of effects) {
+      if (effect.type !== 'notify') await carryOut(tx, trade, effect);
+      else {
+        const dueAt = waitingOn(trade).includes(effect.partyId) ? trade.dueAt : null;
+        notices.push({ userId: effect.partyId, kind: effect.kind, tradeId: trade.id, dueAt });
+      }
     }
   }
   await notify(tx, notices);
@@ -98,26 +80,10 @@ async function carryOut(tx, trade, effects) {
 
 /**
  * @param {Context} tx
- * @param {TradeRecord} before Locked by this transaction.
+ * @param {TradeRecord} trade Locked by this transaction.
  * @param {TradeEvent} event
- * @returns {Promise<TradeRecord>}
  */
-export async function applyEvent(tx, before, event) {
-  const at = tx.now();
-  const result = transition(before, event, at);
-  // The table copies what it does not know of, so the record comes back whole.
-  const trade = await saveTrade(tx, /** @type {TradeRecord} */ (result.trade), event.actor?.id);
-  await saveSides(tx, trade);
-  await tx.db
-    .insertInto('tradeEvents')
-    .values(result.steps.map((step) => ({ ...step, tradeId: trade.id, at })))
-    .execute();
-  if (trade.status === 'declined' || trade.status === 'withdrawn') {
-    await tx.db.deleteFrom('tradeCards').where('tradeId', '=', trade.id).execute();
-  }
-  await carryOut(tx, trade, result.effects);
-  return trade;
-}
+export const applyEvent = (tx, trade, event) => applyEvents(tx, [{ trade, event }]);
 
 /**
  * @param {Context} tx
@@ -144,10 +110,14 @@ export async function voidTrades(tx, tradeIds, cause) {
     .execute();
   if (locked.length === 0) return;
   const ids = locked.map(({ id }) => id);
-  for (const trade of await selectTrades(tx.db).where('id', '=', anyOf(ids)).execute()) {
-    const overdue = isOverdue(trade, tx.now());
-    await applyEvent(tx, trade, overdue ? { type: 'expire' } : { type: 'void', ...cause });
-  }
+  const trades = await selectTrades(tx.db).where('id', '=', anyOf(ids)).execute();
+  await applyEvents(
+    tx,
+    trades.map((trade) => ({
+      trade,
+      event: isOverdue(trade, tx.now()) ? { type: 'expire' } : { type: 'void', ...cause },
+    })),
+  );
 }
 
 /**
@@ -166,7 +136,9 @@ export async function lockTrade(tx, tradeId) {
     parties.map(({ userId }) => userId),
   );
   const trade = await loadTrade(tx, tradeId);
-  return isOverdue(trade, tx.now()) ? applyEvent(tx, trade, { type: 'expire' }) : trade;
+  if (!isOverdue(trade, tx.now())) return trade;
+  await applyEvent(tx, trade, { type: 'expire' });
+  return loadTrade(tx, tradeId);
 }
 
 /**

@@ -7,7 +7,7 @@ import { parseDeal, pickOfferCards } from '../../domain/trade/terms.js';
 import { requireAllowed } from '../../domain/trade/transition.js';
 import { SNAPSHOT_COLUMNS } from '../db/cardRows.js';
 import { createOnce } from '../db/createOnce.js';
-import { anyOf } from '../db/fragments.js';
+import { anyOf, recordsOf } from '../db/fragments.js';
 import { lockUsers } from '../db/transaction.js';
 import { applyEvent, command, lockTradeFor } from './change.js';
 import { newPackageCode } from './packageCode.js';
@@ -65,12 +65,13 @@ async function insertOffer(tx, trade, identity, terms) {
     .values({ ...offer, cards: JSON.stringify(offer.cards) })
     .execute();
   await tx.db.deleteFrom('tradeCards').where('tradeId', '=', trade.id).execute();
-  const cardIds = offer.cards.map((card) => card.id);
-  const certKeys = offer.cards.map((card) => certKey(card.certNumber));
-  await sql`insert into trade_cards (trade_id, card_id, cert_key)
-    select ${trade.id}::uuid, * from unnest(${cardIds}::uuid[], ${certKeys}::text[])`.execute(
-    tx.db,
-  );
+  const held = offer.cards.map((card) => ({
+    tradeId: trade.id,
+    cardId: card.id,
+    certKey: certKey(card.certNumber),
+  }));
+  const rows = recordsOf(held, { tradeId: 'uuid', cardId: 'uuid', certKey: 'text' });
+  await sql`insert into trade_cards (trade_id, card_id, cert_key) ${rows}`.execute(tx.db);
   return offer;
 }
 

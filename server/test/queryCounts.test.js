@@ -1,0 +1,102 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import {
+  addCard,
+  answer,
+  check,
+  pay,
+  propose,
+  receive,
+  shipOut,
+  termsOf,
+  track,
+} from './setup/trading.js';
+import { useWorld } from './setup/world.js';
+
+const world = useWorld();
+
+const times = async (count, make) => {
+  const made = [];
+  while (made.length < count) made.push(await make());
+  return made;
+};
+
+/** The most statements that each route runs when every list in play has `rows` rows. */
+async function countsWith(rows) {
+  const { context } = world;
+  const plain = context.db;
+  const counts = {};
+  let statements = 0;
+  context.db = plain.withPlugin({
+    transformQuery: ({ node }) => node,
+    transformResult: async ({ result }) => (statements++, result),
+  });
+  async function counted(name, request) {
+    statements = 0;
+    const reply = await request();
+    counts[name] = statements;
+    return reply;
+  }
+
+  const [a, b, rival] = await times(3, world.user);
+  const [operator] = await times(rows, () => world.user({ role: 'operator' }));
+  const [agent] = await times(rows, () => world.user({ role: 'support' }));
+  const [gives, gets] = [
+    await times(rows, () => addCard(world, a)),
+    await times(rows, () => addCard(world, b)),
+  ];
+  const withRivals = async (card) => (
+    await times(rows, () => propose(rival, b, [], [card], 500, rival)),
+    card
+  );
+
+  const first = await counted('propose', () => propose(a, b, gives, gets));
+  const counter = {
+    tradeId: first.id,
+    replacesOfferId: first.currentOfferId,
+    ...termsOf(gives, gets, 500, a),
+  };
+  const trade = await counted('counter', () => b.post('/offers', counter));
+  await withRivals(gets[0]);
+  await counted('accept', () => answer(a, trade, 'accept'));
+  for (const party of [a, b]) await counted('pay', () => pay(world, party, trade));
+  for (const party of [a, b]) await counted('track', () => track(party, trade));
+  for (const party of [a, b]) await counted('receive', () => receive(operator, trade, party));
+  for (const card of [...gives, ...gets])
+    await counted('check', () => check(operator, trade, card));
+  await counted('ship out', () => shipOut(operator, trade, [a, b]));
+  await counted('queue', () => operator.get('/hub/trades'));
+  await counted('complete', () => operator.post(`/trades/${trade.id}/complete`));
+
+  const [revalued, removed] = await times(3, async () => withRivals(await addCard(world, b)));
+  await counted('revalue', () => b.patch(`/cards/${revalued.id}`, { declaredValueCents: 900 }));
+  await counted('remove', () => b.delete(`/cards/${removed.id}`));
+  const [ticket] = await times(rows, () =>
+    counted('ticket', () => b.post('/tickets', { topic: 'other', body: 'Hi' })),
+  );
+  await times(rows, () =>
+    counted('reply', () => agent.post(`/tickets/${ticket.id}/messages`, { body: 'Hi' })),
+  );
+  for (const url of [
+    '/feed',
+    '/feed?q=ripken',
+    '/cards',
+    '/trades',
+    '/tickets',
+    '/notifications',
+  ]) {
+    await counted(url, () => b.get(url));
+  }
+  await counted('trade', () => b.get(`/trades/${trade.id}`));
+  await counted('thread', () => b.get(`/tickets/${ticket.id}`));
+  await counted('read', () => b.post('/notifications/read'));
+  await counted('delete', () => b.delete('/me'));
+  context.db = plain;
+  return counts;
+}
+
+test("no route's number of statements grows with its rows", async () => {
+  const few = await countsWith(2);
+  assert.ok(Object.values(few).every((count) => count > 1));
+  assert.deepEqual(await countsWith(12), few);
+});
