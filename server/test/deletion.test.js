@@ -1,0 +1,153 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { sql } from 'kysely';
+import { DAY, HOUR } from '../../domain/time.js';
+import { allPages, refused } from './setup/client.js';
+import { keptLog } from './setup/logs.js';
+import {
+  addCard,
+  answer,
+  check,
+  propose,
+  shipReturn,
+  termsOf,
+  track,
+  tradeAt,
+} from './setup/trading.js';
+import { useWorld } from './setup/world.js';
+
+const log = keptLog();
+const world = useWorld({ logger: log.logger });
+
+const isPurged = async (user) => (await user.call('GET', '/me')).status === 401;
+
+async function everyRowAsText() {
+  const { db } = world.context;
+  const { rows: tables } =
+    await sql`select tablename from pg_tables where schemaname = 'public'`.execute(db);
+  const texts = [];
+  for (const { tablename } of tables) {
+    const { rows } = await sql`select whole::text as text from ${sql.id(tablename)} whole`.execute(
+      db,
+    );
+    texts.push(...rows.map((row) => `${tablename} ${row.text}`));
+  }
+  return texts.join('\n');
+}
+
+test('after the purge no marker is left in any table or log, and the other party keeps their history', async () => {
+  const shipAddress = {
+    name: 'zqxname',
+    line1: 'zqxline1',
+    line2: 'zqxline2',
+    city: 'zqxcity',
+    region: 'WY',
+    postal: '83001-7391',
+  };
+  const b = await world.user({
+    name: 'zqxdisplay',
+    subject: 'zqxsubject',
+    deviceId: 'zqxdevice',
+    payoutEmail: 'zqxpayout@example.com',
+    shipAddress,
+  });
+  const agent = await world.user({ role: 'support' });
+  const deal = await tradeAt(world, 'awaiting_shipment', { b });
+  await track(b, deal.trade, { carrier: 'UPS', tracking: 'ZQXTRACKING1' });
+  await track(deal.a, deal.trade);
+  for (const party of [deal.a, b])
+    await deal.operator.post(`/trades/${deal.trade.id}/receive`, { partyId: party.id });
+  for (const card of [deal.x, deal.y]) await check(deal.operator, deal.trade, card);
+  const packages = [
+    { partyId: b.id, carrier: 'UPS', tracking: 'ZQXTRACKING2' },
+    { partyId: deal.a.id, carrier: 'UPS', tracking: 'KEPTTRACKING3' },
+  ];
+  await deal.operator.post(`/trades/${deal.trade.id}/ship-out`, { packages });
+  await deal.operator.post(`/trades/${deal.trade.id}/complete`);
+
+  const manual = { player: 'zqxplayer', setName: 'zqxset', grade: '9' };
+  await b.post(
+    '/cards',
+    { grader: 'PSA', certNumber: '93000000', manual },
+    { 'idempotency-key': 'zqxkey' },
+  );
+  await b.post('/trades', {
+    recipientId: deal.a.id,
+    ...termsOf([], [await addCard(world, deal.a)], 500, b),
+    note: 'zqxnote',
+  });
+  const ticket = await b.post('/tickets', {
+    topic: 'trade',
+    tradeId: deal.trade.id,
+    body: 'zqxticket',
+  });
+  await agent.post(`/tickets/${ticket.id}/messages`, { body: 'Hello zqxdisplay' });
+  await b.call('GET', '/feed?q=zqxsearch&page=bad');
+  await world.advance();
+
+  const markers = /zqx\w+|83001-7391/gi;
+  assert.equal(new Set((await everyRowAsText()).match(markers)).size, 15);
+  const before = await deal.read(deal.a);
+  await b.delete('/me');
+  await world.advance(30 * DAY - 1);
+  assert.equal(await isPurged(b), false);
+  await world.advance(1);
+
+  assert.equal((await everyRowAsText()).match(markers), null);
+  assert.equal(log.text().match(markers), null);
+  await refused(
+    world.nobody.post('/auth/refresh', { refreshToken: b.refreshToken }),
+    'unauthenticated',
+  );
+  before.parties[1].displayName = 'Deleted user';
+  assert.deepEqual(await deal.read(deal.a), { ...before, revision: before.revision + 1 });
+  assert.equal((await deal.a.get(`/cards/${deal.y.id}`)).ownerId, deal.a.id);
+  assert.notEqual((await world.user({ subject: 'zqxsubject' })).id, b.id);
+});
+
+test('a request hides the user and their cards at once, and withdraws their pending trades', async () => {
+  const { a, b, x, y, read } = await tradeAt(world, 'proposed');
+  const { deletionRequestedAt, purgeAt } = await b.delete('/me');
+  assert.equal(Date.parse(purgeAt) - Date.parse(deletionRequestedAt), 30 * DAY);
+  assert.equal((await read()).status, 'withdrawn');
+  assert.ok(!(await allPages(a, '/feed')).some((card) => card.ownerId === b.id));
+  await refused(a.get(`/cards/${y.id}`), 'not_found');
+  await refused(propose(a, b, [x], [], 500, b), 'not_found');
+  await refused(propose(b, a, [y], [x]), 'forbidden');
+  await refused(b.patch(`/cards/${y.id}`, { tradeOpen: true }), 'forbidden');
+  world.moveClock(DAY);
+  assert.equal((await b.delete('/me')).purgeAt, purgeAt);
+});
+
+test('the purge waits for an active trade, and then for its payout', async () => {
+  const deal = await tradeAt(world, 'awaiting_payment');
+  await deal.b.delete('/me');
+  await deal.goOn('shipping_out');
+  await world.advance(40 * DAY);
+  await deal.goOn('completed');
+  world.paypal.failNext('payout', 'pending');
+  await world.advance(DAY);
+  assert.equal(await isPurged(deal.b), false);
+  world.paypal.resolvePending('succeed');
+  await world.advance(HOUR);
+  assert.equal(await isPurged(deal.b), true);
+});
+
+test('the purge waits for cards that the hub still holds', async () => {
+  const { b, y, operator, trade } = await tradeAt(world, 'authenticating');
+  await b.delete('/me');
+  await check(operator, trade, y, 'fail', 'Cracked');
+  await world.advance(40 * DAY);
+  assert.equal(await isPurged(b), false);
+  await shipReturn(operator, trade, b);
+  await world.advance();
+  assert.equal(await isPurged(b), true);
+});
+
+test('cards that a cancelled trade unlocks stay hidden', async () => {
+  const { a, b, y, trade } = await tradeAt(world, 'proposed');
+  await answer(b, trade, 'accept');
+  await b.delete('/me');
+  await world.advance(72 * HOUR);
+  await refused(a.get(`/cards/${y.id}`), 'not_found');
+});
