@@ -75,6 +75,7 @@ export async function startPayPal(options) {
   function perform(operation, request, fault) {
     if (fault === 'error') return errorReply(500);
     if (fault === 'rate_limit') return errorReply(429);
+    if (fault === 'forbid') return errorReply(403, 'PERMISSION_DENIED');
     const { params, headers, body, method } = request;
     const call = { id: params.id, key: headers['paypal-request-id'], body, origin, fault };
     const reply = ROUTES[operation].run(account, call);
@@ -96,7 +97,8 @@ export async function startPayPal(options) {
       if (fault === 'lose_reply') request.socket.destroy();
       send(response, reply);
     }
-    if (fault === 'stall') stalled.push(finish);
+    if (fault === 'land_late') request.socket.destroy();
+    if (fault === 'stall' || fault === 'land_late') stalled.push(finish);
     else await finish();
     return response;
   }

@@ -1,6 +1,7 @@
 /**
- * Any operation can meet `error` (a 500, with nothing done), `rate_limit`, `stall` (no answer, and
- * the work lands on `finishStalled`) or `lose_reply` (the work is done and the socket drops).
+ * Any operation can meet `error` (a 500, with nothing done), `rate_limit`, `forbid` (a 403, before
+ * the key is looked at), `stall` (no answer, and the work lands on `finishStalled`), `land_late` (a
+ * stall whose socket drops at once) or `lose_reply` (the work is done and the socket drops).
  * `decline` is for any write, `pending` for a capture, refund or payout, `wrong_amount` (a cent
  * short) for a capture, and `unclaimed` and `returned` for a payout; elsewhere they do nothing.
  * @typedef {typeof FAULTS[number]} Fault
@@ -9,7 +10,9 @@
 const FAULTS = /** @type {const} */ ([
   'error',
   'rate_limit',
+  'forbid',
   'stall',
+  'land_late',
   'lose_reply',
   'decline',
   'pending',
