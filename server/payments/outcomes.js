@@ -16,6 +16,15 @@ import { afterFirstWait } from './schedule.js';
 /** @param {{state: Transfer['state']}} transfer */
 const isFinal = ({ state }) => !['open', 'pending', 'unclaimed'].includes(state);
 
+/**
+ * PayPal may refuse a call before it looks at the key, so the refusal of a repeat does not show that
+ * an earlier call did nothing.
+ * @param {Transfer} transfer
+ * @param {Outcome} outcome
+ */
+export const isRefusedRepeat = ({ kind, receiver, attempts }, { state, providerId }) =>
+  state === 'failed' && !providerId && attempts > 1 && (kind !== 'payout' || receiver !== null);
+
 /** @type {Record<string, NotificationKind | undefined>} */
 const NOTICES = {
   'refund succeeded': 'refund_sent',
@@ -47,8 +56,8 @@ async function finishCapture(tx, capture, outcome) {
   const { partyId, tradeId } = capture;
   const order = await loadOrder(tx, capture.orderId);
   if (outcome.state === 'failed') {
-    const earlierCallMayLand = capture.attempts > 1 && !outcome.providerId;
-    const dueAt = earlierCallMayLand ? afterFirstWait(tx) : null;
+    // An earlier call may still land, so the order stays watched.
+    const dueAt = isRefusedRepeat(capture, outcome) ? afterFirstWait(tx) : null;
     await updateOrder(tx, order.id, { state: 'refused', dueAt }, 'failed');
     return askToPayAgain(tx, capture);
   }
@@ -92,6 +101,21 @@ export async function markRefunded({ db }, { orderId, amountCents }) {
 }
 
 /**
+ * Puts a transfer in the hub's queue without calling it failed, so that it cannot get a new key.
+ * @param {Context} tx
+ * @param {Transfer} transfer
+ * @param {Date | null} dueAt
+ */
+async function handToOperator({ db }, { id }, dueAt) {
+  await db
+    .updateTable('transfers')
+    .set({ needsOperator: true, problem: 'RESULT_UNKNOWN', dueAt })
+    .where('id', '=', id)
+    .execute();
+  return true;
+}
+
+/**
  * Two servers may ask about one row, so each result is weighed against the row as it is now.
  * @param {Context} context
  * @param {Transfer} asked
@@ -116,10 +140,16 @@ const changeUnfinished = (context, asked, change) =>
 export const recordOutcome = (context, asked, outcome) =>
   changeUnfinished(context, asked, async (tx, transfer) => {
     const { id, kind, tradeId, partyId } = transfer;
+    if (isRefusedRepeat(transfer, outcome)) {
+      if (transfer.providerId) return false;
+      // The worker lets go, or it could send the money while an operator sends it by hand.
+      if (kind !== 'capture') return handToOperator(tx, transfer, null);
+    }
     const { state, providerId = transfer.providerId, problem = null } = outcome;
     if (state === transfer.state && providerId === transfer.providerId) return false;
     // PayPal's answer to a payout says only that it has the batch, so that is read at once.
-    const nextLook = kind === 'payout' && !transfer.providerId ? tx.now() : transfer.dueAt;
+    const isNewBatch = kind === 'payout' && !transfer.providerId;
+    const nextLook = isNewBatch ? tx.now() : (transfer.dueAt ?? tx.now());
     await tx.db
       .updateTable('transfers')
       .set({
@@ -141,17 +171,14 @@ export const recordOutcome = (context, asked, outcome) =>
   });
 
 /**
- * Puts a transfer whose result cannot be learned in the hub's queue.
+ * For a transfer that has had its time. The worker goes on reading it, and sends it no more.
  * @param {Context} context
  * @param {Transfer} asked
  */
 export const recordStuck = (context, asked) =>
-  changeUnfinished(context, asked, async ({ db }, { id, state }) => {
-    if (state !== 'open') return false;
-    await db
-      .updateTable('transfers')
-      .set({ needsOperator: true, problem: 'RESULT_UNKNOWN' })
-      .where('id', '=', id)
-      .execute();
-    return true;
-  });
+  changeUnfinished(
+    context,
+    asked,
+    async (tx, transfer) =>
+      transfer.state === asked.state && handToOperator(tx, transfer, transfer.dueAt),
+  );

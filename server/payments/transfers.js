@@ -4,7 +4,7 @@ import { allows, isOverdue } from '../../domain/trade/transition.js';
 import { orUnknown } from '../providers/unavailable.js';
 import { loadTrade } from '../trades/records.js';
 import { loadOrder } from './orderRows.js';
-import { recordOutcome, recordStuck } from './outcomes.js';
+import { isRefusedRepeat, recordOutcome, recordStuck } from './outcomes.js';
 
 /** @import { Context } from '../context.js' */
 /** @import { Outcome } from '../providers/types.js' */
@@ -13,6 +13,8 @@ import { recordOutcome, recordStuck } from './outcomes.js';
 /** How long PayPal knows a repeated key. Past that, sending again could move the money again. */
 const KEY_LIFETIME = { capture: 6 * HOUR, refund: 45 * DAY, payout: 30 * DAY };
 const CLOCK_MARGIN = 10 * MINUTE;
+/** Longer than PayPal keeps a payout unclaimed. What is still open then may never end by itself. */
+const LONGEST_PENDING = 45 * DAY;
 
 /**
  * @param {Context} context
@@ -20,6 +22,15 @@ const CLOCK_MARGIN = 10 * MINUTE;
  */
 const keyIsAlive = (context, { kind, firstTriedAt, createdAt }) =>
   context.now() < after(firstTriedAt ?? createdAt, KEY_LIFETIME[kind] - CLOCK_MARGIN);
+
+/**
+ * @param {Context} context
+ * @param {Transfer} transfer
+ */
+const hasHadItsTime = (context, transfer) =>
+  transfer.providerId
+    ? context.now() >= after(transfer.firstTriedAt ?? transfer.createdAt, LONGEST_PENDING)
+    : !keyIsAlive(context, transfer);
 
 /**
  * Each reads when PayPal's id is known, sends while the key lives, and otherwise has no answer.
@@ -33,7 +44,9 @@ const ASK = {
     const trade = await loadTrade(context, transfer.tradeId);
     const wanted = allows(trade, { type: 'paid', partyId: transfer.partyId });
     if (wanted && !isOverdue(trade, context.now()) && keyIsAlive(context, transfer)) {
-      return paypal.capture({ key: transfer.id, providerOrderId });
+      const outcome = await paypal.capture({ key: transfer.id, providerOrderId });
+      if (!isRefusedRepeat(transfer, outcome)) return outcome;
+      return (await paypal.readOrder(providerOrderId)).capture ?? outcome;
     }
     // An earlier call may still land, so only the order's expiry shows that none did.
     const order = await paypal.readOrder(providerOrderId);
@@ -69,7 +82,8 @@ const ASK = {
 export async function runTransfer(context, transfer) {
   const outcome = await orUnknown(ASK[transfer.kind](context, transfer));
   if (outcome) await recordOutcome(context, transfer, outcome);
-  else if (transfer.state === 'open' && !transfer.needsOperator && !keyIsAlive(context, transfer)) {
+  const noNews = !outcome || outcome.state === transfer.state;
+  if (noNews && !transfer.needsOperator && hasHadItsTime(context, transfer)) {
     await recordStuck(context, transfer);
   }
 }

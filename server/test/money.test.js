@@ -206,6 +206,16 @@ describe('paying', () => {
     });
   }
 
+  test('a capture whose reply was lost and whose repeat is refused still pays', async () => {
+    const deal = await tradeAt(world, 'awaiting_payment');
+    world.paypal.failNext('capture', 'lose_reply');
+    world.paypal.failNext('capture', 'forbid');
+    await pay(world, deal.a, deal.trade);
+    await world.advance(MINUTE);
+    assert.deepEqual(statuses(await deal.read()), ['cash captured', 'fee captured']);
+    assert.ok(!(await kindsOf(deal.a)).includes('payment_failed'));
+  });
+
   test('approval at 71 h 59 min with the result at 72 h 01 min is cancelled and refunded in full', async () => {
     const deal = await tradeAt(world, 'awaiting_payment');
     await pay(world, deal.b, deal.trade);
@@ -305,6 +315,49 @@ describe('refunds and payouts', () => {
     assert.equal((await settle(deal, stuck, 'settled_outside', 'Seen at PayPal')).hubStep, null);
     assert.equal((await moneyOf(world, deal)).refundA, 8600);
     assert.equal((await deal.read()).transfers.at(-1).note, null);
+  });
+
+  test('a refund whose reply was lost and whose repeat is refused cannot be sent again', async () => {
+    const deal = await paidByA();
+    world.paypal.failNext('refund', 'lose_reply');
+    world.paypal.failNext('refund', 'forbid');
+    await cancel(deal);
+    await world.advance(MINUTE);
+    const doubtful = await lastTransfer(deal);
+    assert.deepEqual([doubtful.state, doubtful.remedies], ['open', ['settled_outside']]);
+    await refused(settle(deal, doubtful, 'retry'), 'wrong_state');
+  });
+
+  for (const [first, paid] of [
+    ['lose_reply', 8000],
+    ['error', 0],
+  ]) {
+    test(`a payout that meets "${first}" and then a refusal is left to an operator`, async () => {
+      const deal = await completedWith(first, 'forbid');
+      await world.advance(MINUTE);
+      await deal.b.patch('/me', { payoutEmail: (await deal.b.get('/me')).payoutEmail });
+      await world.advance(DAY);
+      assert.deepEqual((await lastTransfer(deal)).remedies, ['settled_outside']);
+      assert.equal((await moneyOf(world, deal)).payoutB, paid);
+    });
+  }
+
+  test('a payout that is refused at its first call is a definite failure', async () => {
+    const deal = await completedWith('forbid');
+    await settle(deal, await lastTransfer(deal), 'retry');
+    await world.advance();
+    assert.equal((await moneyOf(world, deal)).payoutB, 8000);
+  });
+
+  test('a payout that stays pending for 45 days shows in the hub queue until it ends', async () => {
+    const deal = await completedWith('pending');
+    await world.advance(44 * DAY);
+    assert.equal((await deal.read(deal.operator)).hubStep, null);
+    await world.advance(DAY);
+    assert.deepEqual((await lastTransfer(deal)).remedies, ['settled_outside']);
+    world.paypal.resolvePending('succeed');
+    await world.advance(HOUR);
+    assert.equal((await deal.read(deal.operator)).hubStep, null);
   });
 
   test('a payout whose reply was lost is paid once', async () => {
