@@ -4,11 +4,15 @@ import {
   useIsFocused,
   useNavigation,
   useNavigationContainerRef,
+  useNavigationState,
   usePreventRemove,
+  useRoute,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 import { Header } from './components/Header';
+import { Stack } from './components/Layout';
 import { DiscardSheet } from './components/Sheet';
 import { Loading } from './components/States';
 import { colors } from './components/theme';
@@ -36,6 +40,7 @@ import { Welcome } from './screens/Welcome';
 /** @import { NavigationAction, NavigationContainerRefWithCurrent } from '@react-navigation/native' */
 /** @import { NativeStackNavigationOptions, NativeStackScreenProps } from '@react-navigation/native-stack' */
 /** @import { ReactNode } from 'react' */
+/** @import { ViewStyle } from 'react-native' */
 /** @import { Card, Grader, Offer } from '../domain/types.js' */
 /** @import { LeaveGuard } from './components/unsavedWork' */
 
@@ -70,24 +75,40 @@ const { Navigator, Screen } = /** @type {typeof createNativeStackNavigator<Route
   createNativeStackNavigator
 )();
 
+const IS_WEB = Platform.OS === 'web';
+
+/** Gives each screen an entry in a browser's history, all at one address, so its Back button works. */
+const browserHistory = {
+  enabled: IS_WEB,
+  prefixes: [],
+  getPathFromState: () => '/app/',
+  getStateFromPath: () => undefined,
+};
+
 const theme = {
   ...DarkTheme,
   colors: { ...DarkTheme.colors, background: colors.canvas, card: colors.canvas },
 };
 
+// In a browser the navigator takes covered screens out of the layout, and a long list then loses
+// its place. So there it is told that screens are see-through, and Scene hides the covered ones.
 /** @type {NativeStackNavigationOptions} */
-const screenOptions = {
-  header: ({ options, back, navigation }) => (
-    <Header title={options.title ?? ''} onBack={back && navigation.goBack} />
-  ),
-};
+const screenOptions = { headerShown: false, presentation: IS_WEB ? 'transparentModal' : 'card' };
+const covered = IS_WEB && /** @type {ViewStyle} */ ({ visibility: 'hidden' });
+
+/** These draw their own tops. */
+const WITHOUT_HEADER = ['Home', 'SignIn'];
 
 /**
- * Tells a screen's reads whether it is in view, and asks before its unsaved work is left.
- * @param {{children: ReactNode}} props
+ * The frame of every screen. It tells the screen's reads whether it is in view, and asks before
+ * its unsaved work is left.
+ * @param {{title?: string, children: ReactNode}} props
  */
-function Scene({ children }) {
+function Scene({ title = '', children }) {
   const navigation = useNavigation();
+  const route = useRoute();
+  const isFirst = useNavigationState(({ routes }) => routes[0].key === route.key);
+  const isInView = useIsFocused();
   const [holds, setHolds] = useState(0);
   const [exit, setExit] = useState(/** @type {NavigationAction | null} */ (null));
   const isBypassed = useRef(false);
@@ -112,18 +133,23 @@ function Scene({ children }) {
   );
 
   return (
-    <InViewContext value={useIsFocused()}>
-      <LeaveGuardContext value={guard}>{children}</LeaveGuardContext>
+    <Stack gap="none" fill style={!isInView && covered}>
+      {!WITHOUT_HEADER.includes(route.name) && (
+        <Header title={title} onBack={isFirst ? undefined : () => navigation.goBack()} />
+      )}
+      <InViewContext value={isInView}>
+        <LeaveGuardContext value={guard}>{children}</LeaveGuardContext>
+      </InViewContext>
       {exit && (
         <DiscardSheet onDiscard={() => navigation.dispatch(exit)} onKeep={() => setExit(null)} />
       )}
-    </InViewContext>
+    </Stack>
   );
 }
 
 const signedInScreens = (
   <>
-    <Screen name="Home" component={Home} options={{ title: 'SlabTrade', headerShown: false }} />
+    <Screen name="Home" component={Home} options={{ title: 'SlabTrade' }} />
     <Screen name="Card" component={CardDetail} options={{ title: 'Card' }} />
     <Screen name="AddCard" component={AddCard} options={{ title: 'Add card' }} />
     <Screen name="EditCard" component={EditCard} options={{ title: 'Edit card' }} />
@@ -161,21 +187,16 @@ export function Navigation() {
       key={`${account?.id} ${account?.role}`}
       ref={container}
       theme={theme}
+      linking={browserHistory}
       initialState={afterPayPal}
       onReady={note}
       onStateChange={note}
     >
       <Navigator
         screenOptions={screenOptions}
-        screenLayout={({ children }) => <Scene>{children}</Scene>}
+        screenLayout={({ options, children }) => <Scene title={options.title}>{children}</Scene>}
       >
-        {!account && (
-          <Screen
-            name="SignIn"
-            component={SignIn}
-            options={{ title: 'SlabTrade', headerShown: false }}
-          />
-        )}
+        {!account && <Screen name="SignIn" component={SignIn} options={{ title: 'SlabTrade' }} />}
         {account?.isOnboarded === false && (
           <Screen name="Welcome" component={Welcome} options={{ title: 'Welcome' }} />
         )}

@@ -14,6 +14,20 @@ export function viewpoint({ parties: [proposer, recipient] }, viewerId) {
 }
 
 /**
+ * The current offer's cards, each with the hub's verdict in this trade.
+ * @param {Pick<Trade, 'currentOffer' | 'authChecks'>} trade
+ */
+export const checkedCards = ({ currentOffer, authChecks }) =>
+  currentOffer.cards.map((card) => {
+    const result = authChecks.find(({ cardId }) => cardId === card.id)?.result;
+    return {
+      ...card,
+      failedCheck: card.failedCheck || result === 'fail',
+      passed: result === 'pass',
+    };
+  });
+
+/**
  * @param {Offer} before
  * @param {Offer} after
  */

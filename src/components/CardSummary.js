@@ -9,20 +9,22 @@ import { gradeLine, setLine } from './wording/cards';
 /** @import { ReactNode } from 'react' */
 /** @import { Card, CertPreview } from '../../domain/types.js' */
 
-/** @typedef {CertPreview & Partial<Card>} AnyCard */
+/** @typedef {Partial<Card> & {passed?: boolean}} CardMarks */
+/** @typedef {CertPreview & CardMarks} AnyCard */
 
 /**
- * The warnings that follow a card wherever it is shown.
- * @param {{card: Partial<Card>}} props
+ * The marks that follow a card wherever it is shown.
+ * @param {{card: CardMarks}} props
  */
 export function CardBadges({ card }) {
   const isUnverified = card.lookupVerified === false;
-  if (!isUnverified && !card.failedCheck && !card.lockedTradeId) return null;
+  if (!isUnverified && !card.failedCheck && !card.lockedTradeId && !card.passed) return null;
   return (
     <Row wrap gap="xs">
       {card.lockedTradeId ? (
         <Badge label="Locked in a trade" icon="lock-closed" tone="info" />
       ) : null}
+      {card.passed && <Badge label="Authenticated" icon="shield-checkmark" tone="good" />}
       {isUnverified && <Badge label="unverified lookup" icon="help-circle" tone="warn" />}
       {card.failedCheck && <Badge label="Failed hub check" icon="close-circle" tone="bad" />}
     </Row>
@@ -41,10 +43,10 @@ export function CardSummary({ card, note, slabWidth = 64, whole, children }) {
       <Slab card={card} width={slabWidth} />
       <Stack gap="xs" fill>
         <Stack gap="none">
-          <Text variant="strong" numberOfLines={lines}>
+          <Text variant="player" numberOfLines={lines}>
             {card.player}
           </Text>
-          <Text variant="small" tone="muted" numberOfLines={lines}>
+          <Text variant="set" tone="muted" numberOfLines={lines}>
             {setLine(card)}
           </Text>
         </Stack>

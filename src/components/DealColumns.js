@@ -23,10 +23,10 @@ function CardTile({ card, slabWidth, onOpen, onRemove }) {
     <Stack gap="sm">
       <Slab card={card} width={slabWidth} />
       <Stack gap="none">
-        <Text variant="label" numberOfLines={2}>
+        <Text variant="label" capitals numberOfLines={2}>
           {card.player}
         </Text>
-        <Text variant="caption" tone="muted" numberOfLines={3} style={styles.plain}>
+        <Text variant="set" tone="muted" numberOfLines={3}>
           {setLine(card)}
         </Text>
       </Stack>
@@ -105,7 +105,7 @@ const styles = StyleSheet.create({
   sides: { gap: space.sm },
   columns: { flexDirection: 'row' },
   side: { padding: space.md },
-  plain: { fontWeight: '400' },
+
   remove: { position: 'absolute', top: -space.md, right: -space.md },
   cash: { padding: space.sm, borderRadius: radius.badge, backgroundColor: tint('good') },
   footer: { marginTop: 'auto' },

@@ -67,12 +67,12 @@ export function Section({ title, aside, children }) {
 
 /**
  * A name on the left and its value on the right. Without a value there is no row.
- * @param {{label: string, value: string | number | null | undefined, strong?: boolean}} props
+ * @param {{label: string, value: string | number | null | undefined, strong?: boolean, stacked?: boolean}} props
  */
-export function Fact({ label, value, strong }) {
+export function Fact({ label, value, strong, stacked }) {
   if (!value) return null;
   return (
-    <Row spread gap="xs" accessible>
+    <Row spread gap="xs" accessible style={stacked && styles.stacked}>
       <Text variant={strong ? 'strong' : 'small'} tone={strong ? 'text' : 'muted'}>
         {label}
       </Text>
@@ -88,6 +88,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
   spread: { justifyContent: 'space-between', columnGap: space.md },
+  stacked: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'flex-start', gap: 0 },
   top: { alignItems: 'flex-start' },
   panel: { backgroundColor: colors.surface, borderRadius: radius.panel, overflow: 'hidden' },
   padded: { padding: space.lg },

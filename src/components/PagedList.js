@@ -55,7 +55,7 @@ export function PagedList({ list, renderItem, empty, toolbar }) {
         ListFooterComponent={end ?? undefined}
         onEndReached={() => void (loadMore && !more.busy && more.run())}
         onEndReachedThreshold={1}
-        initialNumToRender={8}
+        initialNumToRender={12}
         windowSize={9}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

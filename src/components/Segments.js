@@ -73,7 +73,11 @@ export function ChoiceField({ control, name, label: groupLabel, choices }) {
               role="radio"
               aria-checked={isChosen}
               onPress={() => field.onChange(value)}
-              style={[styles.choice, isChosen && styles.chosenChoice]}
+              style={[
+                styles.choice,
+                choices.length > 4 && styles.third,
+                isChosen && styles.chosenChoice,
+              ]}
             >
               <Text variant="label" tone={isChosen ? 'onAccent' : 'text'} center>
                 {label}
@@ -90,7 +94,7 @@ const cell = /** @type {const} */ ({ flexGrow: 1, alignItems: 'center', justifyC
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap' },
-  segment: { ...cell, minWidth: '25%', gap: 2, padding: 6, borderRadius: radius.control },
+  segment: { ...cell, flexBasis: 0, gap: 2, paddingVertical: 6, borderRadius: radius.control },
   chosenSegment: { backgroundColor: colors.line },
   tab: {
     ...cell,
@@ -110,5 +114,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: colors.line,
   },
+  third: { minWidth: '30%' },
   chosenChoice: { backgroundColor: colors.text },
 });

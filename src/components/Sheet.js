@@ -131,6 +131,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.canvas,
   },
   tall: { flex: 1 },
-  heading: { paddingLeft: space.lg, paddingRight: space.xs, paddingVertical: space.sm },
+  heading: { paddingLeft: space.lg, paddingRight: space.xs, paddingVertical: space.md },
   content: { paddingHorizontal: space.lg, paddingBottom: space.lg },
 });

@@ -6,9 +6,18 @@ import { colors, type } from './theme';
 
 /**
  * `digits` gives equal-width figures, for money and certs. `fill` takes the rest of a row.
- * @param {TextProps & {variant?: keyof typeof type, tone?: Tone, digits?: boolean, fill?: boolean, center?: boolean}} props
+ * @param {TextProps & {variant?: keyof typeof type, tone?: Tone, digits?: boolean, capitals?: boolean, fill?: boolean, center?: boolean}} props
  */
-export function Text({ variant = 'body', tone = 'text', digits, fill, center, style, ...rest }) {
+export function Text({
+  variant = 'body',
+  tone = 'text',
+  digits,
+  capitals,
+  fill,
+  center,
+  style,
+  ...rest
+}) {
   return (
     <NativeText
       maxFontSizeMultiplier={2}
@@ -17,6 +26,7 @@ export function Text({ variant = 'body', tone = 'text', digits, fill, center, st
         { color: colors[tone] },
         styles.base,
         digits && styles.digits,
+        capitals && styles.capitals,
         fill && styles.fill,
         center && styles.center,
         style,
@@ -31,6 +41,7 @@ const variants = StyleSheet.create(type);
 const styles = StyleSheet.create({
   base: { flexShrink: 1, maxWidth: '100%' },
   digits: { fontVariant: ['tabular-nums'] },
+  capitals: { textTransform: 'uppercase' },
   fill: { flex: 1 },
   center: { textAlign: 'center' },
 });

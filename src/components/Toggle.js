@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Pressable, StyleSheet, Switch } from 'react-native';
 import { Row } from './Layout';
@@ -8,18 +9,20 @@ import { colors, TARGET } from './theme';
 /** @import { FieldProps } from './TextField' */
 
 /**
- * The platform's switch. Its label can be tapped too.
+ * The platform's switch. Its label can be tapped too. While `onChange` saves, it shows the new value.
  * @param {{label: string, spokenLabel?: string, hint?: string, value: boolean, onChange: (value: boolean) => unknown, disabled?: boolean}} props
  */
 export function Toggle({ label, spokenLabel = label, hint, value, onChange, disabled }) {
+  const [saving, setSaving] = useState(/** @type {boolean | null} */ (null));
+  async function flip() {
+    if (disabled || saving !== null) return;
+    setSaving(!value);
+    await onChange(!value);
+    setSaving(null);
+  }
   return (
     <Row>
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        onPress={() => disabled || onChange(!value)}
-        style={styles.label}
-      >
+      <Pressable accessible={false} tabIndex={-1} onPress={flip} style={styles.label}>
         <Text variant="label">{label}</Text>
         {hint ? (
           <Text variant="small" tone="muted">
@@ -29,9 +32,8 @@ export function Toggle({ label, spokenLabel = label, hint, value, onChange, disa
       </Pressable>
       <Switch
         aria-label={spokenLabel}
-        value={value}
-        disabled={disabled}
-        onValueChange={(next) => void onChange(next)}
+        value={saving ?? value}
+        onValueChange={flip}
         trackColor={{ false: colors.outline, true: colors.good }}
         thumbColor={colors.text}
         ios_backgroundColor={colors.outline}

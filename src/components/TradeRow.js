@@ -41,7 +41,10 @@ export function OfferAtAGlance({ offer, sides: [left, right] }) {
       <Stack gap="xs" fill>
         {[left, right].map(({ id, label }) => (
           <Text key={id} variant="small" tone="muted" numberOfLines={2}>
-            {label} <Text variant="label">{sideInWords(offer, id)}</Text>
+            {label}{' '}
+            <Text variant="label" capitals>
+              {sideInWords(offer, id)}
+            </Text>
           </Text>
         ))}
         <CardBadges card={warnings} />

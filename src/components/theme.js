@@ -41,6 +41,9 @@ export const type = {
   label: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
   small: { fontSize: 14, lineHeight: 20 },
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+  // Cards are named in capitals, as on a label, since graders' records mix the two cases.
+  player: { fontSize: 15, lineHeight: 21, fontWeight: '700', textTransform: 'uppercase' },
+  set: { fontSize: 12, lineHeight: 18, letterSpacing: 0.2, textTransform: 'uppercase' },
   overline: {
     fontSize: 12,
     lineHeight: 16,

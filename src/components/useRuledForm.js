@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { get, set, useForm } from 'react-hook-form';
 import { attempt } from '../../domain/refusal.js';
 import { useUnsavedWork } from './unsavedWork';
@@ -8,7 +8,10 @@ import { useUnsavedWork } from './unsavedWork';
 
 /** @typedef {{submit: () => Promise<void>, busy: boolean, isDirty: boolean, failure: Problem | null}} Submission */
 
-/** @type {Problem} */
+/**
+ * The field at fault may be off the screen.
+ * @type {Problem}
+ */
 const SEE_FIELDS = { message: 'Check what is marked above.' };
 
 /**
@@ -43,8 +46,19 @@ export function useRuledForm({ defaultValues, parse, send, onSaved }) {
     defaultValues: /** @type {DefaultValues<Values>} */ (defaultValues),
     resolver,
   });
+  const { subscribe, trigger } = form;
   const { isDirty, isSubmitting, errors } = form.formState;
+  const hasFaults = Object.keys(errors).length > 0;
   const bypassGuard = useUnsavedWork(isDirty);
+
+  // A change to one field can mend another's fault, as cash does for a side with no cards.
+  useEffect(() => {
+    if (!hasFaults) return undefined;
+    return subscribe({
+      formState: { values: true },
+      callback: ({ type }) => type === 'change' && trigger(),
+    });
+  }, [hasFaults, subscribe, trigger]);
 
   /** @param {Problem} problem */
   function show(problem) {
@@ -66,13 +80,11 @@ export function useRuledForm({ defaultValues, parse, send, onSaved }) {
     })();
   }
 
-  // One fault is brought into view by its field's focus. Others may be off the screen.
-  const hasSeveralFaults = Object.keys(errors).length > 1;
   return {
     ...form,
     submit,
     isDirty,
     busy: isSubmitting,
-    failure: failure ?? (hasSeveralFaults ? SEE_FIELDS : null),
+    failure: failure ?? (hasFaults ? SEE_FIELDS : null),
   };
 }

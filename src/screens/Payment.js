@@ -91,22 +91,16 @@ function PaymentForm({ trade, user, pageFailed, onStarted, onEditAddress }) {
         ) : null}
       </Stack>
       {needsEmail && <PayoutEmailField control={form.control} name="payoutEmail" />}
-      <Section title="Ship my cards to">
+      <Section title="Your address for this trade">
         <Panel gap="sm">
           {user.shipAddress && <Address address={user.shipAddress} />}
           <Text variant="small" tone="muted">
-            This address is fixed for the trade when you pay, returns included.
+            The hub ships here, returns included. It is fixed once you pay.
           </Text>
           {payoutCents > 0 && user.payoutEmail ? (
             <Text variant="small" tone="muted">{`Your cash goes to ${user.payoutEmail}.`}</Text>
           ) : null}
-          <Button
-            kind="link"
-            icon="create-outline"
-            label="Edit"
-            spokenLabel="Edit address"
-            onPress={onEditAddress}
-          />
+          <Button kind="link" icon="create-outline" label="Edit address" onPress={onEditAddress} />
         </Panel>
       </Section>
       <Notice tone="good" icon="shield-checkmark" text={refundTerms(trade, user.id)} />

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { formatMoney } from '../../../domain/money.js';
+import { checkedCards } from '../../../domain/trade/viewpoint.js';
 import { Badge } from '../../components/Badge';
 import { Button, ButtonRow } from '../../components/Button';
 import { CardBadges } from '../../components/CardSummary';
@@ -25,10 +26,17 @@ function CardFacts({ card, isOwn }) {
     <>
       <SlabCarousel card={card} />
       <Stack gap="sm">
-        <Text variant={card.player.length > 60 ? 'strong' : 'title'} role="heading" aria-level={2}>
+        <Text
+          capitals
+          variant={card.player.length > 60 ? 'player' : 'heading'}
+          role="heading"
+          aria-level={2}
+        >
           {card.player}
         </Text>
-        <Text tone="muted">{setLine(card)}</Text>
+        <Text variant="small" tone="muted" capitals>
+          {setLine(card)}
+        </Text>
         {card.lookupVerified && <Badge label="Cert found" icon="checkmark-circle" tone="good" />}
         <CardBadges card={card} />
         {!card.lookupVerified && (
@@ -58,9 +66,8 @@ export function CardDetail({ navigation, route }) {
   const send = useSend();
   const account = useAccount();
   const [isRemoving, setRemoving] = useState(false);
-  const snapshot = useSelect((state) =>
-    selectTrade(state, tradeId ?? '')?.currentOffer.cards.find(({ id }) => id === cardId),
-  );
+  const trade = useSelect((state) => selectTrade(state, tradeId ?? ''));
+  const snapshot = trade && checkedCards(trade).find(({ id }) => id === cardId);
   const read = useRead(snapshot ? null : readCard(cardId));
   const card = useSelect((state) => selectCard(state, cardId));
 

@@ -33,6 +33,9 @@ export function SlabCarousel({ card }) {
   return (
     <Stack gap="xs" style={styles.centred}>
       <Carousel
+        // It does not follow a change of size, such as a rotation.
+        key={`${width} ${slabWidth}`}
+        defaultIndex={shown}
         ref={carousel}
         data={SIDES}
         loop={false}

@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 import { useDispatch } from 'react-redux';
+import { MINUTE } from '../../../domain/time.js';
 import { CardSummary } from '../../components/CardSummary';
 import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
@@ -12,7 +13,8 @@ import { useList, useSelect } from '../../redux/hooks';
 export function Feed({ navigation }) {
   const dispatch = useDispatch();
   const q = useSelect((state) => state.feed.q);
-  const list = useList(feedList(q));
+  // New cards push the rows down, so the feed seldom refreshes under a reader.
+  const list = useList(feedList(q), 5 * MINUTE);
   const search = useCallback(
     (/** @type {string} */ text) => dispatch(feedSearched(text)),
     [dispatch],

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { checkedCards } from '../../../domain/trade/viewpoint.js';
 import { Button } from '../../components/Button';
 import { Headline } from '../../components/Headline';
 import { Notice } from '../../components/Notice';
@@ -11,7 +12,7 @@ import { Money } from './Money';
 import { Package } from './Package';
 import { StepSheet } from './StepSheet';
 
-/** @import { HubStep } from '../../../domain/types.js' */
+/** @import { HubStep, Trade } from '../../../domain/types.js' */
 /** @import { Step } from './StepSheet' */
 
 /** @type {Record<HubStep, string>} */
@@ -31,6 +32,18 @@ const MAIN_STEPS = /** @type {const} */ ([
   ['complete', 'Confirm delivery'],
 ]);
 
+/**
+ * The package, card or transfer whose button is the gold one.
+ * @param {Trade} trade
+ */
+function subjectOfNextStep(trade) {
+  const { hubStep } = trade;
+  if (hubStep === 'settle') return trade.transfers.find(({ remedies }) => remedies.length > 0)?.id;
+  if (hubStep === 'check') return checkedCards(trade).find(({ passed }) => !passed)?.id;
+  if (hubStep !== 'receive' && hubStep !== 'return') return undefined;
+  return trade.parties.find(({ hubActions }) => hubActions.includes(hubStep))?.id;
+}
+
 /** @param {import('../../Navigation').ScreenProps<'HubTrade'>} props */
 export function HubTrade({ navigation, route }) {
   const { trade, read } = useTrade(route.params.tradeId);
@@ -38,7 +51,7 @@ export function HubTrade({ navigation, route }) {
   if (!trade?.isWhole) return <Pending read={read} />;
 
   const { hubStep, endReason, endNote, transfers } = trade;
-  const hub = { trade, onStep: setStep };
+  const hub = { trade, nextId: subjectOfNextStep(trade), onStep: setStep };
   const [action, label] = MAIN_STEPS.find(([name]) => trade.actions.includes(name)) ?? [];
   return (
     <Screen

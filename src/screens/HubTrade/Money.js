@@ -24,7 +24,7 @@ const STATES = {
 const REMEDIES = { retry: 'Retry', settled_outside: 'Settled outside' };
 
 /** @param {import('./Package').HubProps & {title: string, transfers: Transfer[]}} props */
-export function Money({ title, trade, transfers, onStep }) {
+export function Money({ title, trade, transfers, nextId, onStep }) {
   if (transfers.length === 0) return null;
   return (
     <Section title={title}>
@@ -43,6 +43,7 @@ export function Money({ title, trade, transfers, onStep }) {
             <Fact label="PayPal reference" value={transfer.providerId} />
             <ButtonRow
               buttons={transfer.remedies.map((action) => ({
+                kind: transfer.id === nextId && action === 'retry' ? 'primary' : 'secondary',
                 label: REMEDIES[action],
                 onPress: () => onStep({ action, transfer }),
               }))}

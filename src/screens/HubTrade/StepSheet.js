@@ -6,7 +6,7 @@ import { cardsSentBy } from '../../../domain/trade/amounts.js';
 import { parseReason } from '../../../domain/trade/terms.js';
 import { viewpoint } from '../../../domain/trade/viewpoint.js';
 import { Address } from '../../components/Address';
-import { Fact, Panel, Section } from '../../components/Layout';
+import { Fact, Panel, Section, Stack } from '../../components/Layout';
 import { NO_PARCEL, ParcelFields } from '../../components/ParcelFields';
 import { ConfirmSheet, FormSheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
@@ -87,10 +87,12 @@ function ShipOut({ trade, onClose }) {
       {receivers.map(({ id, displayName }, index) => {
         const { own, other } = viewpoint(trade, id);
         return (
-          <Section key={id} title={`To ${displayName}`}>
-            <ParcelLabel trade={trade} to={own} from={other} />
-            <ParcelFields control={form.control} within={`packages.${index}.`} />
-          </Section>
+          <Stack key={id} role="group" aria-label={`To ${displayName}`}>
+            <Section title={`To ${displayName}`}>
+              <ParcelLabel trade={trade} to={own} from={other} />
+              <ParcelFields control={form.control} within={`packages.${index}.`} />
+            </Section>
+          </Stack>
         );
       })}
     </FormSheet>

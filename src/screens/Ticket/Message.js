@@ -22,7 +22,7 @@ const styles = StyleSheet.create({
     maxWidth: '88%',
     padding: space.md,
     borderRadius: radius.panel,
-    backgroundColor: colors.raised,
+    backgroundColor: colors.surface,
   },
   own: { alignSelf: 'flex-end', backgroundColor: tint('info') },
 });

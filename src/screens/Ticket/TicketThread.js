@@ -12,6 +12,7 @@ import { ConfirmSheet } from '../../components/Sheet';
 import { Pending, StaleBanner } from '../../components/States';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
+import { space } from '../../components/theme';
 import { useRuledForm } from '../../components/useRuledForm';
 import { TICKET_STATUSES, ticketTitle } from '../../components/wording/tickets';
 import { useAccount, useRead, useSelect, useSend } from '../../redux/hooks';
@@ -77,28 +78,27 @@ export function TicketThread({ navigation, route }) {
   return (
     <Screen
       followEnd={mayReply}
-      banner={<StaleBanner read={read} />}
+      banner={
+        <>
+          <StaleBanner read={read} />
+          <Row spread gap="sm" style={styles.title}>
+            <Text variant="strong" role="heading" aria-level={2}>
+              {ticketTitle(ticket)}
+            </Text>
+            <Badge {...TICKET_STATUSES[ticket.status]} />
+          </Row>
+        </>
+      }
       footer={mayReply && <Submit form={form} label="Send" />}
     >
-      <Stack>
-        <Row spread gap="sm">
-          <Text variant="heading" role="heading" aria-level={2}>
-            {ticketTitle(ticket)}
-          </Text>
-          <Badge {...TICKET_STATUSES[ticket.status]} />
-        </Row>
-        <ButtonRow
-          buttons={[
-            tradeId
-              ? {
-                  label: 'View trade',
-                  onPress: () => navigation.navigate(tradeScreen, { tradeId }),
-                }
-              : null,
-            actions.includes('close') && { label: 'Close ticket', onPress: () => setClosing(true) },
-          ]}
-        />
-      </Stack>
+      <ButtonRow
+        buttons={[
+          tradeId
+            ? { label: 'View trade', onPress: () => navigation.navigate(tradeScreen, { tradeId }) }
+            : null,
+          actions.includes('close') && { label: 'Close ticket', onPress: () => setClosing(true) },
+        ]}
+      />
       {ticket.certNumber && !isOwn ? <Registration ticket={ticket} /> : null}
       <Stack role="log" style={styles.thread}>
         {ticket.messages.map((message) => (
@@ -133,4 +133,7 @@ export function TicketThread({ navigation, route }) {
   );
 }
 
-const styles = StyleSheet.create({ thread: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  title: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  thread: { flexGrow: 1 },
+});

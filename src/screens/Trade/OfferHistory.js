@@ -1,6 +1,7 @@
 import { formatMoney } from '../../../domain/money.js';
 import { offerChanges } from '../../../domain/trade/viewpoint.js';
 import { Divider, Panel, Row, Section, Stack } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { cardNames, gradeLine } from '../../components/wording/cards';
 import { dateAndTime } from '../../components/wording/time';
@@ -28,6 +29,17 @@ function changesInWords(before, offer, nameOf) {
     ...(cashChanged ? [`Cash: was ${cash(before)}, now ${cash(offer)}`] : []),
   ];
   return changes.length > 0 ? changes : ['Same cards and cash'];
+}
+
+/**
+ * Beside a counter, so that no swapped card or changed amount goes unnoticed.
+ * @param {{trade: Trade, nameOf: NameOf}} props
+ */
+export function LatestChanges({ trade: { offers, currentOffer }, nameOf }) {
+  const before = offers.find(({ version }) => version === currentOffer.version - 1);
+  if (!before) return null;
+  const text = changesInWords(before, currentOffer, nameOf).join('\n');
+  return <Notice icon="swap-horizontal" title="What changed" text={text} />;
 }
 
 /**

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { amountsFor, cardsSentBy } from '../../../domain/trade/amounts.js';
 import { isIn, PENDING, UNWOUND } from '../../../domain/trade/statuses.js';
-import { viewpoint } from '../../../domain/trade/viewpoint.js';
+import { checkedCards, viewpoint } from '../../../domain/trade/viewpoint.js';
 import { Button, ButtonRow } from '../../components/Button';
 import { Costs } from '../../components/Costs';
 import { DealColumns } from '../../components/DealColumns';
@@ -16,7 +16,7 @@ import { Timeline } from '../../components/Timeline';
 import { useAccount } from '../../redux/hooks';
 import { useTrade } from '../../redux/trades';
 import { AnswerSheet } from './AnswerSheet';
-import { OfferHistory } from './OfferHistory';
+import { LatestChanges, OfferHistory } from './OfferHistory';
 import { storyOf } from './story';
 import { usePayPalReturn } from './usePayPalReturn';
 import { Aftermath, Standing } from './Whereabouts';
@@ -24,6 +24,8 @@ import { Aftermath, Standing } from './Whereabouts';
 /** @import { Party, TradeAction } from '../../../domain/types.js' */
 /** @import { ButtonProps } from '../../components/Button' */
 /** @import { Answer } from './AnswerSheet' */
+
+const OFFER_CHANGED = { message: 'The offer has changed. Look at the new one first.' };
 
 /**
  * A party's view of a trade. Support sees the same page with names, and no buttons.
@@ -39,6 +41,7 @@ export function TradeDetail({ navigation, route }) {
 
   const offer = trade.currentOffer;
   const { own, other, isParty } = viewpoint(trade, account.id);
+  const offline = read.failure && isOffline(read.failure) ? read.failure : null;
   /** @param {string | null} id */
   const nameOf = (id) => (id === account.id ? 'you' : (id === own.id ? own : other).displayName);
 
@@ -77,7 +80,7 @@ export function TradeDetail({ navigation, route }) {
    */
   const side = ({ id, displayName }, title) => ({
     title: isParty ? title : `${displayName} gives`,
-    cards: cardsSentBy(offer, id),
+    cards: cardsSentBy({ cards: checkedCards(trade) }, id),
     cashCents: amountsFor(offer, id).cashCents,
   });
 
@@ -110,6 +113,7 @@ export function TradeDetail({ navigation, route }) {
           sides={[side(own, 'You give'), side(other, 'You get')]}
           onOpen={({ id }) => navigation.navigate('Card', { cardId: id, tradeId })}
         />
+        {isIn(trade, PENDING) && <LatestChanges trade={trade} nameOf={nameOf} />}
         {offer.note ? (
           <Panel>
             <Text selectable>{`“${offer.note}”`}</Text>
@@ -133,14 +137,7 @@ export function TradeDetail({ navigation, route }) {
       </Section>
 
       <Timeline trade={trade} />
-      <Standing
-        trade={trade}
-        parties={[own, other].map((party) => ({
-          party,
-          name: party.id === account.id ? 'You' : party.displayName,
-          whose: party.id === account.id ? 'Your' : `${party.displayName}'s`,
-        }))}
-      />
+      <Standing trade={trade} viewerId={account.id} />
       <OfferHistory trade={trade} nameOf={nameOf} />
       {isParty && (
         <RowGroup>
@@ -157,7 +154,7 @@ export function TradeDetail({ navigation, route }) {
           {...asked}
           ownId={own.id}
           otherId={other.id}
-          warning={read.failure && isOffline(read.failure) ? read.failure : null}
+          warning={asked.offer.id === offer.id ? offline : OFFER_CHANGED}
           onClose={() => setAsked(null)}
         />
       )}

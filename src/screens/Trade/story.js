@@ -49,7 +49,10 @@ function inbound({ trade, own, them, isMyMove }) {
     const mine = own.custody === 'none' ? 'You have nothing to ship.' : 'Your part is done.';
     return { title: `Waiting for ${them}`, text: `${mine} They still have to ship their cards.` };
   }
-  return { title: 'On the way to the hub', text: 'We will tell you when each package arrives.' };
+  return {
+    title: 'On the way to the hub',
+    text: 'There is nothing to do. The hub checks the cards once it has them all.',
+  };
 }
 
 /**

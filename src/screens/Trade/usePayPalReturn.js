@@ -40,7 +40,7 @@ export function usePayPalReturn(params, trade) {
     return {
       tone: 'bad',
       title: 'Your payment did not go through',
-      text: 'Nothing was charged. Pay again, with another card or account if PayPal declined it.',
+      text: 'Pay again. If PayPal declined it, choose another card or account there.',
     };
   }
 
