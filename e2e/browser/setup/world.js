@@ -1,0 +1,103 @@
+import { accessSync, constants } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import { after, afterEach, before } from 'node:test';
+import { chromium } from 'playwright-core';
+import { startDemo } from '../../../demo/start.js';
+import { SECOND } from '../../../domain/time.js';
+import { clientOn } from '../../../server/test/setup/client.js';
+import { Phone } from './phone.js';
+
+const FLAGS = [
+  '--disable-gpu',
+  '--disable-quic',
+  '--no-first-run',
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-sync',
+];
+
+function isExecutable(path) {
+  try {
+    accessSync(path, constants.X_OK);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+function findChromium() {
+  const onPath = (process.env.PATH ?? '')
+    .split(delimiter)
+    .flatMap((folder) => ['chromium', 'chromium-browser'].map((name) => join(folder, name)));
+  const path = process.env.CHROMIUM ?? onPath.find(isExecutable);
+  if (!path) throw new Error('Install Chromium, or set CHROMIUM to its path.');
+  return path;
+}
+
+const sendTo = (origin) => async (method, path, body, headers) => {
+  const reply = await fetch(origin + path, {
+    method,
+    headers: { ...headers, ...(body && { 'content-type': 'application/json' }) },
+    body: body && JSON.stringify(body),
+  });
+  const text = await reply.text();
+  return { status: reply.status, body: text && JSON.parse(text) };
+};
+
+/** The demo and a browser, for all the tests of a file. Each test's phones close after it. */
+export function useWorld({ samples = false } = {}) {
+  const phones = [];
+  const timesNamed = new Map();
+  let demo;
+  let browser;
+  const post = (path, body) => clientOn(sendTo(demo.url)).post(path, body);
+
+  const world = {
+    /** An API client for that name, which signs in again when the clock has outrun its token. */
+    async person(name, role) {
+      const signIn = () => post('/demo/sign-in', { name, role });
+      let { accessToken, user } = await signIn();
+      async function send(...request) {
+        const call = () => clientOn(sendTo(demo.url), accessToken).call(...request);
+        const reply = await call();
+        if (reply.status !== 401) return reply;
+        ({ accessToken, user } = await signIn());
+        return call();
+      }
+      return { id: user.id, name, ...clientOn(send) };
+    },
+
+    /** Someone new, with a name that no other test in the file has. */
+    user({ name = 'Ana', role } = {}) {
+      timesNamed.set(name, (timesNamed.get(name) ?? 0) + 1);
+      return world.person(`${name} ${timesNamed.get(name)}`, role);
+    },
+
+    /** The app, opened for the first time. With a user, signed in through the sign-in page. */
+    async phone(user) {
+      const phone = await Phone.open(browser, demo.url);
+      phones.push(phone);
+      if (user) {
+        await phone.signIn(user.name);
+        await phone.find('tab', 'Profile').waitFor();
+      }
+      return phone;
+    },
+
+    /** Moves the server's clock, and finishes the work that is then due. */
+    advance: (milliseconds = 0) => post('/demo/clock', { advanceSeconds: milliseconds / SECOND }),
+  };
+
+  before(async () => {
+    browser = await chromium.launch({ executablePath: findChromium(), args: FLAGS });
+    demo = await startDemo({ port: 0, samples });
+    Object.assign(world, { certs: demo.standIns.certs, paypal: demo.standIns.paypal });
+  });
+  afterEach(async () => {
+    world.paypal.clearFaults();
+    world.paypal.setDown(false);
+    await Promise.all(phones.splice(0).map((phone) => phone.close()));
+  });
+  after(() => Promise.all([browser?.close(), demo?.close()]));
+  return world;
+}
