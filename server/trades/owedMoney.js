@@ -1,31 +1,41 @@
 // A trade that owes money writes a row. The payments worker takes it to PayPal.
+import { createHash } from 'node:crypto';
 
 /** @import { Context } from '../context.js' */
-/** @typedef {{partyId: string, amountCents: number}} Debt */
+/** @typedef {{partyId: string, amountCents: number, failedId?: string}} Debt */
 
 /** @param {Context} tx */
 const dueNow = (tx) => ({ createdAt: tx.now(), dueAt: tx.now() });
+
+/**
+ * A row's id is its key at PayPal. It follows from the order, trade or failed row that causes the
+ * debt, so a step that is entered again after a backup was restored moves no money again.
+ * @param {string} causeId
+ */
+const idCausedBy = (causeId) => createHash('sha256').update(causeId).digest('hex').slice(0, 32);
 
 /**
  * @param {Context} tx
  * @param {{id: string}} trade
  * @param {Debt & {orderId?: string | null}} refund Of the order that paid for the trade, unless one is named.
  */
-export function queueRefund(tx, trade, { partyId, amountCents, orderId }) {
+export async function queueRefund(tx, trade, { partyId, amountCents, orderId, failedId }) {
   const paidOrder = tx.db
     .selectFrom('orders')
     .select('id')
     .where('tradeId', '=', trade.id)
     .where('payerId', '=', partyId)
     .where('state', '=', 'paid');
+  orderId ??= (await paidOrder.executeTakeFirstOrThrow()).id;
   return tx.db
     .insertInto('transfers')
     .values({
+      id: idCausedBy(failedId ?? orderId),
       kind: 'refund',
       tradeId: trade.id,
       partyId,
       amountCents,
-      orderId: orderId ?? paidOrder,
+      orderId,
       ...dueNow(tx),
     })
     .execute();
@@ -37,11 +47,19 @@ export function queueRefund(tx, trade, { partyId, amountCents, orderId }) {
  * @param {{id: string}} trade
  * @param {Debt} payout
  */
-export function queuePayout(tx, trade, { partyId, amountCents }) {
+export function queuePayout(tx, trade, { partyId, amountCents, failedId }) {
   const receiver = tx.db.selectFrom('users').select('payoutEmail').where('id', '=', partyId);
   return tx.db
     .insertInto('transfers')
-    .values({ kind: 'payout', tradeId: trade.id, partyId, amountCents, receiver, ...dueNow(tx) })
+    .values({
+      id: idCausedBy(failedId ?? trade.id),
+      kind: 'payout',
+      tradeId: trade.id,
+      partyId,
+      amountCents,
+      receiver,
+      ...dueNow(tx),
+    })
     .execute();
 }
 
@@ -63,6 +81,7 @@ export async function sendAgain(tx, transferId, operatorId) {
     .returningAll()
     .executeTakeFirst();
   if (!failed) return false;
-  await (failed.kind === 'refund' ? queueRefund : queuePayout)(tx, { id: failed.tradeId }, failed);
+  const queue = failed.kind === 'refund' ? queueRefund : queuePayout;
+  await queue(tx, { id: failed.tradeId }, { ...failed, failedId: failed.id });
   return true;
 }
