@@ -1,32 +1,78 @@
-import { cleanEnv, EnvError, EnvMissingError, makeValidator, num, port, str } from 'envalid';
+import { cleanEnv, EnvError, EnvMissingError, makeValidator, str } from 'envalid';
+import Fastify from 'fastify';
 import { parseAddress } from '../domain/profile.js';
+import { Refusal } from '../domain/refusal.js';
 
-const text = makeValidator((value) => {
-  if (!value.trim()) throw new EnvMissingError('');
-  return value.trim();
+/**
+ * A parser's own error may quote the value, so a failure says only what is expected.
+ * @template T
+ * @param {string} expected
+ * @param {(value: string) => T | false} parse
+ */
+const setting = (expected, parse) =>
+  makeValidator((value) => {
+    let fields = {};
+    try {
+      const parsed = parse(value);
+      if (parsed !== false) return parsed;
+    } catch (error) {
+      if (error instanceof Refusal) fields = error.fields ?? {};
+    }
+    const details = Object.entries(fields).map(([field, fault]) => ` ${field}: ${fault}`);
+    throw new EnvError(`must be ${expected}.${details.join('')}`);
+  });
+
+/**
+ * Secrets and sign-ins travel to these addresses, so plain HTTP is for this machine only.
+ * @param {URL} url
+ */
+const isSecure = ({ protocol, hostname }) =>
+  protocol === 'https:' ||
+  (protocol === 'http:' && ['127.0.0.1', 'localhost', '[::1]'].includes(hostname));
+
+const pageUrl = setting('an https:// address', (value) => isSecure(new URL(value)) && value);
+
+const serviceUrl = setting('an https:// address with no login or query', (value) => {
+  const url = new URL(value);
+  return isSecure(url) && url.href === url.origin + url.pathname && value;
 });
 
-/** Secrets and sign-ins travel to these addresses, so plain HTTP is for this machine only. */
-const secureUrl = makeValidator((value) => {
-  const url = URL.canParse(value) ? new URL(value) : undefined;
-  const isLocal = ['127.0.0.1', 'localhost', '[::1]'].includes(url?.hostname ?? '');
-  if (url?.protocol !== 'https:' && !(url?.protocol === 'http:' && isLocal)) {
-    throw new EnvError('must be an https:// address');
-  }
-  return value.trim();
+const origin = setting('an https:// address with no path', (value) => {
+  const url = new URL(value);
+  return isSecure(url) && url.href === `${url.origin}/` && url.origin;
 });
 
-const longSecret = makeValidator((value) => {
-  if (value.length < 32) throw new EnvError('must be at least 32 random characters');
-  return value;
-});
+const databaseUrl = setting(
+  'postgres://user:password@host/database, with the password percent-encoded',
+  (value) => /^postgres(ql)?:$/.test(new URL(value).protocol) && !value.includes('#') && value,
+);
 
-const wholeCents = makeValidator((value) => {
-  if (!/^\d{1,6}$/.test(value)) throw new EnvError('must be a whole number of cents');
-  return Number(value);
-});
+const longSecret = setting('at least 32 random characters', (value) => value.length >= 32 && value);
 
-const address = makeValidator((value) => parseAddress(JSON.parse(value)));
+const address = setting('a JSON object that holds a US address', (value) =>
+  parseAddress(JSON.parse(value, (_key, part) => (typeof part === 'number' ? `${part}` : part))),
+);
+
+const wholeCents = setting(
+  'a whole number of cents',
+  (value) => /^\d{1,6}$/.test(value) && Number(value),
+);
+
+const factor = setting(
+  'a number above 0, such as 1.5',
+  (value) => /^\d*\.?\d+$/.test(value) && Number(value) > 0 && Number(value),
+);
+
+const port = setting(
+  'a number from 1 to 65535',
+  (value) => /^[1-9]\d*$/.test(value) && Number(value) <= 65535 && Number(value),
+);
+
+// Fastify throws on a list that it cannot read.
+const proxies = setting(
+  'addresses or CIDR ranges, separated by commas',
+  (value) => Boolean(Fastify({ trustProxy: value })) && value,
+);
 
 /**
  * Names every setting at fault, never a value, and refuses to go on.
@@ -34,37 +80,56 @@ const address = makeValidator((value) => parseAddress(JSON.parse(value)));
  */
 function reporter({ errors }) {
   const faults = Object.entries(errors).map(([name, error]) =>
-    error instanceof EnvMissingError ? `${name} is not set` : `${name}: ${error?.message}`,
+    error instanceof EnvMissingError ? `${name} is not set` : `${name} ${error?.message}`,
   );
   if (faults.length === 0) return;
   console.error(`Can't start. See docs/deploying.md for these settings:\n  ${faults.join('\n  ')}`);
   process.exit(1);
 }
 
+/** A blank setting counts as not set. An empty HOST would otherwise listen on every interface. */
+const givenSettings = () =>
+  Object.fromEntries(
+    Object.entries(process.env).map(([name, value]) => [name, value?.trim() || undefined]),
+  );
+
+/**
+ * Gives a handler that ends the program with one line, for a fault that is the operator's to mend.
+ * @param {string} problem
+ * @returns {(error: NodeJS.ErrnoException) => never}
+ */
+export const exitWith = (problem) => (error) => {
+  // A name whose every address refuses gives an error with a code and no message.
+  console.error(`${problem}: ${error.message || error.code}`);
+  process.exit(1);
+};
+
+export const databaseUnusable = exitWith("Can't use the database at DATABASE_URL");
+
 export const readDatabaseUrl = () =>
-  cleanEnv(process.env, { DATABASE_URL: text() }, { reporter }).DATABASE_URL;
+  cleanEnv(givenSettings(), { DATABASE_URL: databaseUrl() }, { reporter }).DATABASE_URL;
 
 export const readEnvironment = () =>
   cleanEnv(
-    process.env,
+    givenSettings(),
     {
-      DATABASE_URL: text(),
-      PUBLIC_URL: secureUrl(),
+      DATABASE_URL: databaseUrl(),
+      PUBLIC_URL: origin(),
       TOKEN_SECRET: longSecret(),
       HUB_ADDRESS: address(),
-      TERMS_URL: secureUrl(),
-      OIDC_ISSUER: secureUrl(),
-      OIDC_CLIENT_ID: text(),
-      OIDC_CLIENT_SECRET: text(),
-      PAYPAL_URL: secureUrl(),
-      PAYPAL_CLIENT_ID: text(),
-      PAYPAL_CLIENT_SECRET: text(),
-      PSA_TOKEN: text(),
-      PSA_URL: secureUrl({ default: 'https://api.psacard.com' }),
-      CERT_LOOKUP_URL: secureUrl({ default: undefined }),
+      TERMS_URL: pageUrl(),
+      OIDC_ISSUER: serviceUrl(),
+      OIDC_CLIENT_ID: str(),
+      OIDC_CLIENT_SECRET: str(),
+      PAYPAL_URL: serviceUrl(),
+      PAYPAL_CLIENT_ID: str(),
+      PAYPAL_CLIENT_SECRET: str(),
+      PSA_TOKEN: str(),
+      PSA_URL: serviceUrl({ default: 'https://api.psacard.com' }),
+      CERT_LOOKUP_URL: serviceUrl({ default: undefined }),
       LABEL_COST_CENTS: wholeCents({ default: 700 }),
-      RATE_LIMIT_FACTOR: num({ default: 1 }),
-      TRUSTED_PROXIES: str({ default: 'loopback' }),
+      RATE_LIMIT_FACTOR: factor({ default: 1 }),
+      TRUSTED_PROXIES: proxies({ default: 'loopback' }),
       HOST: str({ default: '127.0.0.1' }),
       PORT: port({ default: 3000 }),
     },

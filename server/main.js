@@ -2,36 +2,59 @@ import closeWithGrace from 'close-with-grace';
 import { buildApp } from './app.js';
 import { connectPostgres } from './db/connect.js';
 import { migrate } from './db/migrate.js';
-import { readEnvironment } from './environment.js';
+import { databaseUnusable, exitWith, readEnvironment } from './environment.js';
 import { createCertLookup } from './providers/certs.js';
 import { createPayPal } from './providers/paypal.js';
 import { createSignIn } from './providers/signIn.js';
 import { startWorker } from './worker.js';
 
 const env = readEnvironment();
-const publicUrl = new URL(env.PUBLIC_URL).origin;
+const publicUrl = env.PUBLIC_URL;
+
+/**
+ * Callers take a provider's failure for an outage and try again later. Without this line in the
+ * log, nothing would show that the cause is a wrong secret.
+ * @template {Record<string, (...args: never[]) => Promise<unknown>>} Calls
+ * @param {Calls} calls
+ * @returns {Calls}
+ */
+function logFailures(calls) {
+  const logged = Object.entries(calls).map(([call, send]) => [
+    call,
+    (/** @type {never[]} */ ...args) =>
+      send(...args).catch((error) => {
+        app.log.warn({ call, reason: error.message }, 'provider failed');
+        throw error;
+      }),
+  ]);
+  return Object.fromEntries(logged);
+}
+
+const paypal = createPayPal({
+  baseUrl: env.PAYPAL_URL,
+  clientId: env.PAYPAL_CLIENT_ID,
+  clientSecret: env.PAYPAL_CLIENT_SECRET,
+});
+const lookUpCert = createCertLookup({
+  psa: { baseUrl: env.PSA_URL, token: env.PSA_TOKEN },
+  otherGradersUrl: env.CERT_LOOKUP_URL,
+});
+const signIn = createSignIn({
+  issuer: env.OIDC_ISSUER,
+  clientId: env.OIDC_CLIENT_ID,
+  clientSecret: env.OIDC_CLIENT_SECRET,
+  redirectUri: `${publicUrl}/auth/callback`,
+  allowHttp: env.OIDC_ISSUER.startsWith('http:'),
+});
 
 /** @type {import('./context.js').Context} */
 const context = {
   db: connectPostgres(env.DATABASE_URL),
   now: () => new Date(),
   providers: {
-    paypal: createPayPal({
-      baseUrl: env.PAYPAL_URL,
-      clientId: env.PAYPAL_CLIENT_ID,
-      clientSecret: env.PAYPAL_CLIENT_SECRET,
-    }),
-    lookUpCert: createCertLookup({
-      psa: { baseUrl: env.PSA_URL, token: env.PSA_TOKEN },
-      otherGradersUrl: env.CERT_LOOKUP_URL,
-    }),
-    signIn: createSignIn({
-      issuer: env.OIDC_ISSUER,
-      clientId: env.OIDC_CLIENT_ID,
-      clientSecret: env.OIDC_CLIENT_SECRET,
-      redirectUri: `${publicUrl}/auth/callback`,
-      allowHttp: env.OIDC_ISSUER.startsWith('http:'),
-    }),
+    paypal: logFailures(paypal),
+    signIn: logFailures(signIn),
+    ...logFailures({ lookUpCert }),
   },
   settings: {
     publicUrl,
@@ -46,17 +69,16 @@ const context = {
 };
 
 const app = await buildApp(context, { logger: true });
-try {
-  await migrate(context.db);
-  await app.listen({ host: env.HOST, port: env.PORT });
-} catch (err) {
-  app.log.fatal({ err }, "can't start");
-  process.exit(1);
-}
+await migrate(context.db).catch(databaseUnusable);
+await app
+  .listen({ host: env.HOST, port: env.PORT })
+  .catch(exitWith("Can't listen at HOST and PORT"));
 const worker = startWorker(context, app.log);
 
 closeWithGrace({ delay: 30_000, logger: false }, async ({ err }) => {
   if (err) app.log.fatal({ err }, 'stopping');
+  // A connection that is busy now would stay open after its reply, and hold up the close.
+  setInterval(() => app.server.closeIdleConnections(), 100);
   await Promise.all([app.close(), worker.stop()]);
   await context.db.destroy();
 });

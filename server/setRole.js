@@ -5,7 +5,7 @@ import { ROLES } from '../domain/profile.js';
 import { invalid, Refusal } from '../domain/refusal.js';
 import { setRole } from './accounts/users.js';
 import { connectPostgres } from './db/connect.js';
-import { readDatabaseUrl } from './environment.js';
+import { databaseUnusable, readDatabaseUrl } from './environment.js';
 
 const db = connectPostgres(readDatabaseUrl());
 
@@ -21,7 +21,8 @@ async function findUserId(who) {
     .where(
       sql`id::text = ${who} or auth_subject = ${who} or lower(display_name) = lower(${who})`.$castTo(),
     )
-    .execute();
+    .execute()
+    .catch(databaseUnusable);
   const exact = users.filter((user) => user.id === who || user.authSubject === who);
   if (exact.length === 1) return exact[0].id;
   if (users.length === 0) throw invalid('No such user. They must sign in once first.');
@@ -29,7 +30,7 @@ async function findUserId(who) {
     (user) =>
       `  ${user.id}  subject ${user.authSubject}, ${user.role}, joined ${user.createdAt.toISOString()}`,
   );
-  throw invalid(`Names are not unique. Run this again with the right id:\n${lines.join('\n')}`);
+  throw invalid(`Anyone can take a name. Run this again with the right id:\n${lines.join('\n')}`);
 }
 
 try {

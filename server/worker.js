@@ -23,16 +23,17 @@ const batchJob = (take, finish) => async (context) => {
   return rows.length > 0;
 };
 
-const JOBS = [
-  { pause: SECOND, run: batchJob(findOverdue, applyDeadline) },
-  { pause: SECOND, run: batchJob((context) => claimDue(context, 'orders'), watchOrder) },
-  { pause: SECOND, run: batchJob((context) => claimDue(context, 'transfers'), runTransfer) },
-  { pause: MINUTE, run: batchJob(findPurgeable, purgeUser) },
-  {
-    pause: HOUR,
-    run: (/** @type {Context} */ context) => deleteExpiredRows(context).then(() => false),
+/** @type {Record<string, {pause: number, run: (context: Context) => Promise<boolean>}>} */
+const JOBS = {
+  deadlines: { pause: SECOND, run: batchJob(findOverdue, applyDeadline) },
+  orders: { pause: SECOND, run: batchJob((context) => claimDue(context, 'orders'), watchOrder) },
+  transfers: {
+    pause: SECOND,
+    run: batchJob((context) => claimDue(context, 'transfers'), runTransfer),
   },
-];
+  purge: { pause: MINUTE, run: batchJob(findPurgeable, purgeUser) },
+  sweep: { pause: HOUR, run: (context) => deleteExpiredRows(context).then(() => false) },
+};
 
 /**
  * Finishes all that is due, and all that comes due through that.
@@ -41,7 +42,7 @@ const JOBS = [
 export async function runDueWork(context) {
   for (let busy = true; busy;) {
     busy = false;
-    for (const { run } of JOBS) while (await run(context)) busy = true;
+    for (const { run } of Object.values(JOBS)) while (await run(context)) busy = true;
   }
 }
 
@@ -54,9 +55,9 @@ export async function runDueWork(context) {
 export function startWorker(context, log) {
   const stopping = new AbortController();
   const { signal } = stopping;
-  const loops = JOBS.map(async ({ pause, run }) => {
+  const loops = Object.entries(JOBS).map(async ([job, { pause, run }]) => {
     while (!signal.aborted) {
-      const busy = await run(context).catch((err) => log.error({ err }, 'due work failed'));
+      const busy = await run(context).catch((err) => log.error({ err, job }, 'due work failed'));
       if (!busy) await sleep(pause, undefined, { signal }).catch(() => {});
     }
   });

@@ -11,5 +11,8 @@ const MIGRATIONS = { '0001-initial': initial };
 export async function migrate(db) {
   const provider = { getMigrations: async () => MIGRATIONS };
   const { error } = await new Migrator({ db: db.withoutPlugins(), provider }).migrateToLatest();
+  if (/previously executed migration .* is missing/.test(String(error))) {
+    throw new Error('a newer version of SlabTrade has migrated this database', { cause: error });
+  }
   if (error) throw error;
 }
