@@ -1,0 +1,65 @@
+import assert from 'node:assert/strict';
+import { TRANSITIONS } from '../../domain/trade/table.js';
+
+/** In cents, for each way that the trade made by `tradeAt` can end. */
+export const MONEY = {
+  untouched: { captured: 0, refundA: 0, refundB: 0, payoutB: 0, kept: 0 },
+  held: { captured: 9500, refundA: 0, refundB: 0, payoutB: 0, kept: 9500 },
+  completed: { captured: 9500, refundA: 0, refundB: 0, payoutB: 8000, kept: 1500 },
+  onlyARefunded: { captured: 8600, refundA: 8600, refundB: 0, payoutB: 0, kept: 0 },
+  bothRefunded: { captured: 9500, refundA: 8600, refundB: 900, payoutB: 0, kept: 0 },
+  cancelledAtHub: { captured: 9500, refundA: 8000, refundB: 200, payoutB: 0, kept: 1300 },
+};
+
+async function assertTimelinesAreLegal({ rows }) {
+  const trades = await rows`select id, status,
+    (select json_agg(step order by seq) from trade_events step where trade_id = trades.id) as steps
+    from trades`;
+  for (const { id, status, steps } of trades) {
+    const story = `${id}: ${steps.map((step) => step.event).join(', ')}`;
+    let reached = null;
+    for (const step of steps) {
+      const row = TRANSITIONS.find((r) => r.event === step.event && r.from.includes(reached));
+      assert.ok(row, `an illegal ${step.event} in ${story}`);
+      reached = row.to ?? reached;
+    }
+    assert.equal(status, reached, story);
+  }
+}
+
+async function assertCardsFollowTrades({ rows }) {
+  const adrift = await rows`select trades.status, offered, cards.locked_trade_id
+    from trades join offers on offers.id = current_offer_id
+    cross join jsonb_array_elements(offers.cards) as offered
+    left join cards on cards.id = (offered->>'id')::uuid
+    where case
+      when status in ('completed', 'declined', 'withdrawn') then locked_trade_id = trades.id
+      when status in ('cancelled', 'failed_auth') then false
+      else declared_value_cents is distinct from (offered->>'declaredValueCents')::integer
+        or locked_trade_id is distinct from
+          case when status not in ('proposed', 'countered') then trades.id end
+    end`;
+  assert.deepEqual(adrift, [], 'a card does not match the trade that holds it');
+}
+
+async function assertLedgersAgree({ rows, paypal }) {
+  const inOrder = (entries) =>
+    entries.map(({ kind, id, amountCents }) => `${kind} ${id} ${amountCents}`).sort();
+  const ours = await rows`select kind, provider_id as id, amount_cents from transfers
+    where state = 'succeeded'`;
+  assert.deepEqual(inOrder(ours), inOrder(paypal.ledger()));
+}
+
+/** What must hold for the whole database, whatever raced or crashed. */
+export async function audit(cluster) {
+  await cluster.moneySettles();
+  await assertTimelinesAreLegal(cluster);
+  await assertCardsFollowTrades(cluster);
+  await assertLedgersAgree(cluster);
+  assert.doesNotMatch(cluster.postgres.log(), /deadlock detected/);
+}
+
+/** No 500, and no failure in a worker. */
+export function assertNoErrorsLogged(cluster) {
+  assert.deepEqual(cluster.log().match(/^{"level":[56]0.*/gm), null);
+}

@@ -1,0 +1,112 @@
+import { after, before } from 'node:test';
+import { sql } from 'kysely';
+import { startStandIns } from '../../demo/standIns/all.js';
+import { HOUR } from '../../domain/time.js';
+import { connectPostgres } from '../../server/db/connect.js';
+import { makeMoneyDue } from '../../server/payments/schedule.js';
+import { newUser, PUBLIC_URL } from '../../server/test/setup/world.js';
+import { startPostgres } from './postgres.js';
+import { until } from './processes.js';
+import { serve, TOKEN_SECRET } from './serve.js';
+
+/** Each server calls PayPal by a different name, which tells a hook whose call it holds. */
+const PAYPAL_HOSTS = ['127.0.0.1', 'localhost'];
+
+const now = () => new Date();
+
+/** Production servers on one database. It serves as the `world` of the trading steps. */
+export async function startCluster({ size = 2 } = {}) {
+  let paypalAheadMs = 0;
+  const [postgres, standIns] = await Promise.all([
+    startPostgres(),
+    startStandIns({ now: () => new Date(Date.now() + paypalAheadMs), publicUrl: PUBLIC_URL }),
+  ]);
+  const db = connectPostgres(postgres.url);
+  const context = { db, now, settings: { tokenSecret: TOKEN_SECRET } };
+  const servers = [];
+  const everyServer = [];
+  let turn = 0;
+
+  async function startMissing() {
+    const start = async (hostname, index) => {
+      if (servers[index]?.isRunning()) return;
+      const PAYPAL_URL = Object.assign(new URL(standIns.paypal.url), { hostname }).origin;
+      const env = { PAYPAL_URL, RATE_LIMIT_FACTOR: 100 };
+      servers[index] = await serve({ databaseUrl: postgres.url, standIns, env });
+      everyServer.push(servers[index]);
+    };
+    await Promise.all(PAYPAL_HOSTS.slice(0, size).map(start));
+  }
+  await startMissing();
+
+  /** As a load balancer does, so that two requests in a row meet different servers. */
+  function send(...request) {
+    const running = servers.filter((server) => server.isRunning());
+    return running[turn++ % running.length].send(...request);
+  }
+
+  const rows = async (...query) => (await sql(...query).execute(db)).rows;
+  const stopServers = (signal) => Promise.all(servers.map((server) => server.stop(signal)));
+
+  /** Like `until`, with the worker's waits between looks at PayPal cut short. */
+  const hurryUntil = (what, check) =>
+    until(what, async () => (await check()) || void (await makeMoneyDue(context)));
+
+  return {
+    ...standIns,
+    standIns,
+    postgres,
+    context,
+    servers,
+    send,
+    rows,
+    startMissing,
+    stopServers,
+    hurryUntil,
+    user: (profile, through = send) => newUser(context, through, profile),
+    callerOf: ({ headers }) => servers[PAYPAL_HOSTS.indexOf(headers.host.split(':')[0])],
+    log: () => everyServer.map((server) => server.output()).join(''),
+
+    expireUncapturedOrders: () => (paypalAheadMs += 3 * HOUR),
+
+    /** Moves a deadline, unless the trade has left `status`. */
+    setDeadline: ({ id }, status, dueAt = now()) =>
+      rows`update trades set due_at = ${dueAt} where id = ${id} and status = ${status}`,
+
+    moneySettles: () =>
+      hurryUntil('all money has settled', async () => {
+        const open = await rows`select from transfers where state in ('open', 'pending')`;
+        return open.length === 0;
+      }),
+
+    /**
+     * Runs `act(request)` once, `before` or `after` PayPal's next such operation, which waits for
+     * it. Resolves when it has run.
+     */
+    at: (moment, operation, act) =>
+      new Promise((resolve) => {
+        const stop = standIns.paypal.observe({
+          [moment](seen, request) {
+            if (seen !== operation) return undefined;
+            stop();
+            const acting = (async () => act(request))();
+            resolve(acting);
+            return acting;
+          },
+        });
+      }),
+
+    async close() {
+      await Promise.all([stopServers('SIGKILL'), standIns.close(), db.destroy()]);
+      await postgres.stop();
+    },
+  };
+}
+
+/** One cluster for all the tests of a file. */
+export function useCluster(options) {
+  const cluster = {};
+  before(async () => Object.assign(cluster, await startCluster(options)));
+  after(() => cluster.close());
+  return cluster;
+}

@@ -1,0 +1,45 @@
+import { sql } from 'kysely';
+import { until } from './processes.js';
+
+export const outcomeOf = (request) =>
+  request.then(
+    () => 'ok',
+    (error) => error.code ?? error.message,
+  );
+
+/** Waits until that many of the database's sessions are stopped at a lock. */
+export const sessionsWait = ({ rows }, count) =>
+  until(`${count} sessions wait at a lock`, async () => {
+    const waiting = await rows`select from pg_stat_activity
+      where wait_event_type = 'Lock' and cardinality(pg_blocking_pids(pid)) > 0`;
+    return waiting.length >= count;
+  });
+
+/** Stops every write to `table` in the middle of its transaction, until `work` is done. */
+export const whileHolding = ({ context }, table, work) =>
+  context.db.transaction().execute(async (gate) => {
+    await sql`lock table ${sql.table(table)} in share mode`.execute(gate);
+    return work();
+  });
+
+/**
+ * Forces a race that chance would seldom give. Each request starts once those before it are stuck
+ * in their transactions, so the first has decided and not committed when the next one reads. Gives
+ * `ok` or the error's code for each.
+ */
+export async function overlap(cluster, requests, table = 'trade_events') {
+  const outcomes = [];
+  await whileHolding(cluster, table, async () => {
+    for (const request of requests) {
+      outcomes.push(outcomeOf(request()));
+      await sessionsWait(cluster, outcomes.length);
+    }
+  });
+  return Promise.all(outcomes);
+}
+
+/** Starts them all at once, and leaves the order to chance. */
+export const atOnce = (requests) => Promise.all(requests.map((request) => outcomeOf(request())));
+
+export const times = (count, make) =>
+  Promise.all(Array.from({ length: count }, (_, index) => make(index)));

@@ -1,0 +1,122 @@
+// Follows "Backup and restore" in docs/deploying.md, and runs the SQL that is printed there.
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { sql } from 'kysely';
+import { openSession } from '../../server/accounts/sessions.js';
+import { connectPostgres } from '../../server/db/connect.js';
+import { clientOn, refused } from '../../server/test/setup/client.js';
+import {
+  addCard,
+  approve,
+  moneyOf,
+  pay,
+  shipOut,
+  tradeAt,
+} from '../../server/test/setup/trading.js';
+import { newUser } from '../../server/test/setup/world.js';
+import { audit, MONEY } from './audit.js';
+import { useCluster } from './cluster.js';
+import { ROOT, serve } from './serve.js';
+
+const cluster = useCluster();
+const page = readFileSync(join(ROOT, 'docs/deploying.md'), 'utf8');
+const [, AFTER_RESTORE] = /### An older backup[^]*?```sql([^]*?)```/.exec(page);
+
+const run = (program, args, input) =>
+  execFileSync(join(cluster.postgres.binDir, program), args, { input, stdio: 'pipe' });
+const psql = (url, script) => run('psql', ['-X', '--set=ON_ERROR_STOP=1', url], script);
+const dump = () => run('pg_dump', ['--format=custom', cluster.postgres.url]);
+const restore = (backup, url) =>
+  run('pg_restore', ['--no-owner', '--single-transaction', `--dbname=${url}`], backup);
+
+test('after an older backup is restored, the lost steps move no money twice', async () => {
+  const deals = {
+    completed: await tradeAt(cluster, 'shipping_out'),
+    cancelled: await tradeAt(cluster, 'all_passed'),
+    shipped: await tradeAt(cluster, 'in_transit_to_hub'),
+    paid: await tradeAt(cluster, 'awaiting_payment'),
+  };
+  const { completed, cancelled, shipped, paid } = deals;
+  await pay(cluster, paid.b, paid.trade);
+  await paid.a.post(`/trades/${paid.trade.id}/pay`);
+  const backup = dump();
+
+  const post = (deal, step, body) => deal.operator.post(`/trades/${deal.trade.id}/${step}`, body);
+  const closeBoth = async () => {
+    await post(completed, 'complete');
+    await post(cancelled, 'cancel', { reason: 'Asked by both' });
+    await cluster.moneySettles();
+  };
+  await closeBoth();
+  await approve(cluster, paid.a, paid.trade);
+  await paid.a.post(`/trades/${paid.trade.id}/capture`);
+  await shipped.goOn('shipping_out');
+  const ledger = cluster.paypal.ledger();
+  const { revision } = await shipped.read();
+
+  await cluster.stopServers();
+  psql(cluster.postgres.url, 'drop schema public cascade; create schema public;');
+  restore(backup, cluster.postgres.url);
+  await cluster.setDeadline(shipped.trade, 'in_transit_to_hub');
+  await cluster.setDeadline(paid.trade, 'awaiting_payment');
+  psql(cluster.postgres.url, AFTER_RESTORE);
+  await cluster.startMissing();
+
+  await refused(shipped.read(), 'unauthenticated');
+  for (const user of Object.values(deals).flatMap(({ a, b, operator }) => [a, b, operator])) {
+    const { accessToken } = await openSession(cluster.context, user.id);
+    Object.assign(user, clientOn(cluster.send, accessToken));
+  }
+  const restored = await shipped.read();
+  assert.equal(restored.status, 'in_transit_to_hub');
+  assert.ok(restored.revision > revision);
+  const parties = [cancelled.a, cancelled.b];
+  await refused(shipOut(cancelled.operator, cancelled.trade, parties), 'wrong_state');
+
+  await closeBoth();
+  await cluster.hurryUntil('the capture is found', async () => {
+    return (await paid.read()).status === 'awaiting_shipment';
+  });
+  assert.deepEqual(cluster.paypal.ledger(), ledger);
+  assert.deepEqual(await moneyOf(cluster, completed), MONEY.completed);
+  assert.deepEqual(await moneyOf(cluster, cancelled), MONEY.cancelledAtHub);
+  await audit(cluster);
+});
+
+test('a backup restored by an ordinary role gives a working server, search included', async (t) => {
+  const seller = await cluster.user();
+  const jokic = await addCard(cluster, seller, { player: 'Nikola Jokić' });
+  const { a, b, operator, trade } = await tradeAt(cluster, 'shipping_out');
+
+  const password = randomUUID();
+  psql(
+    cluster.postgres.url,
+    `create role slabtrade login password '${password}'; create database slabtrade owner slabtrade;`,
+  );
+  const login = { username: 'slabtrade', password, pathname: '/slabtrade' };
+  const databaseUrl = Object.assign(new URL(cluster.postgres.url), login).href;
+  restore(dump(), databaseUrl);
+  const server = await serve({ databaseUrl, standIns: cluster.standIns });
+  const db = connectPostgres(databaseUrl);
+  t.after(() => Promise.all([server.stop(), db.destroy()]));
+
+  const there = (user) => clientOn(server.send, user.accessToken);
+  const path = `/trades/${trade.id}`;
+  assert.deepEqual(await there(a).get(path), await a.get(path));
+  assert.deepEqual(await there(operator).get('/hub/trades'), await operator.get('/hub/trades'));
+  const indexesOf = async (on) =>
+    (await sql`select indexdef from pg_indexes order by 1`.execute(on)).rows;
+  assert.deepEqual(await indexesOf(db), await indexesOf(cluster.context.db));
+
+  const user = (profile) => newUser({ ...cluster.context, db }, server.send, profile);
+  const jones = await addCard(cluster, await user(), { player: 'Chipper Jones' });
+  const found = async (q) => (await there(b).get(`/feed?q=${q}`)).items.map(({ id }) => id);
+  assert.deepEqual(await found('jokic'), [jokic.id]);
+  assert.deepEqual(await found('jo'), [jones.id, jokic.id]);
+  const fresh = await tradeAt({ ...cluster, user }, 'shipping_out');
+  assert.equal((await fresh.read()).status, 'shipping_out');
+});

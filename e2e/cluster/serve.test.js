@@ -1,0 +1,227 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { sql } from 'kysely';
+import { loginBrowser } from '../../server/test/providersLoginBrowser.js';
+import { clientOn, refused } from '../../server/test/setup/client.js';
+import { createPostgresDatabase } from '../../server/test/setup/database.js';
+import { approve, moneyOf, tradeAt } from '../../server/test/setup/trading.js';
+import { connectPostgres } from '../../server/db/connect.js';
+import { MONEY } from './audit.js';
+import { useCluster } from './cluster.js';
+import { sessionsWait, times } from './overlap.js';
+import { freePort, launch, until } from './processes.js';
+import { environmentFor, isHealthy, ROOT, serve } from './serve.js';
+
+const cluster = useCluster({ size: 1 });
+const SECRET = 'hunter2';
+const REQUIRED = [
+  ...['DATABASE_URL', 'PUBLIC_URL', 'TOKEN_SECRET', 'HUB_ADDRESS', 'TERMS_URL', 'PSA_TOKEN'],
+  ...['OIDC_ISSUER', 'OIDC_CLIENT_ID', 'OIDC_CLIENT_SECRET'],
+  ...['PAYPAL_URL', 'PAYPAL_CLIENT_ID', 'PAYPAL_CLIENT_SECRET'],
+];
+
+const setUp = (databaseUrl = cluster.postgres.url) => ({ databaseUrl, standIns: cluster.standIns });
+const databaseWith = (parts) => Object.assign(new URL(cluster.postgres.url), parts).href;
+
+function npmRun(script, env, ...args) {
+  const { PATH, HOME } = process.env;
+  const options = { cwd: ROOT, env: { PATH, HOME, npm_config_update_notifier: false, ...env } };
+  return launch('npm', ['run', '--silent', script, '--', ...args], options).ended;
+}
+
+/** Gives the message, which must hold no secret and no stack trace. */
+async function refusalOf(ending) {
+  const { code, output } = await ending;
+  assert.equal(code, 1, output);
+  assert.doesNotMatch(output, /\s+at .*\.js/);
+  for (const secret of [SECRET, new URL(cluster.postgres.url).password]) {
+    assert.ok(!output.includes(secret), output);
+  }
+  return output;
+}
+
+async function startWith(changes) {
+  const env = { ...environmentFor(setUp()), PORT: await freePort(), ...changes };
+  const server = launch(process.execPath, ['server/main.js'], { cwd: ROOT, env });
+  const hasStarted = () => server.output().includes('listening');
+  await until('it starts or refuses', () => !server.isRunning() || hasStarted());
+  return refusalOf(server.stop());
+}
+
+const namedIn = (output) => output.match(/(?<=^ {2})[A-Z_]+/gm).sort();
+
+test('with no settings it names each one that has no default, secrets included', async () => {
+  assert.deepEqual(namedIn(await refusalOf(npmRun('serve'))), REQUIRED.toSorted());
+});
+
+test('a blank setting counts as not set', async () => {
+  const optional = ['CERT_LOOKUP_URL', 'HOST', 'PORT', 'LABEL_COST_CENTS'];
+  const blank = Object.fromEntries([...REQUIRED, ...optional].map((name) => [name, ' ']));
+  assert.deepEqual(namedIn(await startWith(blank)), REQUIRED.toSorted());
+});
+
+test('it names every bad setting at once, and repeats no value', async () => {
+  const rounds = [
+    {
+      DATABASE_URL: `postgres://slabtrade:${SECRET}#@127.0.0.1/slabtrade`,
+      PUBLIC_URL: `https://127.0.0.1/${SECRET}`,
+      TOKEN_SECRET: SECRET,
+      HUB_ADDRESS: SECRET,
+      TERMS_URL: SECRET,
+      PAYPAL_URL: `ftp://127.0.0.1/${SECRET}`,
+      CERT_LOOKUP_URL: `https://user:${SECRET}@127.0.0.1/certs`,
+      LABEL_COST_CENTS: '7.00',
+      RATE_LIMIT_FACTOR: '0',
+      PORT: SECRET,
+    },
+    {
+      DATABASE_URL: `mysql://127.0.0.1/${SECRET}`,
+      HUB_ADDRESS: 'null',
+      CERT_LOOKUP_URL: `https://127.0.0.1/certs?key=${SECRET}`,
+      RATE_LIMIT_FACTOR: '1,5',
+      TRUSTED_PROXIES: SECRET,
+      PORT: '65536',
+    },
+  ];
+  for (const bad of rounds) {
+    assert.deepEqual(namedIn(await startWith(bad)), Object.keys(bad).sort());
+  }
+  const partial = JSON.stringify({ name: 'Hub', line1: '1 Way', region: 'OH', postal: 4540 });
+  assert.match(await startWith({ HUB_ADDRESS: partial }), /HUB_ADDRESS .*city.*postal/);
+});
+
+test('it says why the database or the port cannot be used', async () => {
+  const database = /^Can't use the database at DATABASE_URL: /.source;
+  const cases = [
+    [{ DATABASE_URL: databaseWith({ port: await freePort() }) }, `${database}.*ECONNREFUSED`],
+    [{ DATABASE_URL: databaseWith({ password: SECRET }) }, `${database}password`],
+    [{ DATABASE_URL: databaseWith({ pathname: '/absent' }) }, `${database}.*does not exist`],
+    [{ PORT: new URL(cluster.servers[0].url).port }, /^Can't listen at HOST and PORT: .*in use/],
+  ];
+  for (const [env, message] of cases) assert.match(await startWith(env), new RegExp(message));
+});
+
+test('servers that migrate one empty database at once all start, and it is migrated once', async (t) => {
+  const { url, drop } = await createPostgresDatabase(cluster.postgres.url);
+  const db = connectPostgres(url);
+  t.after(() => db.destroy().then(drop));
+
+  // An uncommitted table of this name holds every server at its first statement.
+  const gate = await db.startTransaction().execute();
+  await sql`create table kysely_migration ()`.execute(gate);
+  const starting = times(3, () => serve(setUp(url)));
+  await sessionsWait(cluster, 3);
+  await gate.rollback().execute();
+
+  for (const server of await starting) assert.equal((await server.stop()).code, 0);
+  const namesIn = (on) => on.selectFrom('kyselyMigration').select('name').execute();
+  assert.deepEqual(await namesIn(db), await namesIn(cluster.context.db));
+
+  await sql`insert into kysely_migration values ('9999-later', '9999')`.execute(db);
+  assert.match(await startWith({ DATABASE_URL: url }), /newer version/);
+});
+
+test('it runs a whole trade with no demo folder, and has no demo routes', async (t) => {
+  const root = mkdtempSync(join(tmpdir(), 'slabtrade-serve-'));
+  for (const path of ['server', 'domain', 'package.json']) {
+    cpSync(join(ROOT, path), join(root, path), { recursive: true });
+  }
+  symlinkSync(join(ROOT, 'node_modules'), join(root, 'node_modules'));
+  const server = await serve({ ...setUp(), root });
+  t.after(() => server.stop().then(() => rmSync(root, { recursive: true })));
+
+  const world = { ...cluster, user: (profile) => cluster.user(profile, server.send) };
+  const deal = await tradeAt(world, 'completed');
+  await cluster.moneySettles();
+  assert.deepEqual(await moneyOf(cluster, deal), MONEY.completed);
+
+  for (const path of ['sign-in', 'clock', 'paypal/approve']) {
+    await refused(deal.operator.post(`/demo/${path}`, { name: 'Eve' }), 'not_found');
+  }
+  await refused(deal.operator.get('/demo/paypal/ledger'), 'not_found');
+  assert.equal((await deal.a.get('/config')).demo, null);
+});
+
+test('a person signs in through the issuer, and set-role makes them an operator', async () => {
+  const nobody = clientOn(cluster.send);
+  const { url, secret } = await nobody.post('/auth/start', {});
+  const callback = await loginBrowser().logIn(url, 'hub person');
+  const { headers } = await nobody.call('GET', callback.pathname + callback.search);
+  const code = new URL(headers.location).searchParams.get('code');
+  const { accessToken, user } = await nobody.post('/auth/token', { code, secret });
+  const person = clientOn(cluster.send, accessToken);
+  await person.patch('/me', { displayName: 'Pat', acceptTerms: true });
+  await refused(person.get('/hub/trades'), 'forbidden');
+
+  const setRole = (...args) => npmRun('set-role', { DATABASE_URL: cluster.postgres.url }, ...args);
+  assert.match(await refusalOf(setRole('pat', 'operator')), new RegExp(user.id));
+  assert.match(await refusalOf(setRole('nobody', 'operator')), /No such user/);
+  assert.match(await refusalOf(setRole(user.id, 'admin')), /trader, operator or support/);
+  const unreachable = { DATABASE_URL: databaseWith({ port: await freePort() }) };
+  assert.match(await refusalOf(npmRun('set-role', unreachable, 'pat', 'support')), /DATABASE_URL/);
+  assert.equal((await person.get('/me')).role, 'trader');
+
+  assert.equal((await setRole(user.id, 'operator')).output, 'Pat now has the role operator.\n');
+  assert.ok((await person.get('/hub/trades')).items);
+  assert.equal((await setRole('hub person', 'trader')).code, 0);
+  await refused(person.get('/hub/trades'), 'forbidden');
+});
+
+test('a provider that refuses our credentials is named in the log', async () => {
+  const env = { PAYPAL_CLIENT_SECRET: SECRET, PSA_TOKEN: SECRET };
+  const server = await serve({ ...setUp(), env });
+  const { a, trade } = await tradeAt(cluster, 'awaiting_payment');
+  const payer = clientOn(server.send, a.accessToken);
+  await refused(payer.post(`/trades/${trade.id}/pay`), 'payments_unavailable');
+  await refused(payer.get('/certs/PSA/12345601'), 'lookup_unavailable');
+  const { output } = await server.stop();
+  assert.match(output, /PayPal gave no token \(401\)/);
+  assert.match(output, /PSA gave no usable answer \(403\)/);
+  assert.ok(!output.includes(SECRET));
+});
+
+test('a token signed with another secret is refused', async () => {
+  const server = await serve({ ...setUp(), env: { TOKEN_SECRET: randomUUID() } });
+  await refused((await cluster.user({}, server.send)).get('/me'), 'unauthenticated');
+  await server.stop();
+});
+
+test('SIGTERM lets a request and a worker finish their calls to PayPal, and exits 0', async () => {
+  async function stopDuring(operation, start) {
+    const [server] = cluster.servers;
+    const held = cluster.at('after', operation, () => {
+      server.stop('SIGTERM');
+      return until('it takes no new requests', async () => !(await isHealthy(server.url)));
+    });
+    const [result] = await Promise.all([start(), held]);
+    assert.equal((await server.ended).code, 0);
+    return result;
+  }
+
+  const deal = await tradeAt(cluster, 'awaiting_payment');
+  const path = `/trades/${deal.trade.id}`;
+  await approve(cluster, deal.a, deal.trade);
+  const { payments } = await stopDuring('capture', () => deal.a.post(`${path}/capture`));
+  assert.ok(payments.length > 0 && payments.every(({ status }) => status === 'captured'));
+
+  await cluster.startMissing();
+  await stopDuring('refund', () => deal.operator.post(`${path}/cancel`, { reason: 'Asked' }));
+  const refunds = await cluster.rows`select state from transfers where kind = 'refund'`;
+  assert.deepEqual(refunds, [{ state: 'succeeded' }]);
+});
+
+test('the deployment page lists every setting', () => {
+  const read = (path) => readFileSync(join(ROOT, path), 'utf8');
+  assert.deepEqual(
+    read('docs/deploying.md')
+      .match(/(?<=^\| `)[A-Z_]+(?=`)/gm)
+      .sort(),
+    read('server/environment.js')
+      .match(/(?<=^ +)[A-Z_]+(?=: )/gm)
+      .sort(),
+  );
+});
