@@ -5,6 +5,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 const GIVE_UP_AFTER_MS = 60_000;
 
+// Left to themselves, these signals would skip the handlers that end children and remove folders.
+for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => process.exit(1));
+
 /** Polls until `check` gives something truthy, and resolves to that. */
 export async function until(what, check) {
   const giveUpAt = Date.now() + GIVE_UP_AFTER_MS;

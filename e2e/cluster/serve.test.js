@@ -24,8 +24,14 @@ const REQUIRED = [
   ...['PAYPAL_URL', 'PAYPAL_CLIENT_ID', 'PAYPAL_CLIENT_SECRET'],
 ];
 
-const setUp = (databaseUrl = cluster.postgres.url) => ({ databaseUrl, standIns: cluster.standIns });
+const setUp = () => ({ databaseUrl: cluster.postgres.url, standIns: cluster.standIns });
 const databaseWith = (parts) => Object.assign(new URL(cluster.postgres.url), parts).href;
+
+async function serveDuring(t, options) {
+  const server = await serve({ ...setUp(), ...options });
+  t.after(() => server.stop());
+  return server;
+}
 
 function npmRun(script, env, ...args) {
   const { PATH, HOME } = process.env;
@@ -113,7 +119,7 @@ test('servers that migrate one empty database at once all start, and it is migra
   // An uncommitted table of this name holds every server at its first statement.
   const gate = await db.startTransaction().execute();
   await sql`create table kysely_migration ()`.execute(gate);
-  const starting = times(3, () => serve(setUp(url)));
+  const starting = times(3, () => serveDuring(t, { databaseUrl: url }));
   await sessionsWait(cluster, 3);
   await gate.rollback().execute();
 
@@ -131,8 +137,8 @@ test('it runs a whole trade with no demo folder, and has no demo routes', async 
     cpSync(join(ROOT, path), join(root, path), { recursive: true });
   }
   symlinkSync(join(ROOT, 'node_modules'), join(root, 'node_modules'));
-  const server = await serve({ ...setUp(), root });
-  t.after(() => server.stop().then(() => rmSync(root, { recursive: true })));
+  const server = await serveDuring(t, { root });
+  t.after(() => rmSync(root, { recursive: true }));
 
   const world = { ...cluster, user: (profile) => cluster.user(profile, server.send) };
   const deal = await tradeAt(world, 'completed');
@@ -171,9 +177,9 @@ test('a person signs in through the issuer, and set-role makes them an operator'
   await refused(person.get('/hub/trades'), 'forbidden');
 });
 
-test('a provider that refuses our credentials is named in the log', async () => {
+test('a provider that refuses our credentials is named in the log', async (t) => {
   const env = { PAYPAL_CLIENT_SECRET: SECRET, PSA_TOKEN: SECRET };
-  const server = await serve({ ...setUp(), env });
+  const server = await serveDuring(t, { env });
   const { a, trade } = await tradeAt(cluster, 'awaiting_payment');
   const payer = clientOn(server.send, a.accessToken);
   await refused(payer.post(`/trades/${trade.id}/pay`), 'payments_unavailable');
@@ -184,10 +190,9 @@ test('a provider that refuses our credentials is named in the log', async () => 
   assert.ok(!output.includes(SECRET));
 });
 
-test('a token signed with another secret is refused', async () => {
-  const server = await serve({ ...setUp(), env: { TOKEN_SECRET: randomUUID() } });
+test('a token signed with another secret is refused', async (t) => {
+  const server = await serveDuring(t, { env: { TOKEN_SECRET: randomUUID() } });
   await refused((await cluster.user({}, server.send)).get('/me'), 'unauthenticated');
-  await server.stop();
 });
 
 test('SIGTERM lets a request and a worker finish their calls to PayPal, and exits 0', async () => {
