@@ -29,6 +29,9 @@ export function connectPostgres(url) {
   const pool = new pg.Pool({
     connectionString: url,
     connectionTimeoutMillis: 5000,
+    // A database host that vanishes sends no reset, and a worker would wait on its query for ever.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
     // Compiling takes longer than any query here; an abandoned transaction must not hold its locks.
     options: '-c jit=off -c timezone=UTC -c idle_in_transaction_session_timeout=30s',
   });
