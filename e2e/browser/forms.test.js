@@ -89,6 +89,27 @@ test('A card is opened to trade, revalued and removed, and the list shows each c
   await phone.sees('Add your first graded card.');
 });
 
+test("A grader's photo replaces the drawing, and one that fails falls back to it", async () => {
+  const user = await world.user();
+  for (const name of ['Pictured', 'Broken']) {
+    const imageFront = `https://photos.example/${name}.svg`;
+    await addCard(world, user, { player: `${name} Player`, imageFront, tradeOpen: false });
+  }
+  const phone = await world.phone(user);
+  const photo = {
+    contentType: 'image/svg+xml',
+    body: '<svg xmlns="http://www.w3.org/2000/svg" width="5" height="8"/>',
+  };
+  await phone.page.route('https://photos.example/*', (route) =>
+    route.fulfill(route.request().url().includes('Broken') ? { status: 404 } : photo),
+  );
+  await phone.goTo('My Cards');
+  const initials = (letters) => phone.page.getByText(letters, { exact: true });
+  await initials('BP').waitFor();
+  await phone.page.locator('img[src$="Pictured.svg"]').waitFor({ state: 'attached' });
+  assert.equal(await initials('PP').count(), 0);
+});
+
 test(
   'A long collection comes a page at a time, and keeps its place',
   { timeout: 120_000 },

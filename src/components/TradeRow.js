@@ -40,7 +40,7 @@ export function OfferAtAGlance({ offer, sides: [left, right] }) {
       </View>
       <Stack gap="xs" fill>
         {[left, right].map(({ id, label }) => (
-          <Text key={id} variant="small" tone="muted" numberOfLines={2}>
+          <Text key={id} variant="small" tone="muted">
             {label}{' '}
             <Text variant="label" capitals>
               {sideInWords(offer, id)}

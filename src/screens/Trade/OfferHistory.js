@@ -22,10 +22,13 @@ function changesInWords(before, offer, nameOf) {
   const cash = ({ cashCents, cashPayerId }) =>
     cashCents ? `${formatMoney(cashCents)} from ${nameOf(cashPayerId)}` : 'none';
   /** @param {CardSnapshot} card */
-  const named = (card) => `${cardNames([card])}, ${gradeLine(card)}, from ${nameOf(card.ownerId)}`;
+  function named(card) {
+    const owner = nameOf(card.ownerId);
+    return `${owner === 'you' ? 'your' : `${owner}'s`} ${cardNames([card])} (${gradeLine(card)})`;
+  }
   const changes = [
-    ...added.map((card) => `Added: ${named(card)}`),
-    ...removed.map((card) => `Removed: ${named(card)}`),
+    ...added.map((card) => `Added ${named(card)}`),
+    ...removed.map((card) => `Removed ${named(card)}`),
     ...(cashChanged ? [`Cash: was ${cash(before)}, now ${cash(offer)}`] : []),
   ];
   return changes.length > 0 ? changes : ['Same cards and cash'];
