@@ -1,0 +1,70 @@
+import { isOnMarket, leaveMarket, sideOf, withdrawOffersOn } from '../state.js';
+
+const cardRefusals = ({ actor, card }) => ({
+  not_found: card.owner !== actor,
+  card_locked: card.owner === actor && card.lockedBy,
+});
+
+export const ACCOUNT_COMMANDS = {
+  edit_card: {
+    request: ({ card, value, open }) => [
+      'PATCH',
+      `/cards/${card.id}`,
+      { declaredValueCents: value, tradeOpen: open },
+    ],
+    refusals: (command) => ({
+      ...cardRefusals(command),
+      invalid: command.open && command.value === null,
+      forbidden: command.open && !isOnMarket(command.actor),
+    }),
+    apply(model, { card, value, open }) {
+      if (value !== card.value) withdrawOffersOn(model, [card]);
+      Object.assign(card, { value, open });
+    },
+  },
+
+  remove_card: {
+    request: ({ card }) => ['DELETE', `/cards/${card.id}`],
+    refusals: cardRefusals,
+    apply(model, { card }) {
+      withdrawOffersOn(model, [card]);
+      card.owner = null;
+    },
+  },
+
+  save_email: {
+    request: ({ email }) => ['PATCH', '/me', { payoutEmail: email }],
+    refusals: () => ({}),
+    apply(_model, { actor, email }) {
+      actor.email = email;
+      actor.emails.add(email);
+    },
+  },
+
+  delete_account: {
+    request: () => ['DELETE', '/me'],
+    refusals: () => ({}),
+    apply(model, { actor }) {
+      actor.leftAt ??= model.now();
+      leaveMarket(model, actor);
+    },
+  },
+
+  open_ticket: {
+    request: ({ about }) => [
+      'POST',
+      '/tickets',
+      { topic: 'shipping', tradeId: about.id, body: 'I have moved.' },
+    ],
+    refusals: ({ actor, about }) => ({ not_found: !sideOf(about, actor) }),
+    apply(_model, { actor, about }) {
+      sideOf(about, actor).asked = true;
+    },
+  },
+
+  view: {
+    request: ({ trade }) => ['GET', `/trades/${trade.id}`],
+    refusals: () => ({}),
+    apply() {},
+  },
+};

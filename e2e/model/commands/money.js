@@ -1,0 +1,73 @@
+import assert from 'node:assert/strict';
+import { HOUR } from '../../../domain/time.js';
+import { isPaying, otherSide, sideOf, totalOf } from '../state.js';
+
+export const ORDER_LIFETIME = 3 * HOUR;
+
+export const MONEY_COMMANDS = {
+  pay: {
+    mayNeed: 'createOrder',
+    request: ({ trade }) => ['POST', `/trades/${trade.id}/pay`],
+    refusals({ actor, trade }, status) {
+      const side = sideOf(trade, actor);
+      return {
+        forbidden: !side,
+        wrong_state: status !== 'awaiting_payment' || side?.paidOrder || (side && isPaying(side)),
+        invalid: side && otherSide(trade, side).cashCents > 0 && !actor.email,
+      };
+    },
+    /** The intent is saved before PayPal is called, and may have replaced an older order. */
+    whenUnavailable({ actor, trade }) {
+      Object.assign(sideOf(trade, actor), { triedToPay: true, promisedOrder: null });
+    },
+    apply(model, { actor, trade }, { providerOrderId: id }) {
+      const side = sideOf(trade, actor);
+      const { cents, createdAt } = model.createdOrders.get(id);
+      if (!model.orders.has(id)) {
+        model.orders.set(id, { id, trade, side, createdAt, state: 'open' });
+        side.orders.push(model.orders.get(id));
+      }
+      const order = side.orders.at(-1);
+      assert.deepEqual([order.id, order.state], [id, 'open'], 'Pay gave a used order');
+      assert.ok(model.now() < createdAt + ORDER_LIFETIME, 'Pay gave an expired order');
+      assert.equal(cents, totalOf(side), 'The order is for the cash and the fee');
+      Object.assign(side, { triedToPay: true, promisedOrder: order });
+    },
+  },
+
+  come_back: {
+    mayNeed: 'readOrder',
+    request: ({ trade }) => ['POST', `/trades/${trade.id}/capture`],
+    refusals: ({ actor, trade }) => ({
+      forbidden: !sideOf(trade, actor),
+      wrong_state: !sideOf(trade, actor)?.triedToPay,
+    }),
+    apply() {},
+  },
+
+  settle: {
+    role: 'operator',
+    request: ({ trade, transferId, remedy }) => [
+      'POST',
+      `/trades/${trade.id}/settle`,
+      { transferId, remedy, note: 'Checked at PayPal' },
+    ],
+    refusals({ actor, trade, transferId, remedy }, _status, model) {
+      const row = model.stored.transfers.find(({ id }) => id === transferId);
+      return {
+        forbidden: sideOf(trade, actor),
+        wrong_state: !row.needsOperator || (remedy === 'retry' && row.state !== 'failed'),
+      };
+    },
+    /** The operator believes a failure. For any other row they look at PayPal's own record. */
+    apply(model, { trade, transferId, remedy }) {
+      if (remedy === 'retry') return;
+      const row = model.stored.transfers.find(({ id }) => id === transferId);
+      const moved = row.state !== 'failed' && model.ledger().find(({ key }) => key === row.id);
+      if (row.kind === 'capture') {
+        model.orders.get(row.providerOrderId).state = 'written_off';
+        if (moved) trade.byHandCents += moved.amountCents;
+      } else if (!moved) trade.byHandCents += row.amountCents;
+    },
+  },
+};

@@ -1,0 +1,34 @@
+// The only file here that reads the product's transition table, to ask whether all of it was met.
+import { sql } from 'kysely';
+import { TRANSITIONS } from '../../domain/trade/table.js';
+import { MONEY_FAULTS } from './weather.js';
+
+const OUTCOMES = [
+  ...['invalid', 'forbidden', 'not_found', 'card_locked', 'offer_changed', 'wrong_state'],
+  ...['payments_unavailable', 'repeat', 'delete_account ok', 'settle ok'],
+];
+
+async function transitionsTaken({ db }) {
+  const { rows } = await sql`
+    select distinct event, lag(status) over (partition by trade_id order by seq) as before
+    from trade_events`.execute(db);
+  return new Set(rows.map(({ event, before }) => `${event} from ${before}`));
+}
+
+/** The transitions, replies and PayPal faults that the run never met. */
+export async function neverReached({ world, tap, outcomes }) {
+  const taken = await transitionsTaken(world.context);
+  // Pay asks the table, but writes nothing in the timeline.
+  if (outcomes.has('pay ok')) taken.add('start_payment from awaiting_payment');
+  const transitions = TRANSITIONS.flatMap(({ event, from }) =>
+    from.map((status) => `${event} from ${status}`),
+  );
+  const faults = Object.entries(MONEY_FAULTS).flatMap(([operation, names]) =>
+    names.map((name) => `${operation} ${name}`),
+  );
+  return [
+    ...transitions.filter((name) => !taken.has(name)),
+    ...OUTCOMES.filter((name) => !outcomes.has(name)),
+    ...faults.filter((name) => !tap.met.has(name)),
+  ];
+}

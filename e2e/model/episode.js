@@ -1,0 +1,165 @@
+// One group of traders, from their first card until all is settled. Each method is one checked step.
+import assert from 'node:assert/strict';
+import { MINUTE } from '../../domain/time.js';
+import { setRole } from '../../server/accounts/users.js';
+import { addCard } from '../../server/test/setup/trading.js';
+import { ORDER_LIFETIME } from './commands/money.js';
+import { checkInvariants } from './invariants.js';
+import { hearCalls } from './paypalCalls.js';
+import { send } from './send.js';
+import { applyDeadline, leaveMarket, sideOf, statusNow } from './state.js';
+import { readStored } from './stored.js';
+import { CALM, meetsFault } from './weather.js';
+
+/** The worker looks at an unfinished order at least this often. */
+const ORDER_WATCH = 5 * MINUTE;
+
+export async function newUser(world, name, role) {
+  const client = await world.user({ name, role });
+  const email = (await client.get('/me')).payoutEmail;
+  return { id: client.id, name, role, client, email, emails: new Set([email]) };
+}
+
+function newModel(world, staff) {
+  const ledgerStart = world.paypal.ledger().length;
+  return {
+    ...staff,
+    now: () => world.context.now().getTime(),
+    ledger: () =>
+      world.paypal
+        .ledger()
+        .slice(ledgerStart)
+        .filter(({ kind }) => kind !== 'reversal'),
+    traders: [],
+    cards: [],
+    trades: [],
+    sent: [],
+    orders: new Map(),
+    createdOrders: new Map(),
+    ordersByCapture: new Map(),
+    keysSent: new Map(),
+    resultsByKey: new Map(),
+    stored: { trades: [], transfers: [] },
+  };
+}
+
+function requireCaptureStarted(model, trade, { promisedOrder: order }) {
+  const isWanted = statusNow(model, trade) === 'awaiting_payment';
+  if (!isWanted || !order?.approved || model.now() >= order.createdAt + ORDER_LIFETIME) return;
+  assert.notEqual(order.state, 'open', 'An approved order was not captured');
+}
+
+export function newEpisode({ world, tap, staff, outcomes }) {
+  const model = newModel(world, staff);
+  const log = [];
+
+  function hearPayPal() {
+    const calls = tap.takeCalls();
+    for (const { operation, fault, answered, reply } of calls) {
+      log[log.length - 1] += `\n      ${operation} ${fault ?? ''} ${answered ? reply?.status : ''}`;
+    }
+    hearCalls(model, calls);
+  }
+
+  /** Without `weather`, the step does not reach the server, whose rows need no new reading. */
+  async function step(description, weather, act) {
+    log.push(`${log.length + 1}. ${description}${weather?.down ? ', PayPal down' : ''}`);
+    const before = model.stored;
+    tap.setWeather(weather ?? CALM);
+    const result = await act();
+    hearPayPal();
+    const userIds = model.traders.map(({ id }) => id);
+    if (weather) model.stored = await readStored(world.context, userIds);
+    checkInvariants(model, model.stored, before);
+    return result;
+  }
+
+  const happen = (description, act) => step(description, null, act);
+  const arrange = (description, act) => step(description, CALM, act);
+
+  const settleAtPayPal = (result) =>
+    happen(`Whatever is on its way at PayPal ends: ${result}`, async () => {
+      await tap.landStalled();
+      world.paypal.resolvePending(result);
+    });
+
+  async function command(given, weather = CALM) {
+    const { type, actor, trade, side, card } = given;
+    // Nobody settles by hand while PayPal still shows the money on its way.
+    if (given.remedy === 'settled_outside') await settleAtPayPal(given.pendingEnds ?? 'succeed');
+    const before = model.stored;
+    const about = [trade?.name, trade?.status, side?.user.name, card?.name, given.remedy];
+    const description = `${actor.name}: ${type} ${about.filter(Boolean).join(', ')}`;
+    const outcome = await step(description, weather, async () => {
+      const code = await send(model, given, weather, hearPayPal);
+      log[log.length - 1] += ` => ${code}`;
+      return code;
+    });
+    outcomes.add(outcome).add(`${type} ${outcome}`);
+    model.sent.push(given);
+
+    const savedItsIntent = type === 'pay' && outcome === 'payments_unavailable';
+    if (outcome !== 'ok' && outcome !== 'repeat' && !savedItsIntent) {
+      assert.deepEqual(model.stored, before);
+    }
+    if (type === 'come_back' && outcome === 'ok') {
+      requireCaptureStarted(model, trade, sideOf(trade, actor));
+    }
+    return outcome;
+  }
+
+  const runWorker = (milliseconds, weather = CALM) =>
+    step(`${milliseconds} ms pass, and the worker runs`, weather, async () => {
+      await tap.moveClock(milliseconds);
+      for (const trade of model.trades) applyDeadline(model, trade);
+      await world.advance();
+      hearPayPal();
+      if (milliseconds < ORDER_WATCH || meetsFault(weather, 'readOrder')) return;
+      for (const { trade, side } of model.orders.values()) {
+        requireCaptureStarted(model, trade, side);
+      }
+    });
+
+  return {
+    model,
+    log,
+    tap,
+    command,
+    runWorker,
+    settleAtPayPal,
+
+    moveClock: (milliseconds) =>
+      happen(`${milliseconds} ms pass while the worker sleeps`, () => tap.moveClock(milliseconds)),
+
+    landStalled: () => happen('Stalled calls land', tap.landStalled),
+
+    addTrader: () =>
+      arrange('A trader joins', async () => {
+        model.traders.push(await newUser(world, `Trader ${model.traders.length + 1}`, 'trader'));
+      }),
+
+    addCard: (owner, value) =>
+      arrange(`${owner.name} adds a card worth ${value}`, async () => {
+        const { id } = await addCard(world, owner.client, { declaredValueCents: value });
+        const name = `card ${model.cards.length + 1}`;
+        model.cards.push({ id, name, owner, value, open: true, lockedBy: null });
+      }),
+
+    setRole: (user, role) =>
+      arrange(`${user.name} gets the role ${role}`, async () => {
+        await setRole(world.context, user.id, role);
+        user.role = role;
+        if (role !== 'trader') leaveMarket(model, user);
+      }),
+
+    approve: (order) =>
+      happen(`${order.side.user.name} approves an order of ${order.trade.name}`, () => {
+        if (world.paypal.approve(order.id)) order.approved = true;
+      }),
+
+    chargeBack: (order) =>
+      happen(`${order.side.user.name} takes back the payment of ${order.trade.name}`, () => {
+        if (world.paypal.reverseCapture(order.id)) order.reversed = true;
+      }),
+  };
+}

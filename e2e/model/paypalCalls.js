@@ -1,0 +1,91 @@
+// The model learns of money only from the wire: what the server asked PayPal, and what it heard.
+import assert from 'node:assert/strict';
+import { applyDeadline, KEY_LIFETIME, moveOn, owe, totalOf } from './state.js';
+
+const centsIn = ({ value }) => Math.round(Number(value) * 100);
+const idIn = ({ url }) => url.split('/')[4];
+const captureIn = (order) => order.purchase_units[0].payments?.captures[0];
+
+/** Says whether the key was used before. */
+function checkKey(model, { operation, request, at }) {
+  const key = request.headers['paypal-request-id'];
+  const content = JSON.stringify([request.url, request.body]);
+  const first = model.keysSent.get(key);
+  if (!first) {
+    model.keysSent.set(key, { at, content });
+    return false;
+  }
+  assert.equal(content, first.content, `A repeated ${operation} changed its content`);
+  assert.ok(at < first.at + KEY_LIFETIME[operation], `A ${operation} outlived its key`);
+  return true;
+}
+
+function hearOfCapture(model, order, { id, status, amount }) {
+  const { trade, side } = order;
+  model.ordersByCapture.set(id, order);
+  if (!['capturing', 'refused'].includes(order.state) || status === 'PENDING') return;
+  if (status === 'DECLINED') {
+    order.state = 'refused';
+    return;
+  }
+  applyDeadline(model, trade);
+  const isWanted = order.state === 'capturing' && trade.status === 'awaiting_payment';
+  if (isWanted && centsIn(amount) === totalOf(side)) {
+    order.state = 'paid';
+    side.paidOrder = order;
+    moveOn(model, trade);
+  } else {
+    order.state = 'surplus';
+    owe(trade, 'refund', side, centsIn(amount));
+  }
+}
+
+const HEAR = {
+  createOrder(model, { answered, reply }) {
+    if (!answered || reply.status >= 300) return;
+    const { id, create_time: time, purchase_units: units } = reply.body;
+    model.createdOrders.set(id, { cents: centsIn(units[0].amount), createdAt: Date.parse(time) });
+  },
+
+  capture(model, call, refusedRepeats) {
+    const order = model.orders.get(idIn(call.request));
+    const { trade, side } = order;
+    const isRepeat = checkKey(model, call);
+    assert.equal(order.state, isRepeat ? 'capturing' : 'open', 'An order was captured again');
+    assert.ok(order.approved, 'A capture started without approval');
+    assert.ok(order === side.orders.at(-1), 'An old order was captured');
+    assert.ok(
+      trade.status === 'awaiting_payment' && call.at < trade.dueAt && !side.paidOrder,
+      'A capture started that the trade no longer wanted',
+    );
+    order.state = 'capturing';
+    if (!call.answered) return;
+    if (call.reply.status < 300) hearOfCapture(model, order, captureIn(call.reply.body));
+    else if (isRepeat) refusedRepeats.add(order);
+    else order.state = 'refused';
+  },
+
+  readOrder(model, { request, answered, reply }, refusedRepeats) {
+    const order = model.orders.get(idIn(request));
+    if (!order || !answered || reply.status === 403) return;
+    const isGone = reply.status === 404;
+    const capture = !isGone && captureIn(reply.body);
+    if (capture) model.ordersByCapture.set(capture.id, order);
+    if (order.state !== 'capturing') return;
+    if (capture) hearOfCapture(model, order, capture);
+    else if (isGone || refusedRepeats.has(order)) order.state = 'refused';
+  },
+
+  readCapture(model, { request, answered, reply }) {
+    const order = model.ordersByCapture.get(idIn(request));
+    if (order && answered && reply?.status === 200) hearOfCapture(model, order, reply.body);
+  },
+
+  refund: checkKey,
+  payout: checkKey,
+};
+
+export function hearCalls(model, calls) {
+  const refusedRepeats = new Set();
+  for (const call of calls) HEAR[call.operation]?.(model, call, refusedRepeats);
+}

@@ -1,0 +1,91 @@
+// The trading rules, stated again for the test. Nothing here may import the product's own rules.
+import { DAY, HOUR } from '../../domain/time.js';
+
+export const PENDING = ['proposed', 'countered'];
+export const INBOUND = ['awaiting_shipment', 'in_transit_to_hub'];
+export const UNWOUND = ['cancelled', 'failed_auth'];
+export const ACTIVE = ['awaiting_payment', ...INBOUND, 'authenticating', 'shipping_out'];
+export const KEY_LIFETIME = { capture: 6 * HOUR, refund: 45 * DAY, payout: 30 * DAY };
+
+const LABEL_CENTS = 700;
+const TIME_ALLOWED = {
+  proposed: 7 * DAY,
+  countered: 7 * DAY,
+  awaiting_payment: 72 * HOUR,
+  awaiting_shipment: 7 * DAY,
+  in_transit_to_hub: 14 * DAY,
+};
+
+export const sum = (items, centsOf) => items.reduce((total, item) => total + centsOf(item), 0);
+export const isClosed = ({ status }) => ![...PENDING, ...ACTIVE].includes(status);
+export const isOnMarket = (user) => user.role === 'trader' && !user.leftAt;
+export const sideOf = (trade, user) => trade.sides.find((side) => side.user === user);
+export const otherSide = (trade, side) => trade.sides.find((each) => each !== side);
+export const cardsOf = (trade) => trade.sides.flatMap((side) => side.cards);
+export const isPaying = (side) => side.orders.some((order) => order.state === 'capturing');
+export const feeOf = (side) => Math.max(500, Math.round((side.valueCents * 3) / 100));
+export const totalOf = (side) => feeOf(side) + side.cashCents;
+
+export const isOverdue = (model, trade) => trade.dueAt !== null && model.now() >= trade.dueAt;
+
+/** What a command meets, whether or not a deadline that has passed is written yet. */
+export function statusNow(model, trade) {
+  if (!isOverdue(model, trade)) return trade.status;
+  return PENDING.includes(trade.status) ? 'declined' : 'cancelled';
+}
+
+export function enter(model, trade, status) {
+  trade.status = status;
+  trade.dueAt = status in TIME_ALLOWED ? model.now() + TIME_ALLOWED[status] : null;
+}
+
+/** Takes the steps that follow by themselves. */
+export function moveOn(model, trade) {
+  const step = (from, to, isReady) =>
+    trade.status === from && trade.sides.every(isReady) && enter(model, trade, to);
+  step('awaiting_payment', 'awaiting_shipment', (side) => side.paidOrder);
+  step('awaiting_shipment', 'in_transit_to_hub', (side) => side.custody !== 'with_sender');
+  step('in_transit_to_hub', 'authenticating', (side) => side.custody !== 'tracked');
+}
+
+export function owe(trade, kind, side, cents) {
+  if (cents > 0) trade.debts.push({ kind, user: side.user, cents });
+}
+
+export function unwind(model, trade, status) {
+  enter(model, trade, status);
+  for (const side of trade.sides) {
+    if (side.custody === 'with_sender') for (const card of side.cards) card.lockedBy = null;
+    if (!side.paidOrder) continue;
+    const label = side.custody === 'at_hub' ? Math.min(LABEL_CENTS, feeOf(side)) : 0;
+    trade.keptCents += label;
+    owe(trade, 'refund', side, totalOf(side) - label);
+  }
+}
+
+export function applyDeadline(model, trade) {
+  if (!isOverdue(model, trade)) return;
+  if (PENDING.includes(trade.status)) enter(model, trade, 'declined');
+  else unwind(model, trade, 'cancelled');
+}
+
+export function withdrawPending(model, isAffected) {
+  for (const trade of model.trades) {
+    if (!PENDING.includes(trade.status) || !isAffected(trade)) continue;
+    enter(model, trade, isOverdue(model, trade) ? 'declined' : 'withdrawn');
+  }
+}
+
+export const withdrawOffersOn = (model, cards) =>
+  withdrawPending(model, (trade) => cardsOf(trade).some((card) => cards.includes(card)));
+
+export function leaveMarket(model, user) {
+  for (const card of model.cards) if (card.owner === user) card.open = false;
+  withdrawPending(model, (trade) => sideOf(trade, user));
+}
+
+export function canSee(user, trade) {
+  if (sideOf(trade, user)) return true;
+  if (user.role === 'operator') return trade.agreed;
+  return user.role === 'support' && trade.sides.some((side) => side.asked && !side.user.purged);
+}

@@ -1,0 +1,161 @@
+// What the people in one trade might do next, as [weight, goal, play]. A goal that is still rare
+// makes its move likelier, which is how a short run reaches every transition.
+import { MINUTE } from '../../domain/time.js';
+import { mayGetParcel } from './commands/parcels.js';
+import { ORDER_LIFETIME } from './commands/money.js';
+import {
+  cardsOf,
+  INBOUND,
+  isClosed,
+  isPaying,
+  otherSide,
+  PENDING,
+  sideOf,
+  statusNow,
+} from './state.js';
+import { drawOffer, drawValue } from './terms.js';
+
+const HURRY_WEIGHT = 2;
+
+function* offerMoves({ model, dice, trade, status, move, act }) {
+  const offer = trade.offers.at(-1);
+  const actor = otherSide(trade, sideOf(trade, offer.author)).user;
+  const users = trade.sides.map((side) => side.user);
+  yield move(14, 'accept', { actor, offer });
+  yield move(0.4, 'decline', { actor, offer });
+  yield move(0.4, 'withdraw', { actor: offer.author, offer });
+  yield [
+    status === 'proposed' ? 12 : 3,
+    `counter ${status}`,
+    () => act({ type: 'counter', actor, trade, offer, ...drawOffer(model, dice, users) }),
+  ];
+  for (const type of ['edit_card', 'remove_card']) {
+    const play = () => {
+      const card = dice.pick(cardsOf(trade));
+      return act({ type, actor: card.owner, card, value: drawValue(dice), open: true });
+    };
+    yield [0.3, `${type} ${status}`, play];
+  }
+}
+
+function* paymentMoves({ model, episode, move, act }, side) {
+  const actor = side.user;
+  const order = side.promisedOrder;
+  if (side.paidOrder || isPaying(side)) return;
+  if (!actor.email) {
+    yield [5, null, () => act({ type: 'save_email', actor, email: `${actor.id}@example.com` })];
+  }
+  const isUsable = order?.state === 'open' && model.now() < order.createdAt + ORDER_LIFETIME;
+  yield move(isUsable ? 0.7 : 12, 'pay', { actor });
+  if (!isUsable) return;
+  if (!order.approved) yield [30, null, () => episode.approve(order)];
+  yield move(order.approved ? 20 : 0.7, 'come_back', { actor });
+}
+
+/** A payer approves one minute before the deadline, and the deadline overtakes them. */
+function* lastMinuteMoves({ model, episode, trade }, side) {
+  if (side.paidOrder || isPaying(side) || !side.user.email) return;
+  const comeBack = (weather) =>
+    episode.command({ type: 'come_back', actor: side.user, trade }, weather);
+  const endings = {
+    'comes back late': () => episode.moveClock(MINUTE).then(() => comeBack()),
+    'result comes late': () => comeBack({ captureTakes: 2 * MINUTE }),
+    'repeat would be late': () =>
+      comeBack({ capture: 'error' }).then(() => episode.runWorker(MINUTE)),
+  };
+  for (const [name, end] of Object.entries(endings)) {
+    const play = async () => {
+      await episode.moveClock(Math.max(0, trade.dueAt - MINUTE - model.now()));
+      await episode.command({ type: 'pay', actor: side.user, trade });
+      await episode.approve(side.orders.at(-1));
+      return end();
+    };
+    yield [0.02, `last minute: ${name}`, play];
+  }
+}
+
+function* parcelMoves({ episode, trade, status, move, act }, side) {
+  const { custody, user, paidOrder } = side;
+  const isAway = ['with_sender', 'tracked'].includes(custody);
+  if (INBOUND.includes(status) && isAway) {
+    yield move(custody === 'tracked' ? 0.5 : 8, 'track', { actor: user });
+    yield move(custody === 'tracked' ? 7 : 3, 'receive', { side });
+  } else if (status === 'cancelled' && (isAway || custody === 'never_arrived')) {
+    yield move(custody === 'tracked' ? 1 : 0.05, 'receive', { side });
+    if (custody === 'tracked') yield move(1, 'never_arrived', { side });
+  } else if (['cancelled', 'failed_auth'].includes(status) && custody === 'at_hub') {
+    yield move(2, 'return', { side });
+  }
+  if (mayGetParcel(status, side)) {
+    const play = async () => {
+      if (!side.asked) await act({ type: 'open_ticket', actor: user, about: trade });
+      return move(0, 'recopy_address', { side })[2]();
+    };
+    yield [0.15, `recopy_address ${status}`, play];
+  }
+  if (paidOrder && status === 'authenticating') {
+    yield [0.1, 'chargeback', () => episode.chargeBack(paidOrder)];
+  }
+}
+
+function* hubMoves({ trade, status, move }) {
+  const isReversed = trade.sides.some((side) => side.paidOrder?.reversed);
+  if (['awaiting_payment', ...INBOUND, 'authenticating'].includes(status)) {
+    yield move(isReversed ? 3 : 0.5, 'cancel');
+  }
+  if (status === 'shipping_out') yield move(12, 'complete');
+  if (status !== 'authenticating') return;
+  const card = cardsOf(trade).find((each) => !trade.passed.has(each));
+  yield card ? move(12, 'pass', { card }) : move(isReversed ? 5 : 12, 'ship_out');
+  if (card) yield move(0.7, 'ship_out');
+  yield move(1.2, 'fail', { card: card ?? cardsOf(trade)[0] });
+}
+
+export function* tradeMoves(table, trade) {
+  const { model, episode, dice, weather, act, isUnplayed } = table;
+  const status = statusNow(model, trade);
+  const move = (weight, type, details) => [
+    weight,
+    `${type} ${status}`,
+    () => act({ type, trade, actor: model.operator, ...details }),
+  ];
+  const scene = { ...table, trade, status, move };
+
+  if (PENDING.includes(status)) yield* offerMoves(scene);
+  for (const side of trade.sides) {
+    if (status === 'awaiting_payment') {
+      yield* paymentMoves(scene, side);
+      yield* lastMinuteMoves(scene, side);
+    }
+    yield* parcelMoves(scene, side);
+  }
+  yield* hubMoves(scene);
+
+  /** Takes the likeliest step again and again, or few trades would live to pay out. */
+  async function hurry() {
+    for (let steps = 0; steps < 25 && !isClosed(trade); steps++) {
+      if (trade.sides.some(isPaying) && steps % 3 === 0) await episode.settleAtPayPal('succeed');
+      const moves = [...tradeMoves(table, trade)].sort((a, b) => b[0] - a[0]);
+      if (moves.some(([, goal]) => isUnplayed(goal))) return;
+      const [weight, , play] = moves[0] ?? [];
+      if (weight > HURRY_WEIGHT) await play();
+      else await episode.runWorker(2 * MINUTE, weather());
+    }
+  }
+  if (trade.agreed && !isClosed(trade)) yield [HURRY_WEIGHT, null, hurry];
+
+  if (trade.dueAt === null || status !== trade.status) return;
+  async function meetDeadline() {
+    const wait = trade.dueAt - model.now();
+    if (dice.percent(40)) {
+      await episode.runWorker(wait - 1, weather());
+      await episode.runWorker(1, weather());
+      return;
+    }
+    // The step that was due a moment ago must now find the trade closed.
+    const inTime = [...tradeMoves(table, trade)].filter(([, goal]) => !/^(expire|last)/.test(goal));
+    await episode.moveClock(wait);
+    await dice.weighted(inTime, ([weight]) => weight)[2]();
+  }
+  yield [0.08, `expire ${status}`, meetDeadline];
+}

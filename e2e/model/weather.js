@@ -1,0 +1,105 @@
+// The faults of one step. They hold for every call in it, so the order of the worker's calls is moot.
+import { MINUTE } from '../../domain/time.js';
+
+/** A stalled call lands within this time. PayPal itself gives up on one much sooner. */
+const LONGEST_STALL = 9 * MINUTE;
+
+const NO_REPLY = ['error', 'rate_limit', 'lose_reply', 'land_late'];
+const ANY_CALL = [...NO_REPLY, 'forbid'];
+const ANY_WRITE = [...ANY_CALL, 'decline', 'pending'];
+
+export const MONEY_FAULTS = {
+  capture: [...ANY_WRITE, 'wrong_amount'],
+  refund: ANY_WRITE,
+  payout: [...ANY_WRITE, 'unclaimed', 'returned'],
+};
+const OTHER_FAULTS = {
+  createOrder: [...ANY_CALL, 'decline'],
+  readOrder: ANY_CALL,
+  readCapture: ANY_CALL,
+  readRefund: ANY_CALL,
+  readPayout: ANY_CALL,
+};
+
+export const CALM = {};
+
+/** Leans to faults that the run has not met, and to the pairs that most easily double money. */
+function drawMoneyFault(dice, { met, lastFault }, operation) {
+  const faults = MONEY_FAULTS[operation];
+  const mayHaveLanded = ['lose_reply', 'land_late'].includes(lastFault[operation]);
+  if (mayHaveLanded && dice.percent(40)) return 'forbid';
+  const unmet = faults.filter((fault) => !met.has(`${operation} ${fault}`));
+  if (unmet.length > 0 && dice.percent(70)) return dice.pick(unmet);
+  if (dice.percent(operation === 'capture' ? 65 : 25)) return undefined;
+  return dice.percent(25) ? 'lose_reply' : dice.pick(faults);
+}
+
+export function drawWeather(dice, tap) {
+  if (dice.percent(3)) return { down: true };
+  const weather = {};
+  for (const operation of Object.keys(MONEY_FAULTS)) {
+    weather[operation] = drawMoneyFault(dice, tap, operation);
+  }
+  for (const [operation, faults] of Object.entries(OTHER_FAULTS)) {
+    if (dice.percent(10)) weather[operation] = dice.pick(faults);
+  }
+  return weather;
+}
+
+export const meetsFault = (weather, operation) => Boolean(weather.down || weather[operation]);
+
+/** Brings each step's faults to the PayPal stand-in, and records every call that reaches it. */
+export function tapPayPal(world) {
+  const { paypal, context } = world;
+  const callsByRequest = new WeakMap();
+  const calls = [];
+  const met = new Set();
+  const lastFault = {};
+  let weather = CALM;
+  let firstStallAt = Infinity;
+
+  paypal.observe({
+    before(operation, request) {
+      const fault = weather[operation];
+      const at = context.now().getTime();
+      const call = { operation, request, at, fault, answered: !NO_REPLY.includes(fault) };
+      callsByRequest.set(request, call);
+      calls.push(call);
+      lastFault[operation] = fault;
+      if (!fault) return;
+      paypal.failNext(operation, fault);
+      met.add(`${operation} ${fault}`);
+      if (fault === 'land_late') firstStallAt = Math.min(firstStallAt, at);
+    },
+    after(operation, request, reply) {
+      const call = callsByRequest.get(request);
+      call.reply = reply;
+      if (operation === 'capture' && call.answered) world.moveClock(weather.captureTakes ?? 0);
+    },
+  });
+
+  async function landStalled() {
+    firstStallAt = Infinity;
+    await paypal.finishStalled();
+  }
+
+  return {
+    met,
+    lastFault,
+    landStalled,
+    hasStalled: () => firstStallAt < Infinity,
+    takeCalls: () => calls.splice(0),
+
+    setWeather(next) {
+      weather = next;
+      paypal.setDown(Boolean(next.down));
+    },
+
+    async moveClock(milliseconds) {
+      if (context.now().getTime() + milliseconds > firstStallAt + LONGEST_STALL) {
+        await landStalled();
+      }
+      world.moveClock(milliseconds);
+    },
+  };
+}
