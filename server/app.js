@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import Fastify, { LogController } from 'fastify';
 import { sql } from 'kysely';
 import { Type } from 'typebox';
@@ -11,6 +10,7 @@ import { sendError } from './http/errors.js';
 import { loggerOptions, logRequests } from './http/logging.js';
 import { describeApi } from './http/openApi.js';
 import { MAX_BODY_BYTES, parseRequests } from './http/requestParsing.js';
+import { setSafeHeaders } from './http/safeHeaders.js';
 import { nullable, Text } from './http/shapes.js';
 import { notificationRoutes } from './notifications/routes.js';
 import { paymentRoutes } from './payments/routes.js';
@@ -80,19 +80,7 @@ export async function buildApp(context, { logger = false } = {}) {
 
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(notFound('address'), request, reply));
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      directives: {
-        imgSrc: ["'self'", 'data:', 'https:'],
-        connectSrc: ["'self'", 'https://*.sentry.io'],
-        upgradeInsecureRequests: null,
-      },
-    },
-  });
-  app.addHook('onRequest', (_request, reply, done) => {
-    reply.header('cache-control', 'no-store');
-    done();
-  });
+  setSafeHeaders(app);
   parseRequests(app);
   logRequests(app);
   await guardRoutes(app, context);

@@ -1,27 +1,18 @@
 import { createVerifier } from 'fast-jwt';
-import { sql } from 'kysely';
 import { isOnboarded } from '../../domain/profile.js';
 import { Refusal } from '../../domain/refusal.js';
+import { runSql } from '../db/plainSql.js';
 import { createRateLimiter } from '../http/rateLimits.js';
 import { signedOut } from './sessions.js';
 
 /** @import { FastifyInstance, FastifyRequest } from 'fastify' */
 /** @typedef {{sub: string, sid: string}} Claims */
 
-/**
- * The role comes from the database at each request; the token's claim only shapes the screens.
- * @param {import('../context.js').Context} context
- * @param {string} sessionId
- */
-const findCaller = ({ db }, sessionId) =>
-  db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['users.id', 'role', 'displayName'])
-    .select(sql`ship_address is not null`.as('shipAddress'))
-    .select(sql`terms_accepted_at is not null`.as('termsAcceptedAt'))
-    .where('sessions.id', '=', sessionId)
-    .executeTakeFirst();
+// The role comes from the database at each request; the token's claim only shapes the screens.
+const CALLER = `
+  select users.id, role, display_name, ship_address is not null as ship_address,
+    terms_accepted_at is not null as terms_accepted_at
+  from sessions join users on users.id = user_id where sessions.id = $1`;
 
 /**
  * Puts the rate limits, sign-in and roles in front of every route.
@@ -61,7 +52,8 @@ export async function guardRoutes(app, context) {
     if (access.limit) await count(access.limit, request, reply);
     if (access.public || request.is404) return;
 
-    const user = claims && (await findCaller(context, claims.sid));
+    /** @type {(Parameters<typeof isOnboarded>[0] & {id: string})[]} */
+    const [user] = claims ? await runSql(context, CALLER, [claims.sid]) : [];
     if (!user) throw signedOut();
     request.setDecorator('caller', { id: user.id, role: user.role });
     if (!access.beforeOnboarding && !isOnboarded(user)) {

@@ -1,44 +1,68 @@
-import { sql } from 'kysely';
-import { selectCards } from '../db/cardRows.js';
+// The busiest reads. PostgreSQL writes each card's JSON, which is several times quicker than
+// parsing its columns and serialising them again.
 import { NEWEST, PAGE_LIMIT, toPage } from '../db/paging.js';
+import { runSql } from '../db/plainSql.js';
 import { parseSearch } from './searchWords.js';
 
 /** @import { Context } from '../context.js' */
 
-/** Written out, so that the planner can match it to the partial indexes. */
-const isListed = sql`trade_open and locked_trade_id is null`.$castTo();
+const LISTED = 'trade_open and locked_trade_id is null';
 
-/**
- * Reads the search index one bucket of cards at a time, newest first, until it has a page.
- * @param {{words: string, keys: string}} search
- * @param {string} viewerId
- * @param {string} page
- */
-const newestMatches = ({ words, keys }, viewerId, page) => sql`array(
+/** @param {string} conditionAndOrder */
+const selectJson = (conditionAndOrder) => `
+  select seq, (select to_json(card)::text from (select
+    id, owner_id as "ownerId", grader, cert_number as "certNumber", player, year, set_name as "setName",
+    variety, card_number as "cardNumber", grade, image_front as "imageFront", image_back as "imageBack",
+    lookup_verified as "lookupVerified", failed_check as "failedCheck",
+    declared_value_cents as "declaredValueCents", trade_open as "tradeOpen", locked_trade_id as "lockedTradeId",
+    (select display_name from users where users.id = owner_id) as "ownerName",
+    to_char(created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "createdAt") card) as json
+  from cards where ${conditionAndOrder} limit ${PAGE_LIMIT}`;
+
+const FEED = selectJson(`${LISTED} and owner_id <> $1 and seq < $2 order by seq desc`);
+
+// Reads the index one bucket of cards at a time, newest first, until it has a page. "offset 0"
+// keeps the planner from walking the whole feed in order instead.
+const FEED_SEARCH = selectJson(`seq = any(array(
   select found.seq
-  from generate_series(least((select max(seq) from cards), ${page}::bigint) / 8192, 0, -1)
+  from generate_series(least((select max(seq) from cards), $2) / 8192, 0, -1)
     with ordinality as buckets (bucket, age),
   lateral (
     select seq from (
       select seq, owner_id, words from cards
-      where ${isListed} and search_keys(words, seq) @@ replace(${keys}, '#', bucket::text)::tsquery
+      where ${LISTED} and search_keys(words, seq) @@ replace($3, '#', bucket::text)::tsquery
       offset 0) in_bucket
-    where seq < ${page} and owner_id <> ${viewerId} and words @@ ${words}::tsquery
-    order by seq desc limit ${sql.lit(PAGE_LIMIT)}) found
-  order by age limit ${sql.lit(PAGE_LIMIT)})`;
+    where owner_id <> $1 and seq < $2 and words @@ $4::tsquery
+    order by seq desc limit ${PAGE_LIMIT}) found
+  order by age limit ${PAGE_LIMIT})) order by seq desc`);
+
+// A row comparison fits only the owner's index, never a walk through everyone's cards.
+const COLLECTION = selectJson(`owner_id >= $1 and (owner_id, seq) < ($1, $2)
+  and ($3 or ${LISTED}) and ($4::tsquery is null or words @@ $4::tsquery)
+  order by owner_id desc, seq desc`);
+
+/**
+ * @param {Context} context
+ * @param {string} statement
+ * @param {unknown[]} values
+ * @returns {Promise<string>} A page of cards, as JSON.
+ */
+async function readPage(context, statement, values) {
+  /** @type {{seq: string | number, json: string}[]} */
+  const rows = await runSql(context, statement, values);
+  const { items, nextPage } = toPage(rows, (row) => row.seq);
+  return `{"items":[${items.map((row) => row.json).join(',')}],"nextPage":${JSON.stringify(nextPage)}}`;
+}
 
 /**
  * @param {Context} context
  * @param {string} viewerId
  * @param {{q?: string, page?: string}} filter
  */
-export async function listFeed({ db }, viewerId, { q = '', page = NEWEST }) {
+export function listFeed(context, viewerId, { q = '', page = NEWEST }) {
   const search = parseSearch(q);
-  const newest = selectCards(db).orderBy('seq', 'desc').limit(sql.lit(PAGE_LIMIT));
-  const query = search
-    ? newest.where(sql`seq`, '=', sql`any(${newestMatches(search, viewerId, page)})`)
-    : newest.where(isListed).where('ownerId', '<>', viewerId).where('seq', '<', page);
-  return toPage(await query.execute(), (card) => card.seq);
+  if (!search) return readPage(context, FEED, [viewerId, page]);
+  return readPage(context, FEED_SEARCH, [viewerId, page, search.keys, search.words]);
 }
 
 /**
@@ -47,21 +71,10 @@ export async function listFeed({ db }, viewerId, { q = '', page = NEWEST }) {
  * @param {string} viewerId
  * @param {{ownerId?: string, q?: string, page?: string}} filter
  */
-export async function listCollection(
-  { db },
-  viewerId,
-  { ownerId = viewerId, q = '', page = NEWEST },
-) {
-  const search = parseSearch(q);
-  const cards = await selectCards(db)
-    // As a row comparison this fits only the owner's index, never a walk through everyone's cards.
-    .where('ownerId', '>=', ownerId)
-    .where(sql`(owner_id, seq)`, '<', sql`(${ownerId}::uuid, ${page}::bigint)`)
-    .$if(ownerId !== viewerId, (query) => query.where(isListed))
-    .$if(search !== null, (query) => query.where(sql`words`, '@@', sql`${search?.words}::tsquery`))
-    .orderBy('ownerId', 'desc')
-    .orderBy('seq', 'desc')
-    .limit(sql.lit(PAGE_LIMIT))
-    .execute();
-  return toPage(cards, (card) => card.seq);
-}
+export const listCollection = (context, viewerId, { ownerId = viewerId, q = '', page = NEWEST }) =>
+  readPage(context, COLLECTION, [
+    ownerId,
+    page,
+    ownerId === viewerId,
+    parseSearch(q)?.words ?? null,
+  ]);

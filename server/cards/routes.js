@@ -34,6 +34,15 @@ const ManualCard = Type.Object({
   grade: Type.Optional(Text),
 });
 
+/**
+ * @param {import('fastify').FastifyReply} reply
+ * @param {Promise<string>} json
+ */
+async function sendJson(reply, json) {
+  const body = await json;
+  await reply.type('application/json; charset=utf-8').send(body);
+}
+
 /** @type {import('../http/shapes.js').Routes} */
 export function cardRoutes(app, context) {
   const spendsLookup = { ...TRADERS, limit: 'lookup' };
@@ -82,7 +91,7 @@ export function cardRoutes(app, context) {
         response: { 200: pageOf(Card) },
       },
     },
-    (request) => listFeed(context, callerOf(request).id, request.query),
+    (request, reply) => sendJson(reply, listFeed(context, callerOf(request).id, request.query)),
   );
 
   app.get(
@@ -94,7 +103,8 @@ export function cardRoutes(app, context) {
         response: { 200: pageOf(Card) },
       },
     },
-    (request) => listCollection(context, callerOf(request).id, request.query),
+    (request, reply) =>
+      sendJson(reply, listCollection(context, callerOf(request).id, request.query)),
   );
 
   app.get(

@@ -29,13 +29,7 @@ export const SNAPSHOT_COLUMNS = /** @type {const} */ ([
 export const selectCards = (db) =>
   db
     .selectFrom('cards')
-    .select([
-      ...SNAPSHOT_COLUMNS,
-      'cards.tradeOpen',
-      'cards.lockedTradeId',
-      'cards.createdAt',
-      'cards.seq',
-    ])
+    .select([...SNAPSHOT_COLUMNS, 'cards.tradeOpen', 'cards.lockedTradeId', 'cards.createdAt'])
     .select((eb) =>
       eb
         .selectFrom('users')

@@ -122,6 +122,15 @@ test("another trader's closed cards stay private", async () => {
   await refused(ben.get(`/cards/${closed.id}`), 'not_found');
 });
 
+test('a card reads the same in every list as it does alone', async () => {
+  const [ana, ben] = [await world.user({ name: 'A "\\ é' }), await world.user()];
+  const imageFront = 'https://example.com/front.jpg';
+  const card = await addCard(world, ana, { variety: 'Gold "/10"', cardNumber: '7', imageFront });
+  for (const url of ['/feed', '/feed?q=gold', `/cards?ownerId=${ana.id}`]) {
+    assert.deepEqual((await ben.get(url)).items[0], card);
+  }
+});
+
 test('a repeated add gives the same card', async () => {
   const ana = await world.user();
   const add = () =>
