@@ -29,6 +29,7 @@ export async function loadSamples(app, storage) {
   await accept(MAYA, completed);
   await sendToHub(completed, [PRIYA, MAYA], 13 * DAY);
   await finishAtHub(completed, 9 * DAY);
+  await (await as(MAYA)).post('/notifications/read', {});
 
   rewind(6 * DAY);
   const atHub = await propose(THEO, VIC, {

@@ -23,7 +23,7 @@ function QueueRow({ trade, onPress }) {
         <Row spread gap="xs">
           <Badge {...(trade.hubStep ? HUB_STEPS[trade.hubStep] : TRADE_STATUSES[trade.status])} />
           <Text variant="small" tone="muted">
-            {timeAgo(trade.hubSince ?? trade.updatedAt)}
+            {trade.hubSince ? `Queued ${timeAgo(trade.hubSince)}` : timeAgo(trade.updatedAt)}
           </Text>
         </Row>
         <OfferAtAGlance
