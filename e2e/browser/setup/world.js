@@ -1,38 +1,9 @@
-import { accessSync, constants } from 'node:fs';
-import { delimiter, join } from 'node:path';
 import { after, afterEach, before } from 'node:test';
-import { chromium } from 'playwright-core';
 import { startDemo } from '../../../demo/start.js';
 import { SECOND } from '../../../domain/time.js';
 import { clientOn } from '../../../server/test/setup/client.js';
+import { launchChromium } from './chromium.js';
 import { Phone } from './phone.js';
-
-const FLAGS = [
-  '--disable-gpu',
-  '--disable-quic',
-  '--no-first-run',
-  '--disable-background-networking',
-  '--disable-component-update',
-  '--disable-sync',
-];
-
-function isExecutable(path) {
-  try {
-    accessSync(path, constants.X_OK);
-    return true;
-  } catch {
-    return false;
-  }
-}
-
-function findChromium() {
-  const onPath = (process.env.PATH ?? '')
-    .split(delimiter)
-    .flatMap((folder) => ['chromium', 'chromium-browser'].map((name) => join(folder, name)));
-  const path = process.env.CHROMIUM ?? onPath.find(isExecutable);
-  if (!path) throw new Error('Install Chromium, or set CHROMIUM to its path.');
-  return path;
-}
 
 const sendTo = (origin) => async (method, path, body, headers) => {
   const reply = await fetch(origin + path, {
@@ -89,7 +60,7 @@ export function useWorld({ samples = false } = {}) {
   };
 
   before(async () => {
-    browser = await chromium.launch({ executablePath: findChromium(), args: FLAGS });
+    browser = await launchChromium();
     demo = await startDemo({ port: 0, samples });
     Object.assign(world, { certs: demo.standIns.certs, paypal: demo.standIns.paypal });
   });
