@@ -1,18 +1,10 @@
 import assert from 'node:assert/strict';
+import { clientOn, sendTo } from '../../server/test/setup/client.js';
 
 /** Calls a running demo over HTTP, as nobody or with an access token. */
 export function clientOf(url, accessToken) {
-  async function send(path, body) {
-    const response = await fetch(url + path, {
-      method: body ? 'POST' : 'GET',
-      headers: {
-        ...(body && { 'content-type': 'application/json' }),
-        ...(accessToken && { authorization: `Bearer ${accessToken}` }),
-      },
-      body: body && JSON.stringify(body),
-    });
-    return { status: response.status, body: await response.json() };
-  }
+  const client = clientOn(sendTo(url), accessToken);
+  const send = (path, body) => client.call(body ? 'POST' : 'GET', path, body);
 
   async function call(path, body) {
     const reply = await send(path, body);

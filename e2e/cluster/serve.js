@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
+import { sendTo } from '../../server/test/setup/client.js';
 import { addressOf, PUBLIC_URL } from '../../server/test/setup/world.js';
 import { freePort, launch } from './processes.js';
 
@@ -23,23 +24,6 @@ export const environmentFor = ({ databaseUrl, standIns: { paypal, certs, signIn 
   PSA_TOKEN: certs.psa.token,
   CERT_LOOKUP_URL: certs.otherGradersUrl,
 });
-
-/** The `send` that `clientOn` and `newUser` take, over real HTTP. */
-export const sendTo = (url) => async (method, path, body, headers) => {
-  const reply = await fetch(url + path, {
-    method,
-    headers: { ...(body && { 'content-type': 'application/json' }), ...headers },
-    body: body && JSON.stringify(body),
-    redirect: 'manual',
-  });
-  const text = await reply.text();
-  const isJson = text && reply.headers.get('content-type')?.includes('json');
-  return {
-    status: reply.status,
-    headers: Object.fromEntries(reply.headers),
-    body: isJson ? JSON.parse(text) : text,
-  };
-};
 
 export const isHealthy = (url) =>
   sendTo(url)('GET', '/health').then(

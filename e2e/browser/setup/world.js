@@ -1,19 +1,9 @@
 import { after, afterEach, before } from 'node:test';
 import { startDemo } from '../../../demo/start.js';
 import { SECOND } from '../../../domain/time.js';
-import { clientOn } from '../../../server/test/setup/client.js';
+import { clientOn, sendTo } from '../../../server/test/setup/client.js';
 import { launchChromium } from './chromium.js';
 import { Phone } from './phone.js';
-
-const sendTo = (origin) => async (method, path, body, headers) => {
-  const reply = await fetch(origin + path, {
-    method,
-    headers: { ...headers, ...(body && { 'content-type': 'application/json' }) },
-    body: body && JSON.stringify(body),
-  });
-  const text = await reply.text();
-  return { status: reply.status, body: text && JSON.parse(text) };
-};
 
 /** The demo and a browser, for all the tests of a file. Each test's phones close after it. */
 export function useWorld({ samples = false } = {}) {

@@ -37,6 +37,23 @@ export const injectInto = (app) => async (method, url, payload, headers) => {
   };
 };
 
+/** The `send` that `clientOn` and `newUser` take, over real HTTP. */
+export const sendTo = (url) => async (method, path, body, headers) => {
+  const reply = await fetch(url + path, {
+    method,
+    headers: { ...(body && { 'content-type': 'application/json' }), ...headers },
+    body: body && JSON.stringify(body),
+    redirect: 'manual',
+  });
+  const text = await reply.text();
+  const isJson = text && reply.headers.get('content-type')?.includes('json');
+  return {
+    status: reply.status,
+    headers: Object.fromEntries(reply.headers),
+    body: isJson ? JSON.parse(text) : text,
+  };
+};
+
 /** Asserts the refusal's code and, if one is given, a field that it names. */
 export const refused = (request, code, field) =>
   assert.rejects(request, (error) => {

@@ -42,12 +42,12 @@ export async function newUser(
 }
 
 /** The real server on a clock that moves only when told, against the stand-ins. */
-export async function startWorld({ settings, logger, paypalTimeoutMs, prepare } = {}) {
+export async function startWorld({ settings, logger, paypalTimeoutMs, stateFile, prepare } = {}) {
   let time = Date.parse('2027-01-01T12:00:00Z');
   const now = () => new Date(time);
   const [database, standIns] = await Promise.all([
     openTestDatabase(),
-    startStandIns({ now, publicUrl: PUBLIC_URL, paypalTimeoutMs }),
+    startStandIns({ now, publicUrl: PUBLIC_URL, paypalTimeoutMs, stateFile }),
   ]);
   await prepare?.(database.db);
   await migrate(database.db);
