@@ -82,6 +82,15 @@ function* saveCache() {
 }
 
 /**
+ * A screen that cannot draw a cached item would crash at every start, before anything replaced it.
+ * @param {Cached} cached
+ */
+const isIntact = ({ lists, cards, trades }) =>
+  Object.values(lists).every((list) => Array.isArray(list?.ids)) &&
+  Object.values(cards).every((card) => card?.player && card.grade) &&
+  Object.values(trades).every((trade) => trade?.parties && trade.currentOffer?.cards);
+
+/**
  * @param {Account} account
  * @returns {SagaIterator}
  */
@@ -90,7 +99,8 @@ export function* restoreCache(account) {
   const cache = yield call(load, 'cache');
   if (cache?.version !== VERSION || cache.userId !== account.id) return;
   const { lists, cards, trades } = cache;
-  if (lists && cards && trades) yield put(cacheRestored({ lists, cards, trades }));
+  const cached = lists && cards && trades && { lists, cards, trades };
+  if (cached && isIntact(cached)) yield put(cacheRestored(cached));
 }
 
 /** @returns {SagaIterator} */
