@@ -27,8 +27,13 @@ const WHILE_UNREACHABLE = 5 * SECOND;
 function* poll({ request, every, report }) {
   while (true) {
     const { meta } = yield put(requested(request));
-    /** @type {Parameters<Settle>[0]} */
-    const outcome = yield meta.outcome;
+    /** @type {{outcome: Parameters<Settle>[0], resumed?: Action}} */
+    const { outcome, resumed } = yield race({
+      outcome: meta.outcome,
+      resumed: take(appResumed.match),
+    });
+    // A read that the phone slept through is out of date, or about to time out.
+    if (resumed) continue;
     report(outcome);
     const isUnreachable = outcome?.failure && !outcome.failure.status;
     yield race([
