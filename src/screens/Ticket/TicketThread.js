@@ -62,8 +62,15 @@ export function TicketThread({ navigation, route }) {
   const form = useRuledForm({
     defaultValues: { body: '' },
     parse: parseMessage,
-    send: (message) => send(replyToTicket(ticketId, message)),
-    onSaved: () => void form.reset(),
+    async send(message) {
+      const sent = form.getValues('body');
+      const outcome = await send(replyToTicket(ticketId, message));
+      if (!outcome || outcome.failure) return outcome;
+      // What was typed while the reply was on its way stays, for the next one.
+      const body = form.getValues('body').replace(sent, '').trimStart();
+      form.reset({ body }, { keepDefaultValues: true });
+      return outcome;
+    },
   });
   if (!ticket) return <Pending read={read} />;
 
