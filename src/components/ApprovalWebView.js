@@ -1,4 +1,7 @@
 import { useRef, useState } from 'react';
+import { Platform } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WebView } from 'react-native-webview';
 import { ApprovalWebViewLoading } from './ApprovalWebViewLoading';
 
@@ -38,6 +41,7 @@ export function ApprovalWebView({
   // Several events can arrive before the next render, so state alone would let two through.
   const reported = useRef(false);
   const [finished, setFinished] = useState(false);
+  const { bottom } = useSafeAreaInsets();
 
   /** @param {() => void} callback */
   function finish(callback) {
@@ -65,23 +69,31 @@ export function ApprovalWebView({
 
   if (finished) return <ApprovalWebViewLoading />;
   return (
-    <WebView
-      testID="approval-page"
-      source={{ uri: approvalUrl }}
-      incognito
-      startInLoadingState
-      renderLoading={() => <ApprovalWebViewLoading />}
-      onShouldStartLoadWithRequest={({ url }) => !finishAt(url)}
-      // Android does not ask before a form's POST, nor wait for a slow answer.
-      onLoadStart={({ nativeEvent }) => finishAt(nativeEvent.url)}
-      onError={fail}
-      onHttpError={(event) => {
-        // Other statuses can carry a page that the payer must answer, such as a robot check.
-        const { statusCode } = event.nativeEvent;
-        if (statusCode === 404 || statusCode >= 500) fail(event);
-      }}
-      onContentProcessDidTerminate={() => finish(onError)}
-      onRenderProcessGone={() => finish(onError)}
-    />
+    // The app draws edge to edge, so Android does not make room for the keyboard. iOS's page does.
+    <KeyboardAvoidingView
+      automaticOffset
+      behavior="padding"
+      enabled={Platform.OS === 'android'}
+      style={{ flex: 1, marginBottom: bottom }}
+    >
+      <WebView
+        testID="approval-page"
+        source={{ uri: approvalUrl }}
+        incognito
+        startInLoadingState
+        renderLoading={() => <ApprovalWebViewLoading />}
+        onShouldStartLoadWithRequest={({ url }) => !finishAt(url)}
+        // Android does not ask before a form's POST, nor wait for a slow answer.
+        onLoadStart={({ nativeEvent }) => finishAt(nativeEvent.url)}
+        onError={fail}
+        onHttpError={(event) => {
+          // Other statuses can carry a page that the payer must answer, such as a robot check.
+          const { statusCode } = event.nativeEvent;
+          if (statusCode === 404 || statusCode >= 500) fail(event);
+        }}
+        onContentProcessDidTerminate={() => finish(onError)}
+        onRenderProcessGone={() => finish(onError)}
+      />
+    </KeyboardAvoidingView>
   );
 }
