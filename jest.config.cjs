@@ -16,8 +16,10 @@ module.exports = {
   testMatch: ['**/test/*.test.js'],
   resolver: 'react-native-reanimated/jest/resolver',
   transformIgnorePatterns: [`node_modules/(?!${untranspiled.join('|')})`],
+  globalSetup: '<rootDir>/jest/startServer.cjs',
+  globalTeardown: '<rootDir>/jest/stopServer.cjs',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/jest/setup.js'],
   // With a cold cache, a file's first render also compiles React Native.
-  testTimeout: 60_000,
+  testTimeout: 120_000,
 };

@@ -4,14 +4,27 @@ import { configureReanimatedLogger, ReanimatedLogLevel, setUpTests } from 'react
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
 );
-jest.mock('react-native-keyboard-controller', () =>
-  require('react-native-keyboard-controller/jest'),
-);
+// The library's mocks are plain views, so those that avoid the keyboard are marked as such.
+jest.mock('react-native-keyboard-controller', () => {
+  const { createElement } = require('react');
+  const library = require('react-native-keyboard-controller/jest');
+  const marked = (View) => (props) => createElement(View, { testID: 'keyboard-aware', ...props });
+  return {
+    ...library,
+    KeyboardAvoidingView: marked(library.KeyboardAvoidingView),
+    KeyboardAwareScrollView: marked(library.KeyboardAwareScrollView),
+  };
+});
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+
+// Tests load React Native's files for iOS, whose BackHandler does nothing.
+jest.mock('react-native/Libraries/Utilities/BackHandler', () =>
+  jest.requireActual('react-native/Libraries/Utilities/BackHandler.android'),
+);
 
 jest.mock('@swan-io/react-native-browser', () => ({
   openBrowser: jest.fn(async () => {}),

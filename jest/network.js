@@ -1,0 +1,76 @@
+// The phone's connection. Requests go to the real server, and replies wait here for `deliver`,
+// which hands them over in the order that they were asked for. So no test depends on timing.
+import { API_URL } from './world';
+
+const directFetch = fetch;
+
+let log = [];
+let waiting = [];
+let rules = [];
+let isOffline = false;
+
+/** A pattern is the start of a line such as `GET /feed?q=grif`. */
+function ruleFor(line) {
+  const index = rules.findIndex(({ pattern }) => line.startsWith(pattern));
+  return index < 0 ? {} : rules.splice(index, 1)[0];
+}
+
+async function exchange(url, { signal: _signal, ...options }, entry) {
+  const response = await directFetch(url, options);
+  const text = await response.text();
+  entry.status = response.status;
+  return { status: response.status, text: async () => text };
+}
+
+function phoneFetch(url, options) {
+  // Only the app's calls have a signal. Other people stay online while it is not.
+  if (!options?.signal || !url.startsWith(`${API_URL}/`)) return directFetch(url, options);
+  const entry = { line: `${options.method} ${url.slice(API_URL.length)}` };
+  log.push(entry);
+  const rule = ruleFor(entry.line);
+  const reply = isOffline || rule.isUnsent ? null : exchange(url, options, entry);
+  return new Promise((resolve, reject) => {
+    options.signal.addEventListener('abort', () => reject(new Error('Aborted')));
+    const arrive = (response) =>
+      response && !rule.isLost
+        ? resolve(response)
+        : reject(new TypeError('Network request failed'));
+    waiting.push({ rule, reply, arrive });
+  });
+}
+
+const due = () => waiting.filter(({ rule }) => !rule.isHeld);
+
+export const network = {
+  connect() {
+    [log, waiting, rules, isOffline] = [[], [], [], false];
+    global.fetch = phoneFetch;
+  },
+  goOffline: () => void (isOffline = true),
+  goOnline: () => void (isOffline = false),
+
+  /** The next such request never reaches the server. */
+  dropNext: (pattern) => void rules.push({ pattern, isUnsent: true }),
+  /** The server does the next such request, and its reply is lost on the way back. */
+  loseNextReply: (pattern) => void rules.push({ pattern, isLost: true }),
+  /** The server does the next such request, and its reply waits for the function returned. */
+  holdNextReply(pattern) {
+    const rule = { pattern, isHeld: true };
+    rules.push(rule);
+    return () => void (rule.isHeld = false);
+  },
+
+  /** The lines of the requests that the app has made, or tried to. */
+  sent: (pattern = '') => log.map(({ line }) => line).filter((line) => line.startsWith(pattern)),
+  statuses: (pattern) =>
+    log.filter(({ line }) => line.startsWith(pattern)).map(({ status }) => status),
+  forgetSent: () => void (log = []),
+
+  isBusy: () => due().length > 0,
+  async deliver() {
+    await Promise.all(waiting.map(({ reply }) => reply));
+    const arriving = due();
+    waiting = waiting.filter((request) => !arriving.includes(request));
+    for (const { reply, arrive } of arriving) arrive(await reply);
+  },
+};

@@ -1,0 +1,3 @@
+module.exports = function stopServer() {
+  if (globalThis.testServer.connected) globalThis.testServer.disconnect();
+};
