@@ -8,6 +8,14 @@ const OUTCOMES = [
   ...['payments_unavailable', 'repeat', 'delete_account ok', 'settle ok'],
 ];
 
+const GOALS = [
+  ...['chargeback', 'label above the fee', 'stale answer'],
+  ...['outlive capture key', 'outlive refund key', 'outlive payout key'],
+  ...['comes back late', 'result comes late', 'repeat would be late'].map(
+    (end) => `last minute: ${end}`,
+  ),
+];
+
 async function transitionsTaken({ db }) {
   const { rows } = await sql`
     select distinct event, lag(status) over (partition by trade_id order by seq) as before
@@ -15,8 +23,8 @@ async function transitionsTaken({ db }) {
   return new Set(rows.map(({ event, before }) => `${event} from ${before}`));
 }
 
-/** The transitions, replies and PayPal faults that the run never met. */
-export async function neverReached({ world, tap, outcomes }) {
+/** The transitions, replies, hard cases and PayPal faults that the run never met. */
+export async function neverReached({ world, tap, outcomes }, timesPlayed) {
   const taken = await transitionsTaken(world.context);
   // Pay asks the table, but writes nothing in the timeline.
   if (outcomes.has('pay ok')) taken.add('start_payment from awaiting_payment');
@@ -29,6 +37,7 @@ export async function neverReached({ world, tap, outcomes }) {
   return [
     ...transitions.filter((name) => !taken.has(name)),
     ...OUTCOMES.filter((name) => !outcomes.has(name)),
+    ...GOALS.filter((name) => !timesPlayed.has(name)),
     ...faults.filter((name) => !tap.met.has(name)),
   ];
 }

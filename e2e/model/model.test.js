@@ -55,5 +55,5 @@ test('no card or cent is lost, whatever traders, staff, the clock and PayPal do'
     throw errorInstance;
   }
   t.diagnostic(JSON.stringify(totals));
-  assert.deepEqual(await neverReached(run), []);
+  assert.deepEqual(await neverReached(run, timesPlayed), []);
 });

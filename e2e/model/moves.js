@@ -106,7 +106,8 @@ function* mischief({ model, episode, dice, act }) {
     if (trade.agreed) continue;
     const [offer, current] = trade.offers.slice(-2);
     const actor = trade.sides.find((side) => side.user !== current.author).user;
-    yield [3, null, () => act({ type: 'accept', actor, trade, offer })];
+    const acceptStale = async () => void (await act({ type: 'accept', actor, trade, offer }));
+    yield [3, 'stale answer', acceptStale];
   }
   const orders = [...model.orders.values()].filter((order) => order.state !== 'paid');
   if (orders.length > 0) yield [0.7, null, () => episode.approve(dice.pick(orders.slice(-4)))];

@@ -7,7 +7,7 @@ export const UNWOUND = ['cancelled', 'failed_auth'];
 export const ACTIVE = ['awaiting_payment', ...INBOUND, 'authenticating', 'shipping_out'];
 export const KEY_LIFETIME = { capture: 6 * HOUR, refund: 45 * DAY, payout: 30 * DAY };
 
-const LABEL_CENTS = 700;
+export const LABEL_CENTS = 700;
 const TIME_ALLOWED = {
   proposed: 7 * DAY,
   countered: 7 * DAY,

@@ -5,9 +5,11 @@ import { mayGetParcel } from './commands/parcels.js';
 import { ORDER_LIFETIME } from './commands/money.js';
 import {
   cardsOf,
+  feeOf,
   INBOUND,
   isClosed,
   isPaying,
+  LABEL_CENTS,
   otherSide,
   PENDING,
   sideOf,
@@ -74,8 +76,8 @@ function* lastMinuteMoves({ model, episode, trade }, side) {
   }
 }
 
-function* parcelMoves({ episode, trade, status, move, act }, side) {
-  const { custody, user, paidOrder } = side;
+function* parcelMoves({ trade, status, move, act }, side) {
+  const { custody, user } = side;
   const isAway = ['with_sender', 'tracked'].includes(custody);
   if (INBOUND.includes(status) && isAway) {
     yield move(custody === 'tracked' ? 0.5 : 8, 'track', { actor: user });
@@ -93,21 +95,26 @@ function* parcelMoves({ episode, trade, status, move, act }, side) {
     };
     yield [0.15, `recopy_address ${status}`, play];
   }
-  if (paidOrder && status === 'authenticating') {
-    yield [0.1, 'chargeback', () => episode.chargeBack(paidOrder)];
-  }
 }
 
-function* hubMoves({ trade, status, move }) {
+function* hubMoves({ model, episode, dice, trade, status, move }) {
   const isReversed = trade.sides.some((side) => side.paidOrder?.reversed);
   if (['awaiting_payment', ...INBOUND, 'authenticating'].includes(status)) {
-    yield move(isReversed ? 3 : 0.5, 'cancel');
+    const [weight, goal, play] = move(isReversed ? 3 : 0.5, 'cancel');
+    const risksCash = (side) =>
+      side.custody === 'at_hub' && side.cashCents > 0 && feeOf(side) < LABEL_CENTS;
+    yield [weight, goal, play];
+    if (trade.sides.some(risksCash)) yield [0, 'label above the fee', play];
   }
   if (status === 'shipping_out') yield move(12, 'complete');
   if (status !== 'authenticating') return;
   const card = cardsOf(trade).find((each) => !trade.passed.has(each));
   yield card ? move(12, 'pass', { card }) : move(isReversed ? 5 : 12, 'ship_out');
-  if (card) yield move(0.7, 'ship_out');
+  async function shipAfterChargeback() {
+    await episode.chargeBack(dice.pick(trade.sides).paidOrder);
+    await episode.command({ type: 'ship_out', actor: model.operator, trade });
+  }
+  yield card ? move(0.7, 'ship_out') : [0.5, 'chargeback', shipAfterChargeback];
   yield move(1.2, 'fail', { card: card ?? cardsOf(trade)[0] });
 }
 
