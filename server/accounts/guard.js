@@ -1,3 +1,4 @@
+import DataLoader from 'dataloader';
 import { createVerifier } from 'fast-jwt';
 import { isOnboarded } from '../../domain/profile.js';
 import { Refusal } from '../../domain/refusal.js';
@@ -8,11 +9,28 @@ import { signedOut } from './sessions.js';
 /** @import { FastifyInstance, FastifyRequest } from 'fastify' */
 /** @typedef {{sub: string, sid: string}} Claims */
 
-// The role comes from the database at each request; the token's claim only shapes the screens.
-const CALLER = `
-  select users.id, role, display_name, ship_address is not null as ship_address,
-    terms_accepted_at is not null as terms_accepted_at
-  from sessions join users on users.id = user_id where sessions.id = $1`;
+/** @typedef {Parameters<typeof isOnboarded>[0] & {id: string, sessionId: string}} SessionUser */
+
+const SESSION_USERS = `
+  select sessions.id as session_id, users.id, role, display_name,
+    ship_address is not null as ship_address, terms_accepted_at is not null as terms_accepted_at
+  from sessions join users on users.id = user_id where sessions.id = any($1)`;
+
+/**
+ * The role comes from the database at each request; the token's claim only shapes the screens.
+ * Requests that arrive together share one statement, and nothing is kept.
+ * @param {import('../context.js').Context} context
+ * @returns {DataLoader<string, SessionUser | undefined>}
+ */
+const usersBySession = (context) =>
+  new DataLoader(
+    async (sessionIds) => {
+      /** @type {SessionUser[]} */
+      const users = await runSql(context, SESSION_USERS, [sessionIds]);
+      return sessionIds.map((id) => users.find((user) => user.sessionId === id));
+    },
+    { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate },
+  );
 
 /**
  * Puts the rate limits, sign-in and roles in front of every route.
@@ -21,6 +39,7 @@ const CALLER = `
  */
 export async function guardRoutes(app, context) {
   const { tokenSecret, rateLimitFactor = 1 } = context.settings;
+  const users = usersBySession(context);
   const verify = createVerifier({ key: tokenSecret, algorithms: ['HS256'], cache: 5000 });
 
   /**
@@ -52,8 +71,7 @@ export async function guardRoutes(app, context) {
     if (access.limit) await count(access.limit, request, reply);
     if (access.public || request.is404) return;
 
-    /** @type {(Parameters<typeof isOnboarded>[0] & {id: string})[]} */
-    const [user] = claims ? await runSql(context, CALLER, [claims.sid]) : [];
+    const user = claims && (await users.load(claims.sid));
     if (!user) throw signedOut();
     request.setDecorator('caller', { id: user.id, role: user.role });
     if (!access.beforeOnboarding && !isOnboarded(user)) {
