@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
+import manifest from '../../package.json' with { type: 'json' };
 import { sendTo } from '../../server/test/setup/client.js';
 import { addressOf, PUBLIC_URL } from '../../server/test/setup/world.js';
 import { freePort, launch } from './processes.js';
 
 export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
+const SERVE_ARGUMENTS = manifest.scripts.serve.split(' ').slice(1);
 export const TOKEN_SECRET = randomUUID();
 
 /** Every setting that the production server needs, pointing at `startStandIns`'s services. */
@@ -32,13 +34,13 @@ export const isHealthy = (url) =>
   );
 
 /**
- * Runs `node server/main.js`, and resolves once it is healthy. `env` is laid over its settings, and
+ * Runs what `npm run serve` does, and resolves once it is healthy. `env` is laid over its settings, and
  * `root` is the folder to run it from.
  */
 export async function serve({ databaseUrl, standIns, env, root = ROOT }) {
   const PORT = env?.PORT ?? (await freePort());
   const settings = { ...environmentFor({ databaseUrl, standIns }), ...env, PORT };
-  const server = launch(process.execPath, ['server/main.js'], { cwd: root, env: settings });
+  const server = launch(process.execPath, SERVE_ARGUMENTS, { cwd: root, env: settings });
   const url = `http://127.0.0.1:${PORT}`;
   await server.until('it was healthy', () => isHealthy(url));
   return { ...server, url, send: sendTo(url) };
