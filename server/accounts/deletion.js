@@ -43,7 +43,8 @@ const selectPurgeable = (context) =>
     .where(nothingOutstanding);
 
 /** @param {Context} context */
-export const findPurgeable = (context) => selectPurgeable(context).limit(10).execute();
+export const findPurgeable = (context) =>
+  selectPurgeable(context).orderBy('deletionRequestedAt').limit(10).execute();
 
 /**
  * Amounts, provider ids and card snapshots stay, under a name that says the user has gone.

@@ -1,6 +1,6 @@
-// The busiest reads. PostgreSQL writes each card's JSON, which is several times quicker than
-// parsing its columns and serialising them again.
-import { NEWEST, PAGE_LIMIT, toPage } from '../db/paging.js';
+// The busiest reads. PostgreSQL writes the page's JSON, which is several times quicker than
+// parsing its rows and serialising them again.
+import { NEWEST, PAGE_LIMIT, PAGE_SIZE } from '../db/paging.js';
 import { runSql } from '../db/plainSql.js';
 import { parseSearch } from './searchWords.js';
 
@@ -9,21 +9,23 @@ import { parseSearch } from './searchWords.js';
 const LISTED = 'trade_open and locked_trade_id is null';
 
 /** @param {string} conditionAndOrder */
-const selectJson = (conditionAndOrder) => `
-  select seq, (select to_json(card)::text from (select
+const selectPage = (conditionAndOrder) => `
+  select array_to_string((array_agg(json))[1 : ${PAGE_SIZE}], ',') as items,
+    case when count(*) > ${PAGE_SIZE} then (array_agg(seq))[${PAGE_SIZE}]::text end as next_page
+  from (select seq, (select to_json(card)::text from (select
     id, owner_id as "ownerId", grader, cert_number as "certNumber", player, year, set_name as "setName",
     variety, card_number as "cardNumber", grade, image_front as "imageFront", image_back as "imageBack",
     lookup_verified as "lookupVerified", failed_check as "failedCheck",
     declared_value_cents as "declaredValueCents", trade_open as "tradeOpen", locked_trade_id as "lockedTradeId",
     (select display_name from users where users.id = owner_id) as "ownerName",
     to_char(created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "createdAt") card) as json
-  from cards where ${conditionAndOrder} limit ${PAGE_LIMIT}`;
+  from cards where ${conditionAndOrder} limit ${PAGE_LIMIT}) page`;
 
-const FEED = selectJson(`${LISTED} and owner_id <> $1 and seq < $2 order by seq desc`);
+const FEED = selectPage(`${LISTED} and owner_id <> $1 and seq < $2 order by seq desc`);
 
 // Reads the index one bucket of cards at a time, newest first, until it has a page. "offset 0"
 // keeps the planner from walking the whole feed in order instead.
-const FEED_SEARCH = selectJson(`seq = any(array(
+const FEED_SEARCH = selectPage(`seq = any(array(
   select found.seq
   from generate_series(least((select max(seq) from cards), $2) / 8192, 0, -1)
     with ordinality as buckets (bucket, age),
@@ -37,7 +39,7 @@ const FEED_SEARCH = selectJson(`seq = any(array(
   order by age limit ${PAGE_LIMIT})) order by seq desc`);
 
 // A row comparison fits only the owner's index, never a walk through everyone's cards.
-const COLLECTION = selectJson(`owner_id >= $1 and (owner_id, seq) < ($1, $2)
+const COLLECTION = selectPage(`owner_id >= $1 and (owner_id, seq) < ($1, $2)
   and ($3 or ${LISTED}) and ($4::tsquery is null or words @@ $4::tsquery)
   order by owner_id desc, seq desc`);
 
@@ -48,10 +50,9 @@ const COLLECTION = selectJson(`owner_id >= $1 and (owner_id, seq) < ($1, $2)
  * @returns {Promise<string>} A page of cards, as JSON.
  */
 async function readPage(context, statement, values) {
-  /** @type {{seq: string | number, json: string}[]} */
-  const rows = await runSql(context, statement, values);
-  const { items, nextPage } = toPage(rows, (row) => row.seq);
-  return `{"items":[${items.map((row) => row.json).join(',')}],"nextPage":${JSON.stringify(nextPage)}}`;
+  /** @type {{items: string | null, nextPage: string | null}[]} */
+  const [{ items, nextPage }] = await runSql(context, statement, values);
+  return `{"items":[${items ?? ''}],"nextPage":${JSON.stringify(nextPage)}}`;
 }
 
 /**
@@ -60,7 +61,7 @@ async function readPage(context, statement, values) {
  * @param {{q?: string, page?: string}} filter
  */
 export function listFeed(context, viewerId, { q = '', page = NEWEST }) {
-  const search = parseSearch(q);
+  const search = q && parseSearch(q);
   if (!search) return readPage(context, FEED, [viewerId, page]);
   return readPage(context, FEED_SEARCH, [viewerId, page, search.keys, search.words]);
 }
