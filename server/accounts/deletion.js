@@ -23,15 +23,20 @@ export const requestDeletion = (context, userId) =>
     return readUser(tx, userId);
   });
 
-/** @type {import('kysely').RawBuilder<boolean>} */
+/**
+ * "offset 0" makes the planner look up each user's rows, not read whole tables.
+ * @type {import('kysely').RawBuilder<boolean>}
+ */
 const nothingOutstanding = sql`not exists (
   select from trade_parties party join trades on trades.id = party.trade_id
   where party.user_id = users.id and (
     party.tab <> 'closed'
     or (party.custody in ('tracked', 'at_hub') and trades.hub_step is not null)
-    or exists (select from orders where trade_id = trades.id and payer_id = users.id and due_at is not null)
+    or exists (select from orders where trade_id = trades.id and payer_id = users.id
+      and due_at is not null offset 0)
     or exists (select from transfers where trade_id = trades.id and party_id = users.id
-      and (due_at is not null or needs_operator))))`;
+      and (due_at is not null or needs_operator) offset 0))
+  offset 0)`;
 
 /** @param {Context} context */
 const selectPurgeable = (context) =>
@@ -39,6 +44,7 @@ const selectPurgeable = (context) =>
     .selectFrom('users')
     .select('id')
     .where('deletionRequestedAt', '<=', after(context.now(), -PURGE_AFTER_DAYS * DAY))
+    .where('deletionRequestedAt', 'is not', null)
     .where('purgedAt', 'is', null)
     .where(nothingOutstanding);
 
