@@ -42,6 +42,8 @@ export const invalid = (message, field) =>
 /** @param {string} what */
 export const notFound = (what) => new Refusal('not_found', `We can't find that ${what}.`);
 
+export const wrongRole = () => new Refusal('forbidden', "Your account can't do that.");
+
 /**
  * Runs a rule for its verdict, as a form does while someone types.
  * @template T

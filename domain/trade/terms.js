@@ -14,6 +14,9 @@ export const MAX_SIDE_CARDS = 100;
 export const MAX_SIDE_VALUE_CENTS = 50_000_00;
 export const MAX_NOTE_LENGTH = 500;
 
+export const cardLocked = () =>
+  new Refusal('card_locked', 'One of these cards is locked in another trade.');
+
 const NOTE = { max: MAX_NOTE_LENGTH, paragraphs: true };
 
 /** @param {string | null | undefined} text */
@@ -95,7 +98,7 @@ export function pickOfferCards(terms, cards, { proposerId, recipientId, authorId
       picked.add(id);
       if (card?.ownerId !== ownerId) throw invalid('One of these cards is not available.', field);
       if (card.lockedTradeId) {
-        throw new Refusal('card_locked', 'One of these cards is locked in another trade.');
+        throw cardLocked();
       }
       if (ownerId !== authorId && !card.tradeOpen && !offeredIds.includes(id)) {
         throw invalid('One of their cards is no longer open to trade.', field);

@@ -1,7 +1,7 @@
 import DataLoader from 'dataloader';
 import { createVerifier } from 'fast-jwt';
 import { isOnboarded } from '../../domain/profile.js';
-import { Refusal } from '../../domain/refusal.js';
+import { Refusal, wrongRole } from '../../domain/refusal.js';
 import { runSql } from '../db/plainSql.js';
 import { createRateLimiter } from '../http/rateLimits.js';
 import { signedOut } from './sessions.js';
@@ -78,7 +78,7 @@ export async function guardRoutes(app, context) {
       throw new Refusal('forbidden', 'Add your name and address and accept the terms first.');
     }
     if (access.roles && !access.roles.includes(user.role)) {
-      throw new Refusal('forbidden', "Your account can't do that.");
+      throw wrongRole();
     }
   });
 }

@@ -3,7 +3,7 @@ import { allows, sideOf } from '../../domain/trade/transition.js';
 import { inTransaction } from '../db/transaction.js';
 import { orRefuse, orUnknown } from '../providers/unavailable.js';
 import { lockTrade, saveMoneyChange } from '../trades/change.js';
-import { loadTrade, requireVisible } from '../trades/records.js';
+import { loadTradeFor } from '../trades/records.js';
 import { abandonOrder, loadOrder, updateOrder } from './orderRows.js';
 import { paypalUnreachable } from './pay.js';
 import { afterFirstWait } from './schedule.js';
@@ -99,8 +99,7 @@ export async function watchOrder(context, order) {
  * @param {string} tradeId
  */
 export async function captureOnReturn(context, actor, tradeId) {
-  const trade = await loadTrade(context, tradeId);
-  await requireVisible(context, trade, actor);
+  const trade = await loadTradeFor(context, actor, tradeId);
   if (!sideOf(trade, actor.id)) throw new Refusal('forbidden', "That step isn't yours to take.");
   const orders = await context.db
     .selectFrom('orders')

@@ -6,7 +6,7 @@ import { inTransaction } from '../db/transaction.js';
 import { orRefuse } from '../providers/unavailable.js';
 import { lockTradeFor, saveMoneyChange } from '../trades/change.js';
 import { sendAgain } from '../trades/owedMoney.js';
-import { loadTrade, requireVisible } from '../trades/records.js';
+import { loadTradeFor } from '../trades/records.js';
 import { remediesFor } from '../trades/view.js';
 import { updateOrder } from './orderRows.js';
 import { askToPayAgain, markRefunded } from './outcomes.js';
@@ -21,8 +21,7 @@ import { paypalUnreachable } from './pay.js';
  * @param {string} tradeId
  */
 export async function requireCapturesStand(context, actor, tradeId) {
-  const trade = await loadTrade(context, tradeId);
-  await requireVisible(context, trade, actor);
+  const trade = await loadTradeFor(context, actor, tradeId);
   requireAllowed(trade, { type: 'ship_out', actor });
   const orders = await context.db
     .selectFrom('orders')

@@ -1,4 +1,4 @@
-import { notFound, Refusal } from '../../domain/refusal.js';
+import { notFound, Refusal, wrongRole } from '../../domain/refusal.js';
 import { parseMessage, parseTicket } from '../../domain/tickets.js';
 import { requireUnlocked } from '../db/cardRows.js';
 import { createOnce } from '../db/createOnce.js';
@@ -31,8 +31,7 @@ async function lockTicket(tx, actor, ticketId) {
  */
 function requireAction(ticket, action) {
   if (ticket.status === 'closed') throw new Refusal('wrong_state', 'This ticket is closed.');
-  if (!ticket.actions.includes(action))
-    throw new Refusal('forbidden', "Your account can't do that.");
+  if (!ticket.actions.includes(action)) throw wrongRole();
 }
 
 /**

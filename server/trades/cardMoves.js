@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { Refusal } from '../../domain/refusal.js';
+import { cardLocked } from '../../domain/trade/terms.js';
 import { anyOf } from '../db/fragments.js';
 
 /** @import { Context } from '../context.js' */
@@ -19,7 +19,7 @@ export async function lockCards({ db }, trade) {
     .where('lockedTradeId', 'is', null)
     .executeTakeFirstOrThrow();
   if (Number(numUpdatedRows) !== cardIds.length) {
-    throw new Refusal('card_locked', 'One of these cards is locked in another trade.');
+    throw cardLocked();
   }
 }
 

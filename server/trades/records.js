@@ -70,3 +70,14 @@ export async function requireVisible({ db }, trade, caller) {
   if (caller.role === 'support' && (await ticket.executeTakeFirst())) return;
   throw notFound('trade');
 }
+
+/**
+ * @param {Context} context
+ * @param {Caller} caller
+ * @param {string} tradeId
+ */
+export async function loadTradeFor(context, caller, tradeId) {
+  const trade = await loadTrade(context, tradeId);
+  await requireVisible(context, trade, caller);
+  return trade;
+}
