@@ -147,14 +147,17 @@ export default defineConfig(
   },
   {
     // Browser checks and benchmarks hand functions to the page.
-    files: ['src/**/*.web.js', 'web/main.js', 'e2e/**', 'bench/**'],
+    files: ['src/**/*.web.js', 'web/main.js', 'e2e/**', 'bench/**', 'testkit/browser/**'],
     languageOptions: { globals: globals.browser },
   },
   { ignores: [...app, 'domain/**'], languageOptions: { globals: globals.nodeBuiltin } },
   { files: ['domain/test/**'], languageOptions: { globals: globals.nodeBuiltin } },
   { files: ['**/*.cjs'], languageOptions: { globals: globals.node } },
   {
-    files: ['src/**/test/**', 'jest/**'],
-    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    files: ['src/**/test/**', 'testkit/jest/**'],
+    languageOptions: {
+      globals: { ...globals.node, ...globals.jest },
+      parserOptions: { ecmaFeatures: { jsx: true } },
+    },
   },
 );

@@ -16,10 +16,10 @@ module.exports = {
   testMatch: ['**/test/*.test.js'],
   resolver: 'react-native-reanimated/jest/resolver',
   transformIgnorePatterns: [`node_modules/(?!${untranspiled.join('|')})`],
-  globalSetup: '<rootDir>/jest/startServer.cjs',
-  globalTeardown: '<rootDir>/jest/stopServer.cjs',
+  globalSetup: '<rootDir>/testkit/jest/startServer.cjs',
+  globalTeardown: '<rootDir>/testkit/jest/stopServer.cjs',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/jest/setup.js'],
+  setupFilesAfterEnv: ['<rootDir>/testkit/jest/setup.js'],
   // With a cold cache, a file's first render also compiles React Native.
   testTimeout: 120_000,
 };

@@ -9,7 +9,7 @@ import { after, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { DAY, SECOND } from '../../domain/time.js';
-import { acceptedSale, clientOf } from './client.js';
+import { acceptedSale, clientOf } from '../../testkit/demoClient.js';
 
 const MAIN = fileURLToPath(new URL('../main.js', import.meta.url));
 const folder = mkdtempSync(join(tmpdir(), 'slabtrade-demo-'));

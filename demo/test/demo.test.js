@@ -3,10 +3,10 @@ import { after, describe, test } from 'node:test';
 import { GRADERS } from '../../domain/cards.js';
 import { isOnboarded } from '../../domain/profile.js';
 import { DAY, SECOND } from '../../domain/time.js';
-import { loginBrowser } from '../../server/test/providersLoginBrowser.js';
+import { loginBrowser } from '../../testkit/loginBrowser.js';
 import { MAYA, OPERATOR, SUPPORT, THEO } from '../samples/people.js';
 import { startDemo } from '../start.js';
-import { acceptedSale, clientOf } from './client.js';
+import { acceptedSale, clientOf } from '../../testkit/demoClient.js';
 
 const running = await startDemo({ port: 0 });
 after(running.close);

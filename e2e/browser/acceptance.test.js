@@ -9,8 +9,8 @@ import {
   propose,
   termsOf,
   tradeAt,
-} from '../../server/test/setup/trading.js';
-import { useWorld } from './setup/world.js';
+} from '../../testkit/trading.js';
+import { useWorld } from '../../testkit/browser/world.js';
 
 const world = useWorld();
 

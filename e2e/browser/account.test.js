@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY } from '../../domain/time.js';
-import { addCard, answer, propose, tradeAt } from '../../server/test/setup/trading.js';
-import { useWorld } from './setup/world.js';
+import { addCard, answer, propose, tradeAt } from '../../testkit/trading.js';
+import { useWorld } from '../../testkit/browser/world.js';
 
 const world = useWorld();
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addCard, termsOf, tradeAt } from '../../server/test/setup/trading.js';
-import { useWorld } from './setup/world.js';
+import { addCard, termsOf, tradeAt } from '../../testkit/trading.js';
+import { useWorld } from '../../testkit/browser/world.js';
 
 const world = useWorld();
 

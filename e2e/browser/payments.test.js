@@ -10,8 +10,8 @@ import {
   receive,
   track,
   tradeAt,
-} from '../../server/test/setup/trading.js';
-import { useWorld } from './setup/world.js';
+} from '../../testkit/trading.js';
+import { useWorld } from '../../testkit/browser/world.js';
 
 const world = useWorld();
 

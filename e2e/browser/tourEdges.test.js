@@ -1,8 +1,8 @@
 // Every screen when it is empty, refused, out of reach, or given the longest text that it takes.
 import { test } from 'node:test';
-import { addCard, answer, check, pay, propose, tradeAt } from '../../server/test/setup/trading.js';
-import { inspect } from './setup/inspect.js';
-import { useWorld } from './setup/world.js';
+import { addCard, answer, check, pay, propose, tradeAt } from '../../testkit/trading.js';
+import { inspect } from '../../testkit/browser/inspect.js';
+import { useWorld } from '../../testkit/browser/world.js';
 
 const world = useWorld();
 

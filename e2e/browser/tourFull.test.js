@@ -1,8 +1,8 @@
 // Every screen as the demo's samples fill it.
 import { test } from 'node:test';
 import { MAYA, OPERATOR, SUPPORT, THEO, VIC } from '../../demo/samples/people.js';
-import { inspect } from './setup/inspect.js';
-import { useWorld } from './setup/world.js';
+import { inspect } from '../../testkit/browser/inspect.js';
+import { useWorld } from '../../testkit/browser/world.js';
 
 const world = useWorld({ samples: true });
 

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { afterEach, test } from 'node:test';
-import { approve, moneyOf, pay, shipOut, tradeAt } from '../../server/test/setup/trading.js';
+import { approve, moneyOf, pay, shipOut, tradeAt } from '../../testkit/trading.js';
 import { assertNoErrorsLogged, audit, MONEY } from './audit.js';
-import { useCluster } from './cluster.js';
+import { useCluster } from '../../testkit/cluster.js';
 import { outcomeOf, times } from './overlap.js';
-import { until } from './processes.js';
+import { until } from '../../testkit/processes.js';
 
 const cluster = useCluster();
 

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { afterEach, test } from 'node:test';
-import { approve, moneyOf, pay, tradeAt } from '../../server/test/setup/trading.js';
+import { approve, moneyOf, pay, tradeAt } from '../../testkit/trading.js';
 import { assertNoErrorsLogged, audit, MONEY } from './audit.js';
-import { useCluster } from './cluster.js';
+import { useCluster } from '../../testkit/cluster.js';
 import { sessionsWait, times, whileHolding } from './overlap.js';
-import { until } from './processes.js';
+import { until } from '../../testkit/processes.js';
 
 const cluster = useCluster();
 const ONLY_B_REFUNDED = { captured: 900, refundA: 0, refundB: 900, payoutB: 0, kept: 0 };

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { until } from './processes.js';
+import { until } from '../../testkit/processes.js';
 
 export const outcomeOf = (request) =>
   request.then(

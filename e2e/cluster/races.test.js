@@ -10,9 +10,9 @@ import {
   shipOut,
   termsOf,
   tradeAt,
-} from '../../server/test/setup/trading.js';
+} from '../../testkit/trading.js';
 import { assertNoErrorsLogged, audit, MONEY } from './audit.js';
-import { useCluster } from './cluster.js';
+import { useCluster } from '../../testkit/cluster.js';
 import { atOnce, outcomeOf, overlap, times } from './overlap.js';
 
 const FREE_ROUNDS = 20;

@@ -8,19 +8,12 @@ import { test } from 'node:test';
 import { sql } from 'kysely';
 import { openSession } from '../../server/accounts/sessions.js';
 import { connectPostgres } from '../../server/db/connect.js';
-import { clientOn, refused } from '../../server/test/setup/client.js';
-import {
-  addCard,
-  approve,
-  moneyOf,
-  pay,
-  shipOut,
-  tradeAt,
-} from '../../server/test/setup/trading.js';
-import { newUser } from '../../server/test/setup/world.js';
+import { clientOn, refused } from '../../testkit/client.js';
+import { addCard, approve, moneyOf, pay, shipOut, tradeAt } from '../../testkit/trading.js';
+import { newUser } from '../../testkit/world.js';
 import { audit, MONEY } from './audit.js';
-import { useCluster } from './cluster.js';
-import { ROOT, serve } from './serve.js';
+import { useCluster } from '../../testkit/cluster.js';
+import { ROOT, serve } from '../../testkit/serve.js';
 
 const cluster = useCluster();
 const page = readFileSync(join(ROOT, 'docs/deploying.md'), 'utf8');

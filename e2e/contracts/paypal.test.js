@@ -2,11 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, HOUR } from '../../domain/time.js';
 import { ProviderUnavailable } from '../../server/providers/unavailable.js';
-import {
-  orderRequest,
-  payoutRequest,
-  setUpPayPal,
-} from '../../server/test/providersPayPalSetup.js';
+import { orderRequest, payoutRequest, setUpPayPal } from '../../testkit/paypalClient.js';
 import { violations } from './paypalSpec.js';
 
 const FAULTS = [

@@ -1,7 +1,7 @@
 // The faults stop. Timers and an operator, who sees only the hub's queue, must then settle it all.
 import assert from 'node:assert/strict';
 import { DAY, HOUR } from '../../domain/time.js';
-import { allPages } from '../../server/test/setup/client.js';
+import { allPages } from '../../testkit/client.js';
 import { transfersOf } from './moves.js';
 import { cardsOf, isClosed } from './state.js';
 

@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { MINUTE } from '../../domain/time.js';
 import { setRole } from '../../server/accounts/users.js';
-import { addCard } from '../../server/test/setup/trading.js';
+import { addCard } from '../../testkit/trading.js';
 import { ORDER_LIFETIME } from './commands/money.js';
 import { checkInvariants } from './invariants.js';
 import { hearCalls } from './paypalCalls.js';

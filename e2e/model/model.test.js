@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { cleanEnv, num } from 'envalid';
 import fc from 'fast-check';
-import { useWorld } from '../../server/test/setup/world.js';
+import { useWorld } from '../../testkit/world.js';
 import { calmDown } from './calm.js';
 import { neverReached } from './coverage.js';
 import { diceOn } from './dice.js';

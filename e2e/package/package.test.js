@@ -5,10 +5,10 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, before, test } from 'node:test';
 import { pathToFileURL } from 'node:url';
-import { acceptedSale, clientOf } from '../../demo/test/client.js';
-import { newParcel } from '../../server/test/setup/trading.js';
-import { launch } from '../cluster/processes.js';
-import { ROOT } from '../cluster/serve.js';
+import { acceptedSale, clientOf } from '../../testkit/demoClient.js';
+import { newParcel } from '../../testkit/trading.js';
+import { launch } from '../../testkit/processes.js';
+import { ROOT } from '../../testkit/serve.js';
 
 const folder = mkdtempSync(join(tmpdir(), 'slabtrade-package-'));
 const clone = join(folder, 'clone');

@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { findOrCreateUser } from '../accounts/users.js';
 import { openSession } from '../accounts/sessions.js';
-import { clientOn, refused } from './setup/client.js';
-import { keptLog } from './setup/logs.js';
-import { addCard, approve, check, newParcel, termsOf, tradeAt } from './setup/trading.js';
-import { useWorld } from './setup/world.js';
+import { clientOn, refused } from '../../testkit/client.js';
+import { keptLog } from '../../testkit/logs.js';
+import { addCard, approve, check, newParcel, termsOf, tradeAt } from '../../testkit/trading.js';
+import { useWorld } from '../../testkit/world.js';
 
 const log = keptLog();
 const world = useWorld({ logger: log.logger });

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR } from '../../domain/time.js';
-import { refused } from './setup/client.js';
-import { addCard, newCertNumber, tradeAt } from './setup/trading.js';
-import { useWorld } from './setup/world.js';
+import { refused } from '../../testkit/client.js';
+import { addCard, newCertNumber, tradeAt } from '../../testkit/trading.js';
+import { useWorld } from '../../testkit/world.js';
 
 const world = useWorld();
 const manual = { player: 'Ken Griffey Jr.', year: '1989-90', setName: 'Upper Deck', grade: '10' };

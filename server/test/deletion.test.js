@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sql } from 'kysely';
 import { DAY, HOUR } from '../../domain/time.js';
-import { allPages, refused } from './setup/client.js';
-import { keptLog } from './setup/logs.js';
+import { allPages, refused } from '../../testkit/client.js';
+import { keptLog } from '../../testkit/logs.js';
 import {
   addCard,
   answer,
@@ -13,8 +13,8 @@ import {
   termsOf,
   track,
   tradeAt,
-} from './setup/trading.js';
-import { useWorld } from './setup/world.js';
+} from '../../testkit/trading.js';
+import { useWorld } from '../../testkit/world.js';
 
 const log = keptLog();
 const world = useWorld({ logger: log.logger });

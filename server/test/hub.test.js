@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY } from '../../domain/time.js';
 import { setRole } from '../accounts/users.js';
-import { allPages, refused } from './setup/client.js';
+import { allPages, refused } from '../../testkit/client.js';
 import {
   addCard,
   answer,
@@ -16,8 +16,8 @@ import {
   shipReturn,
   track,
   tradeAt,
-} from './setup/trading.js';
-import { addressOf, useWorld } from './setup/world.js';
+} from '../../testkit/trading.js';
+import { addressOf, useWorld } from '../../testkit/world.js';
 
 const world = useWorld();
 

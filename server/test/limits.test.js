@@ -3,9 +3,9 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { HTTP_STATUS } from '../../domain/refusal.js';
 import { RATE_LIMITS } from '../http/rateLimits.js';
-import { refused } from './setup/client.js';
-import { newCertNumber, newParcel, termsOf, tradeAt } from './setup/trading.js';
-import { useWorld } from './setup/world.js';
+import { refused } from '../../testkit/client.js';
+import { newCertNumber, newParcel, termsOf, tradeAt } from '../../testkit/trading.js';
+import { useWorld } from '../../testkit/world.js';
 
 const world = useWorld();
 

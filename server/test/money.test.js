@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { afterEach, describe, test } from 'node:test';
 import { DAY, HOUR, MINUTE } from '../../domain/time.js';
-import { refused } from './setup/client.js';
+import { refused } from '../../testkit/client.js';
 import {
   addCard,
   answer,
@@ -14,8 +14,8 @@ import {
   shipOut,
   track,
   tradeAt,
-} from './setup/trading.js';
-import { useWorld } from './setup/world.js';
+} from '../../testkit/trading.js';
+import { useWorld } from '../../testkit/world.js';
 
 const world = useWorld({ paypalTimeoutMs: 1500 });
 

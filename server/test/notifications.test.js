@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { tradeAt } from './setup/trading.js';
-import { useWorld } from './setup/world.js';
+import { tradeAt } from '../../testkit/trading.js';
+import { useWorld } from '../../testkit/world.js';
 
 const world = useWorld();
 const inboxOf = (user) => user.get('/notifications');

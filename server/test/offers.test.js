@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY } from '../../domain/time.js';
 import { setRole } from '../accounts/users.js';
-import { allPages, refused } from './setup/client.js';
-import { addCard, answer, propose, termsOf, tradeAt } from './setup/trading.js';
-import { useWorld } from './setup/world.js';
+import { allPages, refused } from '../../testkit/client.js';
+import { addCard, answer, propose, termsOf, tradeAt } from '../../testkit/trading.js';
+import { useWorld } from '../../testkit/world.js';
 
 const world = useWorld();
 

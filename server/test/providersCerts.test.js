@@ -4,7 +4,7 @@ import { startCertService } from '../../demo/standIns/certs.js';
 import { GRADERS } from '../../domain/cards.js';
 import { createCertLookup } from '../providers/certs.js';
 import { ProviderUnavailable } from '../providers/unavailable.js';
-import { startScripted } from './providersScripted.js';
+import { startScripted } from '../../testkit/scriptedService.js';
 
 const certs = await startCertService();
 const lookUp = createCertLookup(certs);

@@ -3,8 +3,8 @@ import { describe, test } from 'node:test';
 import { DAY, HOUR } from '../../domain/time.js';
 import { createPayPal } from '../providers/paypal.js';
 import { ProviderUnavailable } from '../providers/unavailable.js';
-import { orderRequest, payoutRequest, setUpPayPal } from './providersPayPalSetup.js';
-import { startScripted } from './providersScripted.js';
+import { orderRequest, payoutRequest, setUpPayPal } from '../../testkit/paypalClient.js';
+import { startScripted } from '../../testkit/scriptedService.js';
 
 const refusal = (problem) => ({ state: 'failed', problem });
 

@@ -3,8 +3,8 @@ import { after, test } from 'node:test';
 import { startSignInService } from '../../demo/standIns/signIn.js';
 import { createSignIn } from '../providers/signIn.js';
 import { ProviderUnavailable } from '../providers/unavailable.js';
-import { loginBrowser } from './providersLoginBrowser.js';
-import { startScripted } from './providersScripted.js';
+import { loginBrowser } from '../../testkit/loginBrowser.js';
+import { startScripted } from '../../testkit/scriptedService.js';
 
 const redirectUri = 'https://trade.example/auth/callback';
 const people = [{ name: 'Maya <b>', about: 'Trader & collector' }];

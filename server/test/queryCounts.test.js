@@ -10,8 +10,8 @@ import {
   shipOut,
   termsOf,
   track,
-} from './setup/trading.js';
-import { useWorld } from './setup/world.js';
+} from '../../testkit/trading.js';
+import { useWorld } from '../../testkit/world.js';
 
 const world = useWorld();
 

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import fc from 'fast-check';
 import { sql } from 'kysely';
-import { allPages, refused } from './setup/client.js';
-import { addCard, tradeAt } from './setup/trading.js';
-import { useWorld } from './setup/world.js';
+import { allPages, refused } from '../../testkit/client.js';
+import { addCard, tradeAt } from '../../testkit/trading.js';
+import { useWorld } from '../../testkit/world.js';
 
 const world = useWorld({ settings: { rateLimitFactor: 100 } });
 const idsOf = (cards) => cards.map((card) => card.id);

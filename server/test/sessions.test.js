@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createSigner } from 'fast-jwt';
 import { setRole } from '../accounts/users.js';
-import { loginBrowser } from './providersLoginBrowser.js';
-import { clientOn, refused } from './setup/client.js';
-import { PUBLIC_URL, useWorld } from './setup/world.js';
+import { loginBrowser } from '../../testkit/loginBrowser.js';
+import { clientOn, refused } from '../../testkit/client.js';
+import { PUBLIC_URL, useWorld } from '../../testkit/world.js';
 
 const world = useWorld();
 

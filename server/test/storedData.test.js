@@ -6,9 +6,9 @@ import { test } from 'node:test';
 import { sql } from 'kysely';
 import { openSession } from '../accounts/sessions.js';
 import { everythingSeenBy } from './fixtures/seen.js';
-import { clientOn } from './setup/client.js';
-import { pay } from './setup/trading.js';
-import { startWorld } from './setup/world.js';
+import { clientOn } from '../../testkit/client.js';
+import { pay } from '../../testkit/trading.js';
+import { startWorld } from '../../testkit/world.js';
 
 const fixtures = join(import.meta.dirname, 'fixtures');
 

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { allPages, refused } from './setup/client.js';
-import { addCard, tradeAt } from './setup/trading.js';
-import { useWorld } from './setup/world.js';
+import { allPages, refused } from '../../testkit/client.js';
+import { addCard, tradeAt } from '../../testkit/trading.js';
+import { useWorld } from '../../testkit/world.js';
 
 const world = useWorld();
 

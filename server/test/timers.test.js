@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, HOUR } from '../../domain/time.js';
-import { refused } from './setup/client.js';
-import { answer, tradeAt } from './setup/trading.js';
-import { useWorld } from './setup/world.js';
+import { refused } from '../../testkit/client.js';
+import { answer, tradeAt } from '../../testkit/trading.js';
+import { useWorld } from '../../testkit/world.js';
 
 const world = useWorld();
 

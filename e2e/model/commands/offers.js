@@ -1,4 +1,4 @@
-import { termsOf } from '../../../server/test/setup/trading.js';
+import { termsOf } from '../../../testkit/trading.js';
 import { cardsOf, enter, isOnMarket, PENDING, sideOf, sum, withdrawOffersOn } from '../state.js';
 
 const valueOf = (cards) => sum(cards, (card) => card.value);

@@ -1,4 +1,4 @@
-import { newParcel } from '../../../server/test/setup/trading.js';
+import { newParcel } from '../../../testkit/trading.js';
 import {
   cardsOf,
   enter,

@@ -1,14 +1,14 @@
 import { SECOND } from '../../../domain/time.js';
-import { breakStorage, stored, wait } from '../../../jest/device';
-import { network } from '../../../jest/network';
-import { world } from '../../../jest/world';
+import { breakStorage, stored, wait } from '../../../testkit/jest/device';
+import { network } from '../../../testkit/jest/network';
+import { world } from '../../../testkit/jest/world';
 import { cardList, cardsReceived } from '../cards';
 import { storage } from '../device/storage';
 import { feedList } from '../feed';
 import { hubQueue } from '../hub';
 import { readPage } from '../lists';
 import { readTrade, tradeList } from '../trades';
-import { launch, launchAs } from './realStore';
+import { launch, launchAs } from '../../../testkit/jest/realStore';
 
 const MY_CARDS = readPage(cardList());
 

@@ -1,12 +1,12 @@
 import { MINUTE, SECOND } from '../../../domain/time.js';
-import { setAppState, settle, wait } from '../../../jest/device';
-import { network } from '../../../jest/network';
-import { world } from '../../../jest/world';
+import { setAppState, settle, wait } from '../../../testkit/jest/device';
+import { network } from '../../../testkit/jest/network';
+import { world } from '../../../testkit/jest/world';
 import { cardList, editCard, readCard } from '../cards';
 import { readPage } from '../lists';
 import { watchStarted, watchStopped } from '../polling';
 import { answerOffer, readTrade, tradeList } from '../trades';
-import { launch, launchAs } from './realStore';
+import { launch, launchAs } from '../../../testkit/jest/realStore';
 
 test('the newest read wins, though an older one is answered later', async () => {
   const user = await world.user();

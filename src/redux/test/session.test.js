@@ -1,8 +1,8 @@
 import { openBrowser } from '@swan-io/react-native-browser';
 import { SECOND } from '../../../domain/time.js';
-import { fillInSignInPage, settle, stored, wait } from '../../../jest/device';
-import { network } from '../../../jest/network';
-import { world } from '../../../jest/world';
+import { fillInSignInPage, settle, stored, wait } from '../../../testkit/jest/device';
+import { network } from '../../../testkit/jest/network';
+import { world } from '../../../testkit/jest/world';
 import { cardList } from '../cards';
 import * as signInBrowser from '../device/signInBrowser';
 import { feedList } from '../feed';
@@ -10,7 +10,7 @@ import { readPage } from '../lists';
 import { saveProfile } from '../profile';
 import { signInAsked, signOutAsked } from '../session';
 import { readTrade, tradeList } from '../trades';
-import { launch, launchAs } from './realStore';
+import { launch, launchAs } from '../../../testkit/jest/realStore';
 
 const REFRESH = 'POST /auth/refresh';
 const READS = [feedList(), cardList(), tradeList('active')].map((list) => readPage(list));

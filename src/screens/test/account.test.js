@@ -1,10 +1,10 @@
 import { closeBrowser, openBrowser } from '@swan-io/react-native-browser';
 import { Linking } from 'react-native';
 import { SECOND } from '../../../domain/time.js';
-import { closeSignInTab, setAppState, settle, stored, wait } from '../../../jest/device';
-import { network } from '../../../jest/network';
-import { API_URL, world } from '../../../jest/world';
-import { phone } from './phone';
+import { closeSignInTab, setAppState, settle, stored, wait } from '../../../testkit/jest/device';
+import { network } from '../../../testkit/jest/network';
+import { API_URL, world } from '../../../testkit/jest/world';
+import { phone } from '../../../testkit/jest/phone';
 
 describe('Sign in', () => {
   test('a newcomer comes back from the browser tab to the first-time form, then Home', async () => {

@@ -1,8 +1,8 @@
 import { SECOND } from '../../../domain/time.js';
-import { settle, wait } from '../../../jest/device';
-import { network } from '../../../jest/network';
-import { world } from '../../../jest/world';
-import { emit, phone } from './phone';
+import { settle, wait } from '../../../testkit/jest/device';
+import { network } from '../../../testkit/jest/network';
+import { world } from '../../../testkit/jest/world';
+import { emit, phone } from '../../../testkit/jest/phone';
 
 describe('Add card', () => {
   let user;

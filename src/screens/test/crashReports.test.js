@@ -1,8 +1,8 @@
-import { stored } from '../../../jest/device';
-import { API_URL, world } from '../../../jest/world';
+import { stored } from '../../../testkit/jest/device';
+import { API_URL, world } from '../../../testkit/jest/world';
 import { captureCrashReports } from '../../redux/device/test/captureCrashReports';
-import { payInFull } from './payPalPage';
-import { phone } from './phone';
+import { payInFull } from '../../../testkit/jest/payPalPage';
+import { phone } from '../../../testkit/jest/phone';
 
 let sentry;
 beforeAll(async () => (sentry = await captureCrashReports()));

@@ -1,8 +1,8 @@
 import { BackHandler, Platform } from 'react-native';
-import { settle } from '../../../jest/device';
-import { network } from '../../../jest/network';
-import { world } from '../../../jest/world';
-import { phone, sheets } from './phone';
+import { settle } from '../../../testkit/jest/device';
+import { network } from '../../../testkit/jest/network';
+import { world } from '../../../testkit/jest/world';
+import { phone, sheets } from '../../../testkit/jest/phone';
 
 async function startTicket() {
   await phone.launchAs(await world.user());

@@ -1,6 +1,6 @@
 import { Linking } from 'react-native';
-import { world } from '../../../jest/world';
-import { phone, sheets } from './phone';
+import { world } from '../../../testkit/jest/world';
+import { phone, sheets } from '../../../testkit/jest/phone';
 
 async function openAtHub({ operator, x }) {
   await phone.launchAs(operator);

@@ -1,7 +1,7 @@
-import { network } from '../../../jest/network';
-import { world } from '../../../jest/world';
-import { openPayPal, payInFull } from './payPalPage';
-import { isKeyboardAware, phone } from './phone';
+import { network } from '../../../testkit/jest/network';
+import { world } from '../../../testkit/jest/world';
+import { openPayPal, payInFull } from '../../../testkit/jest/payPalPage';
+import { isKeyboardAware, phone } from '../../../testkit/jest/phone';
 
 let deal;
 beforeEach(async () => {

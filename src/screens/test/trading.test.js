@@ -1,9 +1,9 @@
 import { SECOND } from '../../../domain/time.js';
-import { setAppState, wait } from '../../../jest/device';
-import { network } from '../../../jest/network';
-import { world } from '../../../jest/world';
-import { termsOf } from '../../../server/test/setup/trading.js';
-import { phone } from './phone';
+import { setAppState, wait } from '../../../testkit/jest/device';
+import { network } from '../../../testkit/jest/network';
+import { world } from '../../../testkit/jest/world';
+import { termsOf } from '../../../testkit/trading.js';
+import { phone } from '../../../testkit/jest/phone';
 
 const POLL = 4 * SECOND;
 

@@ -1,3 +1,3 @@
-import { clientOn, sendTo } from '../server/test/setup/client.js';
+import { clientOn, sendTo } from '../client.js';
 
 export const clientAt = (origin, accessToken) => clientOn(sendTo(origin), accessToken);

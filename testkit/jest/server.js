@@ -1,8 +1,8 @@
 // A child process for the whole run: the real server on the demo's stand-ins, and a loopback port
 // where tests ask it for users, cards and trades. Made here, no two of those share a name or a cert.
 import Fastify from 'fastify';
-import { startDemo } from '../demo/start.js';
-import * as trading from '../server/test/setup/trading.js';
+import { startDemo } from '../../demo/start.js';
+import * as trading from '../trading.js';
 import { clientAt } from './client.js';
 
 const demo = await startDemo({ port: 0, samples: false, settings: { rateLimitFactor: 100 } });

@@ -2,8 +2,8 @@
 // settled, so a test looks at the screen without waiting.
 import { fireEvent, render, screen, userEvent, within } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
-import { settle, signInOnPage, wait } from '../../../jest/device';
-import App from '../../App';
+import { settle, signInOnPage, wait } from './device';
+import App from '../../src/App';
 
 const all = (matches, root = screen.container) => root.queryAll(matches);
 export const sheets = () => all(({ type }) => type === 'Modal');

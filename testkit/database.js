@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { sql } from 'kysely';
-import { openEmbeddedDatabase } from '../../../demo/embeddedDatabase.js';
-import { connectPostgres } from '../../db/connect.js';
+import { openEmbeddedDatabase } from '../demo/embeddedDatabase.js';
+import { connectPostgres } from '../server/db/connect.js';
 
 /** Makes an empty database on the PostgreSQL server at `serverUrl`. */
 export async function createPostgresDatabase(serverUrl) {

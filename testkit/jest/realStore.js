@@ -1,7 +1,7 @@
-import { settle, signInOnPage } from '../../../jest/device';
-import { requested } from '../request';
-import { signInAsked, tokensRenewed } from '../session';
-import { createStore } from '../store';
+import { settle, signInOnPage } from './device';
+import { requested } from '../../src/redux/request';
+import { signInAsked, tokensRenewed } from '../../src/redux/session';
+import { createStore } from '../../src/redux/store';
 
 let stop = () => {};
 afterEach(() => stop());

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { startPayPal } from '../../demo/standIns/paypal.js';
-import { createPayPal } from '../providers/paypal.js';
+import { startPayPal } from '../demo/standIns/paypal.js';
+import { createPayPal } from '../server/providers/paypal.js';
 
 export const orderRequest = (changes) => ({
   key: randomUUID(),

@@ -1,7 +1,7 @@
 import { after, afterEach, before } from 'node:test';
-import { startDemo } from '../../../demo/start.js';
-import { SECOND } from '../../../domain/time.js';
-import { clientOn, sendTo } from '../../../server/test/setup/client.js';
+import { startDemo } from '../../demo/start.js';
+import { SECOND } from '../../domain/time.js';
+import { clientOn, sendTo } from '../client.js';
 import { launchChromium } from './chromium.js';
 import { Phone } from './phone.js';
 

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
-import manifest from '../../package.json' with { type: 'json' };
-import { sendTo } from '../../server/test/setup/client.js';
-import { addressOf, PUBLIC_URL } from '../../server/test/setup/world.js';
+import manifest from '../package.json' with { type: 'json' };
+import { sendTo } from './client.js';
+import { addressOf, PUBLIC_URL } from './world.js';
 import { freePort, launch } from './processes.js';
 
-export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
+export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 const SERVE_ARGUMENTS = manifest.scripts.serve.split(' ').slice(1);
 export const TOKEN_SECRET = randomUUID();
 

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { clientOn, sendTo } from '../../server/test/setup/client.js';
+import { clientOn, sendTo } from './client.js';
 
 /** Calls a running demo over HTTP, as nobody or with an access token. */
 export function clientOf(url, accessToken) {

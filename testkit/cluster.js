@@ -1,10 +1,10 @@
 import { after, before } from 'node:test';
 import { sql } from 'kysely';
-import { startStandIns } from '../../demo/standIns/all.js';
-import { HOUR } from '../../domain/time.js';
-import { connectPostgres } from '../../server/db/connect.js';
-import { makeMoneyDue } from '../../server/payments/schedule.js';
-import { newUser, PUBLIC_URL } from '../../server/test/setup/world.js';
+import { startStandIns } from '../demo/standIns/all.js';
+import { HOUR } from '../domain/time.js';
+import { connectPostgres } from '../server/db/connect.js';
+import { makeMoneyDue } from '../server/payments/schedule.js';
+import { newUser, PUBLIC_URL } from './world.js';
 import { startPostgres } from './postgres.js';
 import { until } from './processes.js';
 import { serve, TOKEN_SECRET } from './serve.js';

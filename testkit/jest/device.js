@@ -4,8 +4,8 @@ import { setImmediate } from 'node:timers/promises';
 import { openBrowser } from '@swan-io/react-native-browser';
 import { act, cleanup } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
-import { storage } from '../src/redux/device/storage';
-import { overrideSettings } from '../src/redux/device/test/overrideSettings';
+import { storage } from '../../src/redux/device/storage';
+import { overrideSettings } from '../../src/redux/device/test/overrideSettings';
 import { network } from './network';
 import { API_URL } from './world';
 

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { after, before } from 'node:test';
-import { startStandIns } from '../../../demo/standIns/all.js';
-import { openSession } from '../../accounts/sessions.js';
-import { findOrCreateUser, setRole, updateProfile } from '../../accounts/users.js';
-import { buildApp } from '../../app.js';
-import { migrate } from '../../db/migrate.js';
-import { runDueWork } from '../../worker.js';
+import { startStandIns } from '../demo/standIns/all.js';
+import { openSession } from '../server/accounts/sessions.js';
+import { findOrCreateUser, setRole, updateProfile } from '../server/accounts/users.js';
+import { buildApp } from '../server/app.js';
+import { migrate } from '../server/db/migrate.js';
+import { runDueWork } from '../server/worker.js';
 import { clientOn, injectInto } from './client.js';
 import { openTestDatabase } from './database.js';
 
