@@ -4,6 +4,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import { createNodeResolver, importX } from 'eslint-plugin-import-x';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
+import { foldersOpenTo, SERVER_FOLDERS, tableOwners } from './scripts/serverFolders.js';
 
 /** Of this repository, `target` may import only itself and `allowed`. */
 const only = (target, allowed) => ({
@@ -35,20 +36,11 @@ const screens = readdirSync(new URL('src/screens', import.meta.url)).map((screen
   message: 'Screens do not import each other. Move the shared part to src/components.',
 }));
 
-const featureMayImport = {
-  accounts: ['trades', 'notifications'],
-  cards: ['trades', 'notifications'],
-  payments: ['trades', 'notifications'],
-  support: ['trades', 'notifications'],
-  trades: ['notifications'],
-  notifications: [],
-};
-const features = Object.entries(featureMayImport).map(([feature, allowed]) => ({
-  target: `server/${feature}`,
-  from: Object.keys(featureMayImport)
-    .filter((other) => other !== feature && !allowed.includes(other))
-    .map((other) => `server/${other}`),
-  message: `Of the other features, ${feature} may import: ${allowed.join(', ') || 'none'}.`,
+const serverFolders = Object.keys(SERVER_FOLDERS).map((folder) => ({
+  target: `server/${folder}`,
+  from: 'server',
+  except: [...foldersOpenTo(folder), 'context.js'],
+  message: `server/${folder} may import only ${foldersOpenTo(folder).join(', ')}.`,
 }));
 
 const packages = {
@@ -106,9 +98,16 @@ export default defineConfig(
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'import-x/no-restricted-paths': [
         'error',
-        { basePath: import.meta.dirname, zones: [...layers, ...screens, ...features] },
+        { basePath: import.meta.dirname, zones: [...layers, ...screens, ...serverFolders] },
       ],
     },
+  },
+
+  {
+    files: ['server/**'],
+    ignores: ['server/test/**', 'server/db/migrations/**'],
+    plugins: { local: { rules: { 'table-owners': tableOwners } } },
+    rules: { 'local/table-owners': 'error' },
   },
 
   without('domain', ['react', 'redux']),

@@ -5,7 +5,8 @@ import { parseDisplayName, ROLES } from '../domain/profile.js';
 import { invalid, notFound } from '../domain/refusal.js';
 import { DAY, SECOND } from '../domain/time.js';
 import { openSession } from '../server/accounts/sessions.js';
-import { findOrCreateUser, setRole, updateProfile } from '../server/accounts/users.js';
+import { setRole, updateProfile } from '../server/accounts/users.js';
+import { findOrCreateUser } from '../server/users/rows.js';
 import { HTML } from './page.js';
 import { DEMO_ISSUER } from './standIns/all.js';
 import { subjectFor } from './standIns/signIn.js';
@@ -87,6 +88,12 @@ export function addControls(app, { context, storage, paypal, finishDueWork }) {
 
   app.post('/demo/paypal/approve', taking({ providerOrderId: Type.String() }), async ({ body }) => {
     if (!paypal.approve(body.providerOrderId)) throw notFound('order');
+    return {};
+  });
+
+  app.post('/demo/paypal/reverse', taking({ providerOrderId: Type.String() }), async ({ body }) => {
+    if (!paypal.chargeBack(body.providerOrderId)) throw notFound('payment');
+    await finishDueWork();
     return {};
   });
 

@@ -1,4 +1,4 @@
-import { makeMoneyDue } from '../server/payments/schedule.js';
+import { endWaits } from '../server/work/jobs.js';
 import { runDueWork, startWorker } from '../server/worker.js';
 
 /**
@@ -17,7 +17,7 @@ export function dueWorkOf(context, log) {
 
   return {
     async start() {
-      await makeMoneyDue(context);
+      await endWaits(context);
       worker = startWorker(context, log);
     },
 
@@ -25,8 +25,8 @@ export function dueWorkOf(context, log) {
       inTurn(async () => {
         await worker?.stop();
         try {
-          await makeMoneyDue(context);
-          await runDueWork(context);
+          await endWaits(context);
+          await runDueWork(context, log);
         } finally {
           worker &&= startWorker(context, log);
         }

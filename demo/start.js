@@ -28,6 +28,7 @@ const demoSettings = (publicUrl, tokenSecret) => ({
   tokenSecret,
   termsUrl: publicUrl + TERMS_PATH,
   labelCostCents: 700,
+  cashFeePercent: 0,
   hubAddress: {
     name: 'SlabTrade Demo Hub',
     line1: '100 Example Way',
@@ -80,7 +81,11 @@ export async function startDemo({ port, dataDir, samples = true, logger = false,
       db,
       now,
       providers: standIns.providers,
-      settings: { ...demoSettings(url, storage.state.tokenSecret), ...settings },
+      settings: {
+        ...demoSettings(url, storage.state.tokenSecret),
+        paypalWebhookId: standIns.paypal.webhookId,
+        ...settings,
+      },
     };
     const app = await buildApp(context, { logger });
     closers.push(() => app.close());
@@ -100,6 +105,7 @@ export async function startDemo({ port, dataDir, samples = true, logger = false,
     await dueWork.start();
     held.release();
     await app.listen({ host: HOST, port: held.port });
+    closers.push(standIns.paypal.deliverWebhooksTo(`${url}/paypal/webhook`));
     return { url, context, standIns, close };
   } catch (error) {
     await close();

@@ -11,11 +11,12 @@ import { invalid } from './refusal.js';
 
 /** @import { Grader } from './types.js' */
 
-/** @type {readonly Grader[]} */
-export const GRADERS = ['PSA', 'BGS', 'SGC', 'CGC'];
+export const GRADERS = /** @type {const} */ (['PSA', 'BGS', 'SGC', 'CGC']);
 export const MIN_VALUE_CENTS = 100;
 export const MAX_VALUE_CENTS = 10_000_000_00;
 export const MAX_SEARCH_LENGTH = 200;
+/** How long a released cert is kept for the trader who claimed it. */
+export const CERT_KEPT_DAYS = 7;
 
 /**
  * @param {Grader} grader

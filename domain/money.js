@@ -5,11 +5,23 @@ export const FEE_PERCENT = 3;
 export const MIN_FEE_CENTS = 500;
 
 /**
- * Rounds half up.
- * @param {number} insuredCents
+ * Rounds half up. A rate has at most two decimals.
+ * @param {number} cents
+ * @param {number} percent
  */
+export const percentOf = (cents, percent) =>
+  Math.floor((cents * Math.round(percent * 100) + 5000) / 10_000);
+
+/** @param {number} insuredCents */
 export const feeFor = (insuredCents) =>
-  Math.max(MIN_FEE_CENTS, Math.floor((insuredCents * FEE_PERCENT + 50) / 100));
+  Math.max(MIN_FEE_CENTS, percentOf(insuredCents, FEE_PERCENT));
+
+/**
+ * @template Item
+ * @param {readonly Item[]} items
+ * @param {(item: Item) => number} centsOf
+ */
+export const sumOf = (items, centsOf) => items.reduce((sum, item) => sum + centsOf(item), 0);
 
 /**
  * 8750 gives "87.50".

@@ -4,8 +4,7 @@ import { US_STATES } from './usStates.js';
 
 /** @import { Address, Role } from './types.js' */
 
-/** @type {readonly Role[]} */
-export const ROLES = ['trader', 'operator', 'support'];
+export const ROLES = /** @type {const} */ (['trader', 'operator', 'support']);
 export const DELETED_NAME = 'Deleted user';
 export const PURGE_AFTER_DAYS = 30;
 

@@ -14,9 +14,12 @@ export const HTTP_STATUS = {
   lookup_unavailable: 503,
   payments_unavailable: 503,
   sign_in_unavailable: 503,
+  paused: 503,
 };
 
 /** @typedef {keyof typeof HTTP_STATUS} Code */
+
+export const ERROR_CODES = /** @type {Code[]} */ (Object.keys(HTTP_STATUS));
 
 /** A request that breaks a rule. Its message is written for the user. */
 export class Refusal extends Error {

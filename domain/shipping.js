@@ -1,8 +1,7 @@
 import { oneOf, parseFields, withoutSeparators } from './fields.js';
 import { invalid } from './refusal.js';
 
-/** @type {readonly import('./types.js').Carrier[]} */
-export const CARRIERS = ['USPS', 'UPS', 'FedEx', 'DHL'];
+export const CARRIERS = /** @type {const} */ (['USPS', 'UPS', 'FedEx', 'DHL']);
 
 /** @param {string} text */
 export function parseTracking(text) {

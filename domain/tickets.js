@@ -1,8 +1,7 @@
 import { parseCert } from './cards.js';
 import { oneOf, parseFields, requiredText } from './fields.js';
 
-/** @type {readonly import('./types.js').Topic[]} */
-export const TOPICS = ['trade', 'shipping', 'payment', 'account', 'other'];
+export const TOPICS = /** @type {const} */ (['trade', 'shipping', 'payment', 'account', 'other']);
 export const MAX_MESSAGE_LENGTH = 2000;
 
 /** @param {string | undefined} text */

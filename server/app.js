@@ -2,20 +2,22 @@ import Fastify, { LogController } from 'fastify';
 import { sql } from 'kysely';
 import { Type } from 'typebox';
 import { notFound } from '../domain/refusal.js';
+import { Config } from '../domain/shapes/accounts.js';
+import { Text } from '../domain/shapes/basics.js';
 import { guardRoutes } from './accounts/guard.js';
 import { profileRoutes, signInRoutes } from './accounts/routes.js';
-import { cardRoutes } from './cards/routes.js';
+import { cardRoutes } from './collection/routes.js';
 import { serveBrowserApp } from './http/browserApp.js';
 import { sendError } from './http/errors.js';
 import { loggerOptions, logRequests } from './http/logging.js';
 import { describeApi } from './http/openApi.js';
 import { MAX_BODY_BYTES, parseRequests } from './http/requestParsing.js';
 import { setSafeHeaders } from './http/safeHeaders.js';
-import { nullable, Text } from './http/shapes.js';
+import { webhookRoutes } from './money/webhooks.js';
 import { notificationRoutes } from './notifications/routes.js';
-import { paymentRoutes } from './payments/routes.js';
 import { supportRoutes } from './support/routes.js';
-import { hubRoutes, tradeRoutes } from './trades/routes.js';
+import { hubRoutes } from './trades/hubRoutes.js';
+import { tradeRoutes } from './trades/routes.js';
 
 /** @type {import('./http/shapes.js').Routes} */
 function serviceRoutes(app, { db, settings }) {
@@ -34,17 +36,17 @@ function serviceRoutes(app, { db, settings }) {
     },
   );
 
-  const Config = Type.Object({
-    termsUrl: Text,
-    demo: nullable(Type.Object({ notice: Text, certHint: Text })),
-  });
   app.get(
     '/config',
     {
       config: { public: true },
       schema: { summary: 'What the app shows before sign-in', response: { 200: Config } },
     },
-    () => ({ termsUrl: settings.termsUrl, demo: settings.demo }),
+    () => ({
+      termsUrl: settings.termsUrl,
+      cashFeePercent: settings.cashFeePercent,
+      demo: settings.demo,
+    }),
   );
 }
 
@@ -54,8 +56,8 @@ const ROUTES = [
   profileRoutes,
   cardRoutes,
   tradeRoutes,
-  paymentRoutes,
   hubRoutes,
+  webhookRoutes,
   supportRoutes,
   notificationRoutes,
 ];

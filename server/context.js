@@ -5,6 +5,8 @@
  * @property {import('../domain/types.js').Address} hubAddress
  * @property {string} termsUrl
  * @property {number} labelCostCents
+ * @property {number} cashFeePercent
+ * @property {string} [paypalWebhookId] Without one, PayPal's webhooks are not taken.
  * @property {import('../domain/types.js').Config['demo']} demo
  * @property {number} [accessTokenSeconds]
  * @property {number} [rateLimitFactor] Multiplies every rate limit.

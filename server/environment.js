@@ -58,6 +58,11 @@ const wholeCents = setting(
   (value) => /^\d{1,6}$/.test(value) && Number(value),
 );
 
+const percent = setting(
+  'a percentage from 0 to 20 with at most two decimals, such as 3.49',
+  (value) => /^\d{1,2}(\.\d{1,2})?$/.test(value) && Number(value) <= 20 && Number(value),
+);
+
 const factor = setting(
   'a number above 0, such as 1.5',
   (value) => /^\d*\.?\d+$/.test(value) && Number(value) > 0 && Number(value),
@@ -124,10 +129,12 @@ export const readEnvironment = () =>
       PAYPAL_URL: serviceUrl(),
       PAYPAL_CLIENT_ID: str(),
       PAYPAL_CLIENT_SECRET: str(),
+      PAYPAL_WEBHOOK_ID: str({ default: undefined }),
       PSA_TOKEN: str(),
       PSA_URL: serviceUrl({ default: 'https://api.psacard.com' }),
       CERT_LOOKUP_URL: serviceUrl({ default: undefined }),
       LABEL_COST_CENTS: wholeCents({ default: 700 }),
+      CASH_FEE_PERCENT: percent({ default: 0 }),
       RATE_LIMIT_FACTOR: factor({ default: 1 }),
       TRUSTED_PROXIES: proxies({ default: 'loopback' }),
       HOST: str({ default: '127.0.0.1' }),

@@ -1,6 +1,8 @@
 import closeWithGrace from 'close-with-grace';
+import { MINUTE } from '../domain/time.js';
 import { buildApp } from './app.js';
 import { connectPostgres } from './db/connect.js';
+import { readIsLive } from './db/live.js';
 import { migrate } from './db/migrate.js';
 import { databaseUnusable, exitWith, readEnvironment } from './environment.js';
 import { createCertLookup } from './providers/certs.js';
@@ -62,6 +64,8 @@ const context = {
     hubAddress: env.HUB_ADDRESS,
     termsUrl: env.TERMS_URL,
     labelCostCents: env.LABEL_COST_CENTS,
+    cashFeePercent: env.CASH_FEE_PERCENT,
+    paypalWebhookId: env.PAYPAL_WEBHOOK_ID,
     rateLimitFactor: env.RATE_LIMIT_FACTOR,
     trustedProxies: env.TRUSTED_PROXIES,
     demo: null,
@@ -73,12 +77,27 @@ await migrate(context.db).catch(databaseUnusable);
 await app
   .listen({ host: env.HOST, port: env.PORT })
   .catch(exitWith("Can't listen at HOST and PORT"));
-const worker = startWorker(context, app.log);
+
+// With connections of its own, a backlog of due work leaves requests theirs.
+const workerDb = connectPostgres(env.DATABASE_URL, { connections: 4 });
+const worker = startWorker({ ...context, db: workerDb }, app.log);
+
+if (!env.PAYPAL_WEBHOOK_ID) {
+  app.log.info("PAYPAL_WEBHOOK_ID is not set, so PayPal's news is found by polling alone");
+}
+
+/** A failover can put a copy under a running server. */
+async function warnIfPaused() {
+  if (await readIsLive(context).catch(() => true)) return;
+  app.log.error('This database is a copy, so trades and money are paused. See `npm run go-live`');
+}
+await warnIfPaused();
+setInterval(warnIfPaused, MINUTE).unref();
 
 closeWithGrace({ delay: 30_000, logger: false }, async ({ err }) => {
   if (err) app.log.fatal({ err }, 'stopping');
   // A connection that is busy now would stay open after its reply, and hold up the close.
   setInterval(() => app.server.closeIdleConnections(), 100);
   await Promise.all([app.close(), worker.stop()]);
-  await context.db.destroy();
+  await Promise.all([context.db.destroy(), workerDb.destroy()]);
 });

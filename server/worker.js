@@ -1,66 +1,51 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-import { HOUR, MINUTE, SECOND } from '../domain/time.js';
-import { findPurgeable, purgeUser } from './accounts/deletion.js';
-import { deleteExpiredRows } from './db/sweep.js';
-import { watchOrder } from './payments/capture.js';
-import { claimDue } from './payments/schedule.js';
-import { runTransfer } from './payments/transfers.js';
-import { applyDeadline, findOverdue } from './trades/deadlines.js';
+import { setMaxListeners } from 'node:events';
+import { purgeJob } from './accounts/deletion.js';
+import { sweepSignIns } from './accounts/sessions.js';
+import { sweepCerts } from './cards/lookup.js';
+import { sweepRequestKeys } from './db/createOnce.js';
+import { deadlineJob } from './trades/deadlines.js';
+import { lateBoxJob } from './trades/lateBoxes.js';
+import { parcelJob } from './trades/parcels.js';
+import { paymentJobs } from './trades/paying.js';
+import { sweepJob } from './work/expiry.js';
+import { createRunner } from './work/runner.js';
 
 /** @import { Context } from './context.js' */
+/** @import { Log } from './work/runner.js' */
 
-/**
- * A job does one batch and says whether there was any. A row that fails does not stop its batch.
- * @template Row
- * @param {(context: Context) => Promise<Row[]>} take
- * @param {(context: Context, row: Row) => Promise<unknown>} finish
- * @returns {(context: Context) => Promise<boolean>}
- */
-const batchJob = (take, finish) => async (context) => {
-  const rows = await take(context);
-  const results = await Promise.allSettled(rows.map((row) => finish(context, row)));
-  for (const result of results) if (result.status === 'rejected') throw result.reason;
-  return rows.length > 0;
-};
-
-/** @type {Record<string, {pause: number, run: (context: Context) => Promise<boolean>}>} */
-const JOBS = {
-  deadlines: { pause: SECOND, run: batchJob(findOverdue, applyDeadline) },
-  orders: { pause: SECOND, run: batchJob((context) => claimDue(context, 'orders'), watchOrder) },
-  transfers: {
-    pause: SECOND,
-    run: batchJob((context) => claimDue(context, 'transfers'), runTransfer),
-  },
-  purge: { pause: MINUTE, run: batchJob(findPurgeable, purgeUser) },
-  sweep: { pause: HOUR, run: (context) => deleteExpiredRows(context).then(() => false) },
-};
+const JOB_KINDS = [
+  deadlineJob,
+  lateBoxJob,
+  ...paymentJobs,
+  parcelJob,
+  purgeJob,
+  sweepJob([sweepSignIns, sweepCerts, sweepRequestKeys]),
+];
 
 /**
  * Finishes all that is due, and all that comes due through that.
  * @param {Context} context
+ * @param {Log} log
  */
-export async function runDueWork(context) {
+export async function runDueWork(context, log) {
+  const runners = JOB_KINDS.map((kind) => createRunner(context, kind, log));
   for (let busy = true; busy;) {
     busy = false;
-    for (const { run } of Object.values(JOBS)) while (await run(context)) busy = true;
+    for (const { drain } of runners) if (await drain()) busy = true;
   }
 }
 
 /**
- * Each job has a loop of its own, so that a slow PayPal holds up no deadline. Any number of servers
- * may run this on one database.
+ * Any number of servers may run this on one database.
  * @param {Context} context
- * @param {{error: (details: object, message: string) => void}} log
+ * @param {Log} log
  */
 export function startWorker(context, log) {
   const stopping = new AbortController();
-  const { signal } = stopping;
-  const loops = Object.entries(JOBS).map(async ([job, { pause, run }]) => {
-    while (!signal.aborted) {
-      const busy = await run(context).catch((err) => log.error({ err, job }, 'due work failed'));
-      if (!busy) await sleep(pause, undefined, { signal }).catch(() => {});
-    }
-  });
+  setMaxListeners(JOB_KINDS.length, stopping.signal);
+  const loops = JOB_KINDS.map((kind) =>
+    createRunner(context, kind, log).keepRunning(stopping.signal),
+  );
   return {
     async stop() {
       stopping.abort();

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { startStandIns } from '../demo/standIns/all.js';
 import { HOUR } from '../domain/time.js';
 import { connectPostgres } from '../server/db/connect.js';
-import { makeMoneyDue } from '../server/payments/schedule.js';
+import { endWaits } from '../server/work/jobs.js';
 import { newUser, PUBLIC_URL } from './world.js';
 import { startPostgres } from './postgres.js';
 import { until } from './processes.js';
@@ -50,7 +50,7 @@ export async function startCluster({ size = 2 } = {}) {
 
   /** Like `until`, with the worker's waits between looks at PayPal cut short. */
   const hurryUntil = (what, check) =>
-    until(what, async () => (await check()) || void (await makeMoneyDue(context)));
+    until(what, async () => (await check()) || void (await endWaits(context)));
 
   return {
     ...standIns,
@@ -71,7 +71,8 @@ export async function startCluster({ size = 2 } = {}) {
 
     /** Moves a deadline, unless the trade has left `status`. */
     setDeadline: ({ id }, status, dueAt = now()) =>
-      rows`update trades set due_at = ${dueAt} where id = ${id} and status = ${status}`,
+      rows`with moved as (update trades set due_at = ${dueAt} where id = ${id} and status = ${status} returning id)
+        update jobs set due_at = ${dueAt}, turn = nextval('activity') from moved where kind = 'deadline' and jobs.id = moved.id::text`,
 
     moneySettles: () =>
       hurryUntil('all money has settled', async () => {

@@ -66,6 +66,27 @@ export const shipOut = (operator, trade, receivers) =>
 export const shipReturn = (operator, trade, party) =>
   operator.post(`/trades/${trade.id}/return`, { partyId: party.id, ...newParcel() });
 
+export const cancel = ({ operator, trade }) =>
+  operator.post(`/trades/${trade.id}/cancel`, { reason: 'Asked by both' });
+
+/** One of the hub's steps that name a party, by the end of its path. */
+export const hubStep = ({ operator, trade }, step, party, more) =>
+  operator.post(`/trades/${trade.id}/${step}`, { partyId: party.id, ...more });
+
+export const settle = ({ operator, trade }, transfer, remedy, note = 'Checked at PayPal') =>
+  operator.post(`/trades/${trade.id}/settle`, { transferId: transfer.id, remedy, note });
+
+/** The latest transfer of that kind, as a user sees it: the operator, unless another is given. */
+export const transferOf = async ({ operator, read }, kind, user = operator) =>
+  (await read(user)).transfers.findLast((transfer) => transfer.kind === kind);
+
+export const orderOf = async ({ read }, payer) =>
+  (await read(payer)).payments.at(-1).providerOrderId;
+
+/** The kinds of a user's notifications, newest first. */
+export const noticesOf = async (user) =>
+  (await user.get('/notifications')).items.map((item) => item.kind);
+
 const both = async ({ a, b }, step) => [await step(a), await step(b)];
 
 const STAGES = {
@@ -122,6 +143,7 @@ export async function moneyOf(world, { a, b, read }) {
   const [refundA, refundB] = [a, b].map((party) =>
     sum('refund', (entry) => orders.get(entry.providerOrderId) === party),
   );
-  const payoutB = sum('payout', (entry) => entry.receiver === payoutEmail);
+  const isToB = (entry) => entry.receiver === payoutEmail;
+  const payoutB = sum('payout', isToB) - sum('payout_return', isToB);
   return { captured, refundA, refundB, payoutB, kept: captured - refundA - refundB - payoutB };
 }

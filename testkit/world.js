@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { after, before } from 'node:test';
 import { startStandIns } from '../demo/standIns/all.js';
+import { parseProfile } from '../domain/profile.js';
 import { openSession } from '../server/accounts/sessions.js';
-import { findOrCreateUser, setRole, updateProfile } from '../server/accounts/users.js';
 import { buildApp } from '../server/app.js';
 import { migrate } from '../server/db/migrate.js';
-import { runDueWork } from '../server/worker.js';
+import { findOrCreateUser, updateUser } from '../server/users/rows.js';
 import { clientOn, injectInto } from './client.js';
 import { openTestDatabase } from './database.js';
+import { finishDueWork } from './dueWork.js';
 
 export const PUBLIC_URL = 'http://127.0.0.1:1';
 
@@ -29,14 +30,23 @@ export async function newUser(
 ) {
   const subject = profile.subject ?? randomUUID();
   const { id } = await findOrCreateUser(context, { issuer: 'test', subject });
-  await updateProfile(context, id, {
+  const {
+    acceptTerms: _terms,
+    shipAddress,
+    ...fields
+  } = parseProfile({
     displayName: name,
     shipAddress: addressOf(name),
     payoutEmail: `${id.slice(0, 8)}@example.com`,
-    acceptTerms: true,
     ...profile,
   });
-  if (role !== 'trader') await setRole(context, id, role);
+  // Only the user's own row is written, so this also serves an earlier release's database.
+  await updateUser(context, id, {
+    ...fields,
+    role,
+    shipAddress: JSON.stringify(shipAddress),
+    termsAcceptedAt: context.now(),
+  });
   const session = await openSession(context, id, profile.deviceId);
   return { id, ...session, ...clientOn(send, session.accessToken) };
 }
@@ -61,6 +71,8 @@ export async function startWorld({ settings, logger, paypalTimeoutMs, stateFile,
       hubAddress: addressOf('Hub'),
       termsUrl: 'https://example.com/terms',
       labelCostCents: 700,
+      cashFeePercent: 0,
+      paypalWebhookId: standIns.paypal.webhookId,
       accessTokenSeconds: 24 * 3600,
       demo: null,
       ...settings,
@@ -83,7 +95,15 @@ export async function startWorld({ settings, logger, paypalTimeoutMs, stateFile,
     /** Moves the clock and finishes the work that is then due. */
     advance(milliseconds = 0) {
       time += milliseconds;
-      return runDueWork(context);
+      return finishDueWork(context);
+    },
+    /** Posts the events that PayPal has had since the last call, and gives each reply's status. */
+    async deliverWebhooks() {
+      const statuses = [];
+      for (const { headers, body } of standIns.paypal.takeWebhooks()) {
+        statuses.push((await send('POST', '/paypal/webhook', body, headers)).status);
+      }
+      return statuses;
     },
     async close() {
       await Promise.all([app.close(), standIns.close()]);

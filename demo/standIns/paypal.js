@@ -2,18 +2,20 @@ import formBody from '@fastify/formbody';
 import Fastify from 'fastify';
 import { openAccount } from './paypal/account.js';
 import { addApprovalPage, approveOrder } from './paypal/approvalPage.js';
+import { decideDispute, listDisputes, openDispute, readDispute } from './paypal/disputes.js';
 import { faultQueues } from './paypal/faults.js';
-import { capture, createOrder, readOrder } from './paypal/orders.js';
+import { addTracking, capture, createOrder, readOrder } from './paypal/orders.js';
 import { readCapture, readRefund, refund } from './paypal/payments.js';
-import { payout, readPayout } from './paypal/payouts.js';
+import { cancelPayoutItem, payout, readPayout } from './paypal/payouts.js';
 import { errorReply } from './paypal/replies.js';
 import { addTokenRoute } from './paypal/tokens.js';
+import { deliverTo, takeDeliveries, verifyWebhook, WEBHOOK_ID } from './paypal/webhooks.js';
 
 /** @import {Fault} from './paypal/faults.js' */
 /** @import {Reply} from './paypal/replies.js' */
 
 /** @typedef {keyof typeof ROUTES} OperationName */
-/** @typedef {import('fastify').FastifyRequest<{Params: {id: string}, Headers: {'paypal-request-id'?: string}}>} ApiRequest */
+/** @typedef {import('fastify').FastifyRequest<{Params: {id: string}, Querystring: Record<string, string>, Headers: {'paypal-request-id'?: string}}>} ApiRequest */
 /** @typedef {Pick<ApiRequest, 'method' | 'url' | 'headers' | 'body'>} SeenRequest */
 
 /**
@@ -33,6 +35,19 @@ const ROUTES = {
   readRefund: { method: 'GET', url: '/v2/payments/refunds/:id', run: readRefund },
   payout: { method: 'POST', url: '/v1/payments/payouts', run: payout },
   readPayout: { method: 'GET', url: '/v1/payments/payouts/:id', run: readPayout },
+  cancelPayoutItem: {
+    method: 'POST',
+    url: '/v1/payments/payouts-item/:id/cancel',
+    run: cancelPayoutItem,
+  },
+  addTracking: { method: 'POST', url: '/v2/checkout/orders/:id/track', run: addTracking },
+  listDisputes: { method: 'GET', url: '/v1/customer/disputes', run: listDisputes },
+  readDispute: { method: 'GET', url: '/v1/customer/disputes/:id', run: readDispute },
+  verifyWebhook: {
+    method: 'POST',
+    url: '/v1/notifications/verify-webhook-signature',
+    run: verifyWebhook,
+  },
 };
 const OPERATIONS = /** @type {OperationName[]} */ (Object.keys(ROUTES));
 
@@ -51,7 +66,7 @@ function asPreferred({ method, url, headers }, reply) {
 const send = (response, { status, body }) => response.code(status).send(body);
 
 /**
- * PayPal's orders, payments and payouts APIs on a free loopback port, with play money.
+ * PayPal's orders, payments, payouts, disputes and webhooks on a free loopback port, with play money.
  * @param {{now: () => Date, stateFile?: string}} options
  */
 export async function startPayPal(options) {
@@ -76,8 +91,8 @@ export async function startPayPal(options) {
     if (fault === 'error') return errorReply(500);
     if (fault === 'rate_limit') return errorReply(429);
     if (fault === 'forbid') return errorReply(403, 'PERMISSION_DENIED');
-    const { params, headers, body, method } = request;
-    const call = { id: params.id, key: headers['paypal-request-id'], body, origin, fault };
+    const { params, query, headers, body, method } = request;
+    const call = { id: params.id, key: headers['paypal-request-id'], query, body, origin, fault };
     const reply = ROUTES[operation].run(account, call);
     if (method === 'POST') account.save();
     return asPreferred(request, reply);
@@ -114,8 +129,28 @@ export async function startPayPal(options) {
   }
   const origin = await app.listen({ host: '127.0.0.1', port: 0 });
 
+  const takeWebhooks = () => takeDeliveries(account, origin);
+
+  /**
+   * Something that happens to an order's capture at PayPal. False when it cannot.
+   * @param {string} providerOrderId
+   * @param {(capture: import('./paypal/account.js').Movement) => unknown} happen
+   */
+  function toCapture(providerOrderId, happen) {
+    const taken = account.movement('capture', account.orders.get(providerOrderId)?.captureId);
+    const hasHappened = Boolean(taken && happen(taken));
+    account.save();
+    return hasHappened;
+  }
+
   return {
     url: origin,
+    webhookId: WEBHOOK_ID,
+    takeWebhooks,
+    /** @param {string} url */
+    deliverWebhooksTo: (url) => deliverTo(takeWebhooks, url),
+    /** @param {string} providerOrderId */
+    trackersOf: (providerOrderId) => account.orders.get(providerOrderId)?.trackers ?? [],
     ...credentials,
     ledger: account.ledger,
     failNext: faults.add,
@@ -146,15 +181,42 @@ export async function startPayPal(options) {
       account.save();
     },
 
+    /** @type {(providerOrderId: string, showsAs?: string) => boolean} */
+    openDispute: (providerOrderId, showsAs = 'PENDING') =>
+      toCapture(providerOrderId, (taken) => openDispute(account, taken, showsAs)),
+
+    /** @type {(providerOrderId: string, result: 'won' | 'lost', cents?: number) => boolean} */
+    decideDispute: (providerOrderId, result, cents) =>
+      toCapture(providerOrderId, (taken) => decideDispute(account, taken, result, cents)),
+
     /**
-     * Gives an order's money back to its payer, as a chargeback does. False when it holds none.
+     * A dispute that the service loses at once.
      * @param {string} providerOrderId
      */
-    reverseCapture(providerOrderId) {
-      const taken = account.movement('capture', account.orders.get(providerOrderId)?.captureId);
-      const reversed = taken !== undefined && account.reverse(taken);
+    chargeBack: (providerOrderId) =>
+      toCapture(providerOrderId, (taken) => {
+        const isOpen = taken.showsAs || openDispute(account, taken, 'PENDING');
+        return isOpen && decideDispute(account, taken, 'lost');
+      }),
+
+    /**
+     * Gives an order's money back with no dispute to show for it, as a payer's bank can.
+     * @param {string} providerOrderId
+     */
+    reverseCapture: (providerOrderId) =>
+      toCapture(providerOrderId, (taken) => !taken.showsAs && account.reverse(taken)),
+
+    /**
+     * A payout that was paid comes back.
+     * @param {string} batchId
+     * @param {'REFUNDED' | 'REVERSED' | 'RETURNED'} status
+     */
+    takeBackPayout(batchId, status) {
+      const batch = account.movement('payout', batchId);
+      if (batch?.status !== 'SUCCESS') return false;
+      account.takeBack(batch, status);
       account.save();
-      return reversed;
+      return true;
     },
 
     /**

@@ -96,3 +96,15 @@ describe('controls', () => {
     assert.match(await page.text(), /Terms of the demo/);
   });
 });
+
+test('/demo/paypal/reverse is a chargeback that the trade shows at once', async () => {
+  const { buyer, tradePath } = await acceptedSale(demo, '12345641');
+  const { providerOrderId } = await buyer.call(`${tradePath}/pay`, {});
+  const reverse = () => demo.send('/demo/paypal/reverse', { providerOrderId });
+  assert.equal((await reverse()).status, 404);
+  await demo.call('/demo/paypal/approve', { providerOrderId });
+  await buyer.call(`${tradePath}/capture`, {});
+  assert.deepEqual([(await reverse()).status, (await reverse()).status], [200, 404]);
+  assert.equal((await buyer.call(tradePath)).payments[0].status, 'reversed');
+  assert.deepEqual((await ledger()).at(-1), { kind: 'reversal', amountCents: 8500 });
+});

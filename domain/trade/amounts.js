@@ -1,6 +1,9 @@
-import { feeFor } from '../money.js';
+import { feeFor, percentOf, sumOf } from '../money.js';
 
 /** @import { Deal } from './types.js' */
+
+/** Below this gap between cash and insured value, a warning would only be noise. */
+const LEAST_UNINSURED_CENTS = 100_00;
 
 /**
  * @template {{ownerId: string}} Card
@@ -10,33 +13,49 @@ import { feeFor } from '../money.js';
 export const cardsSentBy = (deal, partyId) => deal.cards.filter((card) => card.ownerId === partyId);
 
 /**
- * What one party insures, pays and is paid.
+ * @template {{toId: string}} Card
+ * @param {{cards: Card[]}} deal
+ * @param {string} partyId
+ */
+export const cardsSentTo = (deal, partyId) => deal.cards.filter((card) => card.toId === partyId);
+
+/** @param {{declaredValueCents: number | null}[]} cards */
+export const valueOf = (cards) => sumOf(cards, (card) => card.declaredValueCents ?? 0);
+
+/**
+ * @param {Pick<Deal, 'nets'>} deal
+ * @param {string} partyId
+ */
+export const netOf = (deal, partyId) =>
+  deal.nets.find((net) => net.partyId === partyId)?.netCents ?? 0;
+
+/**
+ * What one party insures, pays and is paid. `feeCents` includes `cashFeeCents`.
  * @param {Deal} deal
  * @param {string} partyId
  */
 export function amountsFor(deal, partyId) {
-  const insuredCents = cardsSentBy(deal, partyId).reduce(
-    (sum, card) => sum + (card.declaredValueCents ?? 0),
-    0,
-  );
-  const feeCents = feeFor(insuredCents);
-  const cashCents = deal.cashPayerId === partyId ? deal.cashCents : 0;
+  const insuredCents = valueOf(cardsSentBy(deal, partyId));
+  const cashCents = Math.max(0, -netOf(deal, partyId));
+  const cashFeeCents = percentOf(cashCents, deal.cashFeePercent);
+  const feeCents = feeFor(insuredCents) + cashFeeCents;
   return {
     insuredCents,
+    cashFeeCents,
     feeCents,
     cashCents,
     totalCents: feeCents + cashCents,
-    payoutCents: deal.cashCents - cashCents,
+    payoutCents: Math.max(0, netOf(deal, partyId)),
   };
 }
 
 /**
- * The return label comes out of the fee alone, and only for a package that the hub holds.
+ * A parcel is insured for its declared value alone, however much cash was paid for it.
  * @param {Deal} deal
  * @param {string} partyId
- * @param {{heldAtHub: boolean, labelCostCents: number}} shipping
  */
-export function refundFor(deal, partyId, { heldAtHub, labelCostCents }) {
-  const { feeCents, totalCents } = amountsFor(deal, partyId);
-  return totalCents - (heldAtHub ? Math.min(feeCents, labelCostCents) : 0);
+export function isUnderinsured(deal, partyId) {
+  const coveredCents = valueOf(cardsSentTo(deal, partyId));
+  const uninsuredCents = amountsFor(deal, partyId).cashCents - coveredCents;
+  return uninsuredCents > coveredCents && uninsuredCents >= LEAST_UNINSURED_CENTS;
 }

@@ -1,7 +1,9 @@
-import { amountsFor, refundFor } from './amounts.js';
+import { amountsFor } from './amounts.js';
+import { labelCentsOf } from './labels.js';
+import { hasPaid } from './sides.js';
 
 /** @import { NotificationKind } from '../notifications.js' */
-/** @import { Effect, Side, TradeState } from './types.js' */
+/** @import { Effect, Row, Side, TradeState } from './types.js' */
 
 /**
  * @param {string} partyId
@@ -19,6 +21,28 @@ export const tell = (kind) => (trade, actingPartyId) =>
   trade.sides.filter((s) => s.userId !== actingPartyId).map((s) => notify(s.userId, kind));
 
 /**
+ * @param {NotificationKind} kind
+ * @returns {(trade: TradeState, partyId: string) => Effect[]}
+ */
+export const tellParty = (kind) => (_trade, partyId) => [notify(partyId, kind)];
+
+/**
+ * @param {NotificationKind} kind
+ * @returns {(trade: TradeState) => Effect[]}
+ */
+export const tellAllAndHub = (kind) => (trade) => [...tell(kind)(trade), { type: 'call_hub' }];
+
+/**
+ * For a step after which the party's cards may be in a box that another trade should have had.
+ * @param {NotificationKind} kind
+ * @returns {(trade: TradeState, partyId: string) => Effect[]}
+ */
+export const holdAndTell = (kind) => (_trade, partyId) => [
+  { type: 'hold_cards', partyId },
+  notify(partyId, kind),
+];
+
+/**
  * Cards that left their owner's hands come back closed to trade.
  * @param {NotificationKind} kind
  * @returns {(trade: TradeState, partyId: string) => Effect[]}
@@ -29,18 +53,25 @@ export const giveBack = (kind) => (_trade, partyId) => [
 ];
 
 /**
+ * @param {Pick<Side, 'userId' | 'custody'>} side
+ * @returns {Effect[]}
+ */
+const unlockIfNotAway = ({ userId: partyId, custody }) =>
+  custody === 'with_sender' || custody === 'never_arrived'
+    ? [{ type: 'unlock_cards', partyId, closeToTrade: false }]
+    : [];
+
+/**
+ * A disputed or reversed payment gets its refund too. Whether that is sent depends on PayPal's
+ * last word, which may come months later.
  * @param {TradeState} trade
  * @param {Side} side
+ * @returns {Effect[]}
  */
-function unwindSide({ offer, labelCostCents }, { userId: partyId, paid, custody }) {
-  /** @type {Effect[]} */
-  const effects = [];
-  const heldAtHub = custody === 'at_hub';
-  const amountCents = paid ? refundFor(offer, partyId, { heldAtHub, labelCostCents }) : 0;
-  if (amountCents > 0) effects.push({ type: 'refund', partyId, amountCents });
-  if (custody === 'with_sender')
-    effects.push({ type: 'unlock_cards', partyId, closeToTrade: false });
-  return effects;
+function refundOf(trade, side) {
+  const partyId = side.userId;
+  const amountCents = amountsFor(trade.offer, partyId).totalCents - labelCentsOf(trade, partyId);
+  return hasPaid(side) && amountCents > 0 ? [{ type: 'refund', partyId, amountCents }] : [];
 }
 
 /**
@@ -49,17 +80,29 @@ function unwindSide({ offer, labelCostCents }, { userId: partyId, paid, custody 
  * @returns {(trade: TradeState) => Effect[]}
  */
 export const unwind = (kind) => (trade) => [
-  ...trade.sides.flatMap((side) => unwindSide(trade, side)),
+  ...trade.sides.flatMap((side) => [...refundOf(trade, side), ...unlockIfNotAway(side)]),
   ...tell(kind)(trade),
+];
+
+/**
+ * A box that the hub never had locks nothing, and costs nobody a label.
+ * @type {NonNullable<Row['effects']>}
+ */
+export const undoAfterClosing = (trade, partyId, before) => [
+  ...trade.sides.filter((side) => side.userId === partyId).flatMap(unlockIfNotAway),
+  ...before.sides
+    .filter((side) => side.userId === partyId)
+    .flatMap((side) => side.labelPayers)
+    .map((share) => /** @type {Effect} */ ({ type: 'refund', ...share, labelOf: partyId })),
+  ...holdAndTell('receipt_undone')(trade, partyId),
 ];
 
 /** @param {TradeState} trade */
 export function settleUp(trade) {
   /** @type {Effect[]} */
   const effects = [{ type: 'hand_over_cards' }];
-  for (const { userId: partyId } of trade.sides) {
-    const amountCents = amountsFor(trade.offer, partyId).payoutCents;
-    if (amountCents > 0) effects.push({ type: 'payout', partyId, amountCents });
+  for (const { partyId, netCents } of trade.offer.nets) {
+    if (netCents > 0) effects.push({ type: 'payout', partyId, amountCents: netCents });
   }
   return [...effects, ...tell('trade_completed')(trade)];
 }

@@ -1,5 +1,7 @@
 // Whose move it is, and what each viewer may do, as read from the transition table.
-import { CLOSED, INBOUND, isIn, PENDING, UNWOUND } from './statuses.js';
+import { cardsSentTo } from './amounts.js';
+import { allPassed, hasPayment } from './sides.js';
+import { CANCELLABLE, CLOSED, INBOUND, isIn, PENDING, UNWOUND } from './statuses.js';
 import { allows, sideOf } from './transition.js';
 
 /** @import { HubStep, TradeAction, TradeTab } from '../types.js' */
@@ -24,7 +26,10 @@ const TRADE_ACTIONS = {
 /** @type {EventsByAction} */
 const PARTY_ACTIONS = {
   receive: 'receive',
+  undo_receive: 'undo_receive',
   return: 'return',
+  unclaimed: 'unclaimed',
+  correct_tracking: 'correct_tracking',
   never_arrived: 'never_arrived',
   recopy_address: 'recopy_address',
 };
@@ -38,13 +43,6 @@ const allowedOf = (trade, events, who) =>
   Object.entries(events)
     .filter(([, type]) => allows(trade, { type, ...who }))
     .map(([action]) => /** @type {TradeAction} */ (action));
-
-/**
- * @param {TradeState} trade
- * @param {string} partyId
- */
-export const receivesCards = (trade, partyId) =>
-  trade.offer.cards.some((card) => card.ownerId !== partyId);
 
 /**
  * @param {TradeState} trade
@@ -65,13 +63,17 @@ export function actionsFor(trade, actor) {
  */
 export function hubActionsFor(trade, actor, partyId) {
   const actions = allowedOf(trade, PARTY_ACTIONS, { actor, partyId });
-  const shipsOut = allows(trade, { type: 'ship_out', actor }) && receivesCards(trade, partyId);
+  const shipsOut =
+    allows(trade, { type: 'ship_out', actor }) && cardsSentTo(trade.offer, partyId).length > 0;
   return shipsOut ? [...actions, 'ship_out'] : actions;
 }
 
-/** @param {TradeState} trade */
+/**
+ * Nobody is asked to go on with a trade that the hub must cancel.
+ * @param {TradeState} trade
+ */
 export const waitingOn = (trade) =>
-  trade.sides
+  (hasPayment(trade, 'reversed') ? [] : trade.sides)
     .filter((side) =>
       actionsFor(trade, { id: side.userId, role: 'trader' }).some(
         (action) => action === 'accept' || action === 'pay' || action === 'add_tracking',
@@ -85,7 +87,7 @@ export const waitingOn = (trade) =>
  * @returns {TradeTab}
  */
 export function tabFor(trade, partyId) {
-  if (isIn(trade, PENDING)) return trade.offer.authorId === partyId ? 'outgoing' : 'incoming';
+  if (isIn(trade, PENDING)) return sideOf(trade, partyId)?.accepted ? 'outgoing' : 'incoming';
   return isIn(trade, CLOSED) ? 'closed' : 'active';
 }
 
@@ -96,11 +98,12 @@ export function tabFor(trade, partyId) {
  */
 export function hubStepFor(trade) {
   const custodies = trade.sides.map((side) => side.custody);
+  if (isIn(trade, CANCELLABLE) && hasPayment(trade, 'reversed')) return 'cancel';
   if (isIn(trade, INBOUND)) return 'receive';
   if (trade.status === 'shipping_out') return 'complete';
   if (trade.status === 'authenticating') {
-    const actor = /** @type {const} */ ({ id: 'any operator', role: 'operator' });
-    return allows(trade, { type: 'ship_out', actor }) ? 'ship_out' : 'check';
+    if (!allPassed(trade)) return 'check';
+    return hasPayment(trade, 'disputed') ? 'await_dispute' : 'ship_out';
   }
   if (!isIn(trade, UNWOUND)) return null;
   if (custodies.includes('at_hub')) return 'return';

@@ -1,20 +1,23 @@
 import { DAY, HOUR } from '../time.js';
 
-/** @import { TradeStatus, TradeTab } from '../types.js' */
+/** @import { TradeStatus } from '../types.js' */
 
 /** @type {readonly TradeStatus[]} */
 export const PENDING = ['proposed', 'countered'];
 /** @type {readonly TradeStatus[]} */
 export const INBOUND = ['awaiting_shipment', 'in_transit_to_hub'];
 /** @type {readonly TradeStatus[]} */
+export const CANCELLABLE = ['awaiting_payment', ...INBOUND, 'authenticating'];
+/** @type {readonly TradeStatus[]} */
 export const UNWOUND = ['cancelled', 'failed_auth'];
+/** @type {readonly TradeStatus[]} */
+export const AGREED = [...CANCELLABLE, 'shipping_out', 'completed', ...UNWOUND];
 /** @type {readonly TradeStatus[]} */
 export const NEVER_AGREED = [...PENDING, 'declined', 'withdrawn'];
 /** @type {readonly TradeStatus[]} */
 export const CLOSED = ['completed', 'declined', 'withdrawn', ...UNWOUND];
 
-/** @type {readonly TradeTab[]} */
-export const TRADE_TABS = ['incoming', 'outgoing', 'active', 'closed'];
+export const TRADE_TABS = /** @type {const} */ (['incoming', 'outgoing', 'active', 'closed']);
 
 /**
  * How long a trade may stay in a status, in milliseconds.
@@ -27,6 +30,15 @@ export const TIME_ALLOWED = {
   awaiting_shipment: 7 * DAY,
   in_transit_to_hub: 14 * DAY,
 };
+
+/**
+ * "72 hours", "7 days".
+ * @param {TradeStatus} status
+ */
+export function timeAllowedInWords(status) {
+  const allowed = TIME_ALLOWED[status] ?? 0;
+  return allowed > 3 * DAY ? `${allowed / DAY} days` : `${allowed / HOUR} hours`;
+}
 
 /**
  * @param {{status: TradeStatus | null}} trade

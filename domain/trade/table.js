@@ -1,33 +1,84 @@
-import { cardsSentBy } from './amounts.js';
-import { giveBack, notify, settleUp, tell, unwind } from './effects.js';
-import { INBOUND, PENDING, UNWOUND } from './statuses.js';
+import { cardsSentBy, cardsSentTo } from './amounts.js';
+import {
+  giveBack,
+  holdAndTell,
+  notify,
+  settleUp,
+  tell,
+  tellAllAndHub,
+  tellParty,
+  undoAfterClosing,
+  unwind,
+} from './effects.js';
+import { chargeLabels } from './labels.js';
+import { allPassed, custodyIs, hasPaid, hasPayment, paymentIs } from './sides.js';
+import { AGREED, CANCELLABLE, INBOUND, PENDING, UNWOUND } from './statuses.js';
 
 /** @import { Custody } from '../types.js' */
-/** @import { Row, Side, TradeState } from './types.js' */
+/** @import { Row, Side, TradeEvent, TradeState } from './types.js' */
 
-/**
- * @param {...Custody} custodies
- * @returns {(side: Side) => boolean}
- */
-const custodyIs =
-  (...custodies) =>
-  (side) =>
-    custodies.includes(side.custody);
+/** @type {(changes: Partial<Side>) => Row['sets']} */
+const to = (changes) => () => changes;
 
-/**
- * @param {TradeState} trade
- * @param {Custody} custody
- * @returns {Partial<TradeState>}
- */
-const moveAllCards = (trade, custody) => ({
+/** @type {(custody: Custody) => Row['changes']} */
+const moveAllCards = (custody) => (trade) => ({
   sides: trade.sides.map((side) => ({
     ...side,
     custody: cardsSentBy(trade.offer, side.userId).length > 0 ? custody : 'none',
   })),
 });
 
-/** @type {Pick<Row, 'to' | 'effects'>} */
-const CANCELS = { to: 'cancelled', effects: unwind('trade_cancelled') };
+/**
+ * Making an offer accepts it, and every other side answers anew.
+ * @type {Row['changes']}
+ */
+const putOffer = (trade, { offer = trade.offer }) => ({
+  offer,
+  sides: trade.sides.map((side) => ({ ...side, accepted: side.userId === offer.authorId })),
+});
+
+/** @typedef {(side: Side, event: TradeEvent) => boolean} Blame */
+
+/** @type {(isAtFault: Blame) => (trade: TradeState, event: TradeEvent) => Pick<TradeState, 'sides'>} */
+const blame = (isAtFault) => (trade, event) => ({
+  sides: trade.sides.map((side) => ({ ...side, atFault: isAtFault(side, event) })),
+});
+
+/**
+ * @param {Blame} isAtFault
+ * @param {{asNoShows?: boolean}} [options] Whether those at fault pay for the others' labels.
+ * @returns {Pick<Row, 'to' | 'changes' | 'effects'>}
+ */
+const cancels = (isAtFault, { asNoShows } = {}) => ({
+  to: 'cancelled',
+  changes(trade, event) {
+    const { sides } = blame(isAtFault)(trade, event);
+    const noShows = sides.filter((side) => asNoShows && side.atFault);
+    return { sides: chargeLabels({ ...trade, sides }, noShows) };
+  },
+  effects: unwind('trade_cancelled'),
+});
+
+/** @param {TradeState} trade */
+const isReversed = (trade) => hasPayment(trade, 'reversed');
+
+/** @type {Omit<Row, 'from'>} */
+const RECEIVES = {
+  event: 'receive',
+  by: 'operator',
+  whenSide: custodyIs('with_sender', 'tracked', 'never_arrived'),
+  sets: ({ custody }) => ({ custody: 'at_hub', custodyBefore: custody }),
+};
+
+/** @type {Omit<Row, 'from'>} */
+const UNDOES_RECEIPT = {
+  event: 'undo_receive',
+  by: 'operator',
+  when: ({ passedCardIds }) => passedCardIds.length === 0,
+  whenSide: custodyIs('at_hub'),
+  sets: ({ custodyBefore }) => ({ custody: custodyBefore, labelPayers: [] }),
+  effects: holdAndTell('receipt_undone'),
+};
 
 /**
  * Everything that can happen to a trade. Whatever is not listed is refused.
@@ -35,59 +86,92 @@ const CANCELS = { to: 'cancelled', effects: unwind('trade_cancelled') };
  */
 // prettier-ignore
 export const TRANSITIONS = [
-  { event: 'propose', from: [null], by: 'author', to: 'proposed', effects: tell('offer_received') },
-  { event: 'counter', from: PENDING, by: 'responder', to: 'countered',
-    changes: (trade, { offer = trade.offer }) => ({ offer }), effects: tell('offer_countered') },
+  { event: 'propose', from: [null], by: 'author', to: 'proposed', changes: putOffer,
+    effects: tell('offer_received') },
+  { event: 'counter', from: PENDING, by: 'responder', to: 'countered', when: ({ sides }) => sides.length === 2,
+    changes: putOffer, effects: tell('offer_countered') },
   { event: 'decline', from: PENDING, by: 'responder', to: 'declined', reason: 'declined',
     effects: tell('offer_declined') },
   { event: 'expire', from: PENDING, by: 'system', to: 'declined', reason: 'offer_expired',
-    effects: tell('offer_expired') },
+    changes: blame((side) => !side.accepted), effects: tell('offer_expired') },
   { event: 'withdraw', from: PENDING, by: 'author', to: 'withdrawn', reason: 'withdrawn',
     effects: tell('offer_withdrawn') },
   { event: 'void', from: PENDING, by: 'system', to: 'withdrawn', effects: tell('offer_withdrawn') },
   { event: 'accept', from: PENDING, by: 'responder', to: 'accepted',
-    changes: (trade) => moveAllCards(trade, 'with_sender'), effects: () => [{ type: 'lock_cards' }] },
+    whenSide: (side, { sides }) => sides.every((each) => each.accepted !== (each === side)),
+    sets: to({ accepted: true }), changes: moveAllCards('with_sender'), effects: () => [{ type: 'lock_cards' }] },
+  { event: 'accept', from: PENDING, by: 'responder', whenSide: (side) => !side.accepted,
+    sets: to({ accepted: true }) },
 
   { event: 'request_payment', from: ['accepted'], by: 'system', to: 'awaiting_payment',
     automatic: true, effects: tell('payment_due') },
-  { event: 'start_payment', from: ['awaiting_payment'], by: 'party',
-    whenSide: (side) => !side.paid && !side.paying },
-  { event: 'paid', from: ['awaiting_payment'], by: 'system', whenSide: (side) => !side.paid,
-    sets: { paid: true } },
+  { event: 'start_payment', from: ['awaiting_payment'], by: 'party', when: (trade) => !isReversed(trade),
+    whenSide: paymentIs('unpaid') },
+  { event: 'paid', from: ['awaiting_payment'], by: 'system', whenSide: (side) => !hasPaid(side),
+    sets: to({ payment: 'paid' }) },
   { event: 'all_paid', from: ['awaiting_payment'], by: 'system', to: 'awaiting_shipment',
-    automatic: true, when: ({ sides }) => sides.every((side) => side.paid),
+    automatic: true, when: ({ sides }) => sides.every(paymentIs('paid', 'disputed')),
     effects: ({ sides }) =>
       sides.map((side) => notify(side.userId, side.custody === 'none' ? 'both_paid' : 'shipment_due')) },
 
+  { event: 'dispute', from: AGREED, by: 'system', whenSide: paymentIs('paid', 'reversed'),
+    sets: to({ payment: 'disputed' }), effects: tellAllAndHub('payment_disputed') },
+  { event: 'uphold', from: AGREED, by: 'system', whenSide: paymentIs('disputed', 'reversed'),
+    sets: to({ payment: 'paid' }), effects: tellAllAndHub('payment_upheld') },
+  { event: 'reverse', from: AGREED, by: 'system', whenSide: paymentIs('paid', 'disputed'),
+    sets: to({ payment: 'reversed' }), effects: tellAllAndHub('payment_reversed') },
+
   { event: 'track', from: INBOUND, by: 'party', whenSide: custodyIs('with_sender', 'tracked'),
-    sets: { custody: 'tracked' } },
+    sets: to({ custody: 'tracked' }) },
   { event: 'all_shipped', from: ['awaiting_shipment'], by: 'system', to: 'in_transit_to_hub',
     automatic: true, when: ({ sides }) => !sides.some(custodyIs('with_sender')) },
-  { event: 'receive', from: [...INBOUND, 'cancelled'], by: 'operator',
-    whenSide: custodyIs('with_sender', 'tracked', 'never_arrived'), sets: { custody: 'at_hub' },
-    effects: (_trade, partyId) => [notify(partyId, 'package_received')] },
+  { ...RECEIVES, from: INBOUND, effects: tellParty('package_received') },
+  { ...RECEIVES, from: ['cancelled'], effects: holdAndTell('package_received') },
   { event: 'all_received', from: ['in_transit_to_hub'], by: 'system', to: 'authenticating',
     automatic: true, when: ({ sides }) => sides.every(custodyIs('at_hub', 'none')) },
+
+  // A sender who could not add tracking meanwhile gets the whole time to ship again.
+  { ...UNDOES_RECEIPT, from: [...INBOUND, 'authenticating'], to: 'awaiting_shipment',
+    whenSide: (side) => side.custody === 'at_hub' && side.custodyBefore === 'with_sender' },
+  { ...UNDOES_RECEIPT, from: ['authenticating'], to: 'in_transit_to_hub' },
+  { ...UNDOES_RECEIPT, from: INBOUND },
+  { ...UNDOES_RECEIPT, from: ['cancelled'], effects: undoAfterClosing },
 
   { event: 'pass', from: ['authenticating'], by: 'operator',
     changes: (trade, { cardId = '' }) => ({ passedCardIds: [...trade.passedCardIds, cardId] }) },
   { event: 'fail', from: ['authenticating'], by: 'operator', to: 'failed_auth', reason: 'card_failed',
-    effects: unwind('trade_failed') },
+    changes: (trade) => ({ sides: chargeLabels(trade, []) }), effects: unwind('trade_failed') },
   { event: 'ship_out', from: ['authenticating'], by: 'operator', to: 'shipping_out',
-    when: (trade) => trade.offer.cards.every((card) => trade.passedCardIds.includes(card.id)),
-    changes: (trade) => moveAllCards(trade, 'forwarded'), effects: tell('shipped_out') },
+    when: (trade) => allPassed(trade) && trade.sides.every(paymentIs('paid')),
+    changes: moveAllCards('forwarded'), effects: tell('shipped_out') },
   { event: 'complete', from: ['shipping_out'], by: 'operator', to: 'completed', effects: settleUp },
 
-  { event: 'expire', from: ['awaiting_payment'], by: 'system', reason: 'payment_overdue', ...CANCELS },
-  { event: 'expire', from: ['awaiting_shipment'], by: 'system', reason: 'shipping_overdue', ...CANCELS },
-  { event: 'expire', from: ['in_transit_to_hub'], by: 'system', reason: 'delivery_overdue', ...CANCELS },
-  { event: 'cancel', from: ['awaiting_payment', ...INBOUND, 'authenticating'], by: 'operator',
-    reason: 'hub_cancelled', ...CANCELS },
-  { event: 'never_arrived', from: ['cancelled'], by: 'operator', whenSide: custodyIs('tracked'),
-    sets: { custody: 'never_arrived' }, effects: giveBack('package_missing') },
-  { event: 'return', from: UNWOUND, by: 'operator', whenSide: custodyIs('at_hub'),
-    sets: { custody: 'returned' }, effects: giveBack('return_shipped') },
+  { event: 'expire', from: ['awaiting_payment', ...INBOUND], by: 'system', when: isReversed,
+    reason: 'payment_reversed', ...cancels(paymentIs('reversed')) },
+  { event: 'expire', from: ['awaiting_payment'], by: 'system', reason: 'payment_overdue',
+    ...cancels((side) => !hasPaid(side)) },
+  { event: 'expire', from: ['awaiting_shipment'], by: 'system', reason: 'shipping_overdue',
+    ...cancels(custodyIs('with_sender'), { asNoShows: true }) },
+  { event: 'expire', from: ['in_transit_to_hub'], by: 'system', reason: 'delivery_overdue',
+    ...cancels(custodyIs('tracked')) },
+  { event: 'cancel', from: CANCELLABLE, by: 'operator', reason: 'hub_cancelled', ...cancels(() => false) },
+  // This party's card came to the hub in another trade's box, so they cannot ship it for this one.
+  { event: 'card_at_hub', from: ['awaiting_payment', ...INBOUND], by: 'system', reason: 'card_at_hub',
+    whenSide: custodyIs('with_sender', 'tracked'),
+    ...cancels((side, { partyId }) => side.userId === partyId, { asNoShows: true }) },
 
+  { event: 'never_arrived', from: ['cancelled'], by: 'operator', whenSide: custodyIs('tracked'),
+    sets: to({ custody: 'never_arrived' }), effects: giveBack('package_missing') },
+  { event: 'return', from: UNWOUND, by: 'operator', whenSide: (side) => side.custody === 'at_hub' && side.hasAddress,
+    sets: to({ custody: 'returned' }), effects: giveBack('return_shipped') },
+  { event: 'unclaimed', from: ['cancelled'], by: 'operator', whenSide: (side) => side.custody === 'at_hub' && !side.hasAddress,
+    sets: to({ custody: 'unclaimed' }) },
+
+  { event: 'correct_tracking', from: ['shipping_out', 'completed'], by: 'operator',
+    whenSide: (side, { offer }) => side.hasAddress && cardsSentTo(offer, side.userId).length > 0,
+    effects: tellParty('tracking_corrected') },
+  { event: 'correct_tracking', from: UNWOUND, by: 'operator',
+    whenSide: (side) => side.hasAddress && side.custody === 'returned', effects: tellParty('tracking_corrected') },
   { event: 'recopy_address', from: [...INBOUND, 'authenticating'], by: 'operator', whenSide: () => true },
   { event: 'recopy_address', from: UNWOUND, by: 'operator', whenSide: custodyIs('tracked', 'at_hub') },
 ];

@@ -1,11 +1,10 @@
 import { isValued } from '../cards.js';
 import { optionalText, parseFields, requiredText } from '../fields.js';
-import { formatMoney } from '../money.js';
+import { formatMoney, sumOf } from '../money.js';
 import { invalid, Refusal } from '../refusal.js';
-import { amountsFor, cardsSentBy } from './amounts.js';
+import { cardsSentBy, netOf, valueOf } from './amounts.js';
 
-/** @import { Deal } from './types.js' */
-/** @import { Terms } from '../types.js' */
+/** @import { Deal, Terms } from './types.js' */
 
 export const MIN_CASH_CENTS = 100;
 export const MAX_CASH_CENTS = 10_000_00;
@@ -28,52 +27,69 @@ export const parseNote = (text) => optionalText(text, NOTE);
  */
 export const parseReason = (text) => requiredText(text, 'the reason', NOTE);
 
+/** @param {number} cents */
+export function checkCash(cents) {
+  if (cents !== 0 && (cents < MIN_CASH_CENTS || cents > MAX_CASH_CENTS)) {
+    throw invalid(
+      `Cash is between ${formatMoney(MIN_CASH_CENTS)} and ${formatMoney(MAX_CASH_CENTS)}.`,
+    );
+  }
+}
+
 /**
- * @param {Deal} deal
+ * @param {Pick<Deal, 'cards' | 'nets'>} deal
  * @param {string} partyId
  */
 function checkSide(deal, partyId) {
   const cards = cardsSentBy(deal, partyId);
   if (deal.cards.length === 0) throw invalid('Pick at least one card.');
-  if (cards.length === 0 && !(deal.cashCents > 0 && deal.cashPayerId === partyId)) {
+  checkCash(Math.abs(netOf(deal, partyId)));
+  if (cards.length === 0 && netOf(deal, partyId) >= 0) {
     throw invalid('A side with no cards must pay cash.');
   }
   if (cards.length > MAX_SIDE_CARDS) {
     throw invalid(`One side can hold at most ${MAX_SIDE_CARDS} cards.`);
   }
   if (!cards.every(isValued)) throw invalid('Each card needs a declared value of at least $1.');
-  if (amountsFor(deal, partyId).insuredCents > MAX_SIDE_VALUE_CENTS) {
+  if (valueOf(cards) > MAX_SIDE_VALUE_CENTS) {
     throw invalid(`One side can be insured for at most ${formatMoney(MAX_SIDE_VALUE_CENTS)}.`);
   }
 }
 
+/** @param {Pick<Deal, 'cards' | 'nets'>} deal */
+function checkShape(deal) {
+  const partyIds = new Set(deal.nets.map(({ partyId }) => partyId));
+  const isBetweenParties = (/** @type {Deal['cards'][number]} */ { ownerId, toId }) =>
+    ownerId !== toId && partyIds.has(ownerId) && partyIds.has(toId);
+  if (partyIds.size !== deal.nets.length || !deal.cards.every(isBetweenParties)) {
+    throw invalid('Each card goes from one trader in the offer to another.');
+  }
+  if (sumOf(deal.nets, (net) => net.netCents) !== 0) {
+    throw invalid('The cash that is paid must equal the cash that is received.');
+  }
+}
+
+/** @type {NonNullable<Terms['fieldOf']>} */
+const inLegs = () => 'legs';
+
 /**
- * The rules that the trade builder can check by itself.
- * @param {Deal & {note?: string | null}} deal
- * @param {{proposerId: string, recipientId: string}} parties
+ * The rules that the trade builder can check by itself. Gives the note as it will be saved.
+ * @template {Deal['cards'][number]} Card
+ * @param {Terms} terms
+ * @param {Card[]} cards
  */
-export function parseDeal(deal, { proposerId, recipientId }) {
-  const { cashCents, cashPayerId, note } = parseFields({
-    cashCents: () => {
-      const { cashCents: cents } = deal;
-      if (cents !== 0 && (cents < MIN_CASH_CENTS || cents > MAX_CASH_CENTS)) {
-        throw invalid(
-          `Cash is between ${formatMoney(MIN_CASH_CENTS)} and ${formatMoney(MAX_CASH_CENTS)}.`,
-        );
-      }
-      return cents;
-    },
-    cashPayerId: () => {
-      if (deal.cashCents === 0) return null;
-      const payerId = [proposerId, recipientId].find((id) => id === deal.cashPayerId);
-      if (!payerId) throw invalid('Choose who pays the cash.');
-      return payerId;
-    },
-    proposerCardIds: () => checkSide(deal, proposerId),
-    recipientCardIds: () => checkSide(deal, recipientId),
-    note: () => parseNote(deal.note),
+export function parseDeal({ nets, note, fieldOf = inLegs }, cards) {
+  const deal = { cards, nets };
+  checkShape(deal);
+  /** @param {string} field */
+  const checkSidesIn = (field) => () =>
+    nets.forEach(({ partyId }) => fieldOf(partyId) === field && checkSide(deal, partyId));
+  const fields = nets.map(({ partyId }) => fieldOf(partyId));
+  const parsed = parseFields({
+    ...Object.fromEntries(fields.map((field) => [field, checkSidesIn(field)])),
+    note: () => parseNote(note),
   });
-  return { cashCents, cashPayerId, note };
+  return { ...deal, note: parsed.note };
 }
 
 /**
@@ -81,29 +97,22 @@ export function parseDeal(deal, { proposerId, recipientId }) {
  * @template {{id: string, ownerId: string, tradeOpen: boolean, lockedTradeId: string | null}} Card
  * @param {Terms} terms
  * @param {Card[]} cards
- * @param {{proposerId: string, recipientId: string, authorId: string, offeredIds: string[]}} trade
+ * @param {{authorId: string, offeredIds: string[]}} trade
  *   `offeredIds` are the current offer's cards, which need not be open to trade.
  */
-export function pickOfferCards(terms, cards, { proposerId, recipientId, authorId, offeredIds }) {
+export function pickOfferCards({ legs, fieldOf = inLegs }, cards, { authorId, offeredIds }) {
   const byId = new Map(cards.map((card) => [card.id, card]));
   const picked = new Set();
-  /**
-   * @param {'proposerCardIds' | 'recipientCardIds'} field
-   * @param {string} ownerId
-   */
-  const pickSide = (field, ownerId) =>
-    terms[field].map((id) => {
-      const card = byId.get(id);
-      if (picked.has(id)) throw invalid('A card is in this offer twice.', field);
-      picked.add(id);
-      if (card?.ownerId !== ownerId) throw invalid('One of these cards is not available.', field);
-      if (card.lockedTradeId) {
-        throw cardLocked();
-      }
-      if (ownerId !== authorId && !card.tradeOpen && !offeredIds.includes(id)) {
-        throw invalid('One of their cards is no longer open to trade.', field);
-      }
-      return card;
-    });
-  return [...pickSide('proposerCardIds', proposerId), ...pickSide('recipientCardIds', recipientId)];
+  return legs.map(({ cardId, fromId, toId }) => {
+    const card = byId.get(cardId);
+    const field = fieldOf(fromId);
+    if (picked.has(cardId)) throw invalid('A card is in this offer twice.', field);
+    picked.add(cardId);
+    if (card?.ownerId !== fromId) throw invalid('One of these cards is not available.', field);
+    if (card.lockedTradeId) throw cardLocked();
+    if (fromId !== authorId && !card.tradeOpen && !offeredIds.includes(cardId)) {
+      throw invalid('One of their cards is no longer open to trade.', field);
+    }
+    return { ...card, toId };
+  });
 }

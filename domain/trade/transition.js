@@ -1,9 +1,9 @@
-import { Refusal } from '../refusal.js';
 import { after } from '../time.js';
+import { refusalOf } from './refusals.js';
 import { TIME_ALLOWED } from './statuses.js';
 import { TRANSITIONS } from './table.js';
 
-/** @import { TradeStatus } from '../types.js' */
+/** @import { TimelineEntry, TradeStatus } from '../types.js' */
 /** @import { Actor, Effect, Row, TradeEvent, TradeState } from './types.js' */
 
 /**
@@ -42,12 +42,13 @@ const sideConcerned = (trade, event) => sideOf(trade, event.partyId ?? event.act
  */
 function findRow(trade, event) {
   if (event.offerId && event.offerId !== trade.offer.id) return 'offer_changed';
-  const row = TRANSITIONS.find((r) => r.event === event.type && r.from.includes(trade.status));
-  if (!row) return 'wrong_state';
-  if (!MAY_ACT[row.by](trade, event.actor)) return 'forbidden';
+  const rows = TRANSITIONS.filter((r) => r.event === event.type && r.from.includes(trade.status));
+  if (rows.length === 0) return 'wrong_state';
+  if (!MAY_ACT[rows[0].by](trade, event.actor)) return 'forbidden';
   const side = sideConcerned(trade, event);
-  if (row.whenSide && !(side && row.whenSide(side, trade))) return 'wrong_state';
-  return row.when && !row.when(trade) ? 'wrong_state' : row;
+  const applies = (/** @type {Row} */ { when, whenSide }) =>
+    (!whenSide || (side && whenSide(side, trade))) && (!when || when(trade));
+  return rows.find(applies) ?? 'wrong_state';
 }
 
 /**
@@ -56,19 +57,13 @@ function findRow(trade, event) {
  */
 export const allows = (trade, event) => typeof findRow(trade, event) !== 'string';
 
-const REFUSALS = {
-  offer_changed: 'The offer has changed. Look at the new one first.',
-  wrong_state: "That step isn't possible at this point in the trade.",
-  forbidden: "That step isn't yours to take.",
-};
-
 /**
  * @param {TradeState} trade
  * @param {TradeEvent} event
  */
 export function requireAllowed(trade, event) {
   const row = findRow(trade, event);
-  if (typeof row === 'string') throw new Refusal(row, REFUSALS[row]);
+  if (typeof row === 'string') throw refusalOf(row, trade, event);
   return row;
 }
 
@@ -79,7 +74,7 @@ export function requireAllowed(trade, event) {
  */
 export const isOverdue = (trade, now) => trade.dueAt !== null && trade.dueAt <= now;
 
-/** @typedef {{event: TradeEvent['type'], status: TradeStatus, partyId: string | null, actorId: string | null}} Step */
+/** @typedef {Omit<TimelineEntry, 'at'> & {actorId: string | null}} Step */
 
 /**
  * Applies an event and whatever follows from it by itself, or throws a Refusal.
@@ -95,8 +90,7 @@ export function transition(before, event, now) {
   const trade = {
     ...before,
     status,
-    sides: before.sides.map((each) => (each === side ? { ...each, ...row.sets } : each)),
-    ...row.changes?.(before, event),
+    sides: before.sides.map((each) => (each === side ? { ...each, ...row.sets?.(each) } : each)),
   };
   if (row.to) {
     const allowed = TIME_ALLOWED[row.to];
@@ -104,6 +98,7 @@ export function transition(before, event, now) {
     trade.endReason = row.reason ?? event.reason ?? null;
     trade.endNote = event.note ?? null;
   }
+  Object.assign(trade, row.changes?.(trade, event));
 
   const next = TRANSITIONS.find((r) => r.automatic && allows(trade, { type: r.event }));
   const rest = next
@@ -116,6 +111,6 @@ export function transition(before, event, now) {
       { event: event.type, status, partyId, actorId: event.actor?.id ?? null },
       ...rest.steps,
     ],
-    effects: [...(row.effects?.(trade, partyId ?? '') ?? []), ...rest.effects],
+    effects: [...(row.effects?.(trade, partyId ?? '', before) ?? []), ...rest.effects],
   };
 }

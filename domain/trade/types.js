@@ -1,15 +1,32 @@
-/** @import { Custody, EndReason, Role, TradeStatus } from '../types.js' */
+/** @import { NotificationKind } from '../notifications.js' */
+/** @import { Custody, EndReason, EventType, Net, Role, TradeStatus } from '../types.js' */
 
 /** @typedef {{id: string, role: Role}} Actor */
 
+/** @typedef {{partyId: string, amountCents: number}} Share */
+
 /**
- * `paying` is true while a capture of theirs has no final result.
- * @typedef {{userId: string, paid: boolean, paying: boolean, custody: Custody}} Side
+ * @typedef {object} Side
+ * @property {string} userId
+ * @property {boolean} accepted
+ * @property {'unpaid' | 'paying' | 'paid' | 'disputed' | 'reversed'} payment `paying` is a capture with no final result.
+ * @property {Custody} custody
+ * @property {Custody} custodyBefore What undoing the hub's receipt goes back to.
+ * @property {boolean} hasAddress
+ * @property {boolean} atFault
+ * @property {Share[]} labelPayers Whose fees paid for the return of this side's package.
  */
 
 /**
- * What an offer moves.
- * @typedef {{cards: {id: string, ownerId: string, declaredValueCents: number | null}[], cashCents: number, cashPayerId?: string | null}} Deal
+ * What an offer moves. `nets` has every party, the proposer first.
+ * @typedef {{id: string, ownerId: string, toId: string, declaredValueCents: number | null}} DealCard
+ * @typedef {{cards: DealCard[], nets: Net[], cashFeePercent: number}} Deal
+ */
+
+/**
+ * What someone asks an offer to be. `fieldOf` names the request's field that holds a party's cards.
+ * @typedef {{cardId: string, fromId: string, toId: string}} Leg
+ * @typedef {{legs: Leg[], nets: Net[], note?: string | null, fieldOf?: (partyId: string) => string}} Terms
  */
 
 /**
@@ -18,7 +35,7 @@
  * @property {TradeStatus | null} status Null until it is proposed.
  * @property {Date | null} dueAt
  * @property {Deal & {id: string, authorId: string}} offer
- * @property {Side[]} sides The proposer, then the recipient.
+ * @property {Side[]} sides The proposer comes first.
  * @property {string[]} passedCardIds
  * @property {number} labelCostCents
  * @property {EndReason | null} endReason
@@ -27,9 +44,7 @@
 
 /**
  * @typedef {object} TradeEvent
- * @property {'propose' | 'counter' | 'decline' | 'withdraw' | 'void' | 'accept' | 'request_payment' | 'start_payment'
- *   | 'paid' | 'all_paid' | 'track' | 'all_shipped' | 'receive' | 'all_received' | 'pass' | 'fail' | 'ship_out'
- *   | 'complete' | 'expire' | 'cancel' | 'never_arrived' | 'return' | 'recopy_address'} type
+ * @property {EventType} type
  * @property {Actor} [actor] Absent for timers and for what the system does.
  * @property {string} [partyId] The party that the event concerns, when that is not the actor.
  * @property {string} [offerId] The offer being answered.
@@ -40,27 +55,30 @@
  */
 
 /**
- * @typedef {{type: 'lock_cards'}
+ * `hold_cards` locks what a late box brought. A refund's `labelOf` names the package whose label it
+ * gives back.
+ * @typedef {{type: 'lock_cards' | 'hand_over_cards' | 'call_hub'}
+ *   | {type: 'hold_cards', partyId: string}
  *   | {type: 'unlock_cards', partyId: string, closeToTrade: boolean}
- *   | {type: 'hand_over_cards'}
- *   | {type: 'refund' | 'payout', partyId: string, amountCents: number}
- *   | {type: 'notify', partyId: string, kind: import('../notifications.js').NotificationKind}} Effect
+ *   | {type: 'refund' | 'payout', labelOf?: string} & Share
+ *   | {type: 'notify', partyId: string, kind: NotificationKind}} Effect
  */
 
 /**
- * One row of the transition table. `side` is the side that the event concerns.
+ * One row of the transition table. `side` is the side that the event concerns. The first row that
+ * applies is taken, and rows for one event and status have the same `by`.
  * @typedef {object} Row
- * @property {TradeEvent['type']} event
+ * @property {EventType} event
  * @property {readonly (TradeStatus | null)[]} from
  * @property {'author' | 'responder' | 'party' | 'operator' | 'system'} by
- * @property {TradeStatus} [to] Absent when the status stays.
+ * @property {TradeStatus} [to] Absent when the status and its deadline stay.
  * @property {EndReason} [reason]
  * @property {boolean} [automatic] Follows by itself as soon as it applies.
  * @property {(trade: TradeState) => boolean} [when]
  * @property {(side: Side, trade: TradeState) => boolean} [whenSide]
- * @property {Partial<Side>} [sets] What changes on that side.
- * @property {(trade: TradeState, event: TradeEvent) => Partial<TradeState>} [changes]
- * @property {(trade: TradeState, partyId: string) => Effect[]} [effects] Sees the trade as changed.
+ * @property {(side: Side) => Partial<Side>} [sets] What changes on that side.
+ * @property {(trade: TradeState, event: TradeEvent) => Partial<TradeState>} [changes] What changes after that.
+ * @property {(trade: TradeState, partyId: string, before: TradeState) => Effect[]} [effects] Sees the trade as changed.
  */
 
 export {};

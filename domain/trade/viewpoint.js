@@ -1,4 +1,5 @@
 // How a trade reads to the person looking at it.
+import { netOf } from './amounts.js';
 import { CLOSED, isIn } from './statuses.js';
 
 /** @import { EndReason, Offer, Trade, TradeStatus, TradeSummary } from '../types.js' */
@@ -8,13 +9,13 @@ import { CLOSED, isIn } from './statuses.js';
  * @param {Pick<TradeSummary, 'parties'>} trade
  * @param {string} viewerId
  */
-export function viewpoint({ parties: [proposer, recipient] }, viewerId) {
-  const [own, other] = recipient.id === viewerId ? [recipient, proposer] : [proposer, recipient];
-  return { own, other, isParty: own.id === viewerId };
+export function viewpoint({ parties }, viewerId) {
+  const own = parties.find(({ id }) => id === viewerId) ?? parties[0];
+  return { own, others: parties.filter((party) => party !== own), isParty: own.id === viewerId };
 }
 
 /**
- * The current offer's cards, each with the hub's verdict in this trade.
+ * The current offer's cards. The hub's verdict in this trade replaces any earlier one.
  * @param {Pick<Trade, 'currentOffer' | 'authChecks'>} trade
  */
 export const checkedCards = ({ currentOffer, authChecks }) =>
@@ -22,7 +23,7 @@ export const checkedCards = ({ currentOffer, authChecks }) =>
     const result = authChecks.find(({ cardId }) => cardId === card.id)?.result;
     return {
       ...card,
-      failedCheck: card.failedCheck || result === 'fail',
+      failedCheck: result ? result === 'fail' : card.failedCheck,
       passed: result === 'pass',
     };
   });
@@ -38,7 +39,7 @@ export function offerChanges(before, after) {
   return {
     added: onlyIn(after, before),
     removed: onlyIn(before, after),
-    cashChanged: before.cashCents !== after.cashCents || before.cashPayerId !== after.cashPayerId,
+    cashChanged: after.nets.some(({ partyId, netCents }) => netOf(before, partyId) !== netCents),
   };
 }
 
@@ -74,6 +75,8 @@ const STEPS_DONE = {
 const STEPS_DONE_AT_END = {
   payment_overdue: 1,
   hub_cancelled: 1,
+  card_at_hub: 1,
+  payment_reversed: 1,
   shipping_overdue: 2,
   delivery_overdue: 2,
 };
@@ -83,14 +86,16 @@ const STEPS_DONE_AT_END = {
  * @returns {Progress[]}
  */
 export function progressOf(trade) {
-  /** @param {{status: TradeStatus}} at */
-  const doneBy = ({ status }) => STEPS_DONE[status] ?? 0;
-  const doneAtEnd = (trade.endReason && STEPS_DONE_AT_END[trade.endReason]) ?? 0;
-  const done = Math.max(doneAtEnd, doneBy(trade), ...trade.timeline.map(doneBy));
+  // An undone receipt takes a trade back a step, so the latest entries count.
+  const entries = trade.timeline.flatMap(({ status, at }) =>
+    STEPS_DONE[status] === undefined ? [] : { done: STEPS_DONE[status], at },
+  );
+  const doneAtEnd = entries.at(-1)?.done ?? (trade.endReason && STEPS_DONE_AT_END[trade.endReason]);
+  const done = STEPS_DONE[trade.status] ?? doneAtEnd ?? 0;
   const reached = isIn(trade, CLOSED) ? 'stopped' : 'current';
   return STEPS.map((step, index) => ({
     step,
     state: index < done ? 'done' : index === done ? reached : 'ahead',
-    doneAt: trade.timeline.find((entry) => doneBy(entry) > index)?.at ?? null,
+    doneAt: entries[entries.findLastIndex((entry) => entry.done <= index) + 1]?.at ?? null,
   }));
 }

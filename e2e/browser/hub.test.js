@@ -1,21 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { check, moneyOf, newParcel, receive, tradeAt } from '../../testkit/trading.js';
+import { inspect } from '../../testkit/browser/inspect.js';
 import { useWorld } from '../../testkit/browser/world.js';
 
 const world = useWorld();
-
-async function openAtHub({ operator, x }) {
-  const hub = await world.phone(operator);
-  await hub.openHubTrade(x.certNumber);
-  return hub;
-}
 
 test('The hub cancels with a reason, returns one box, and records that the other never came', async () => {
   const deal = await tradeAt(world, 'in_transit_to_hub');
   const { a, b, operator, trade } = deal;
   await receive(operator, trade, a);
-  const hub = await openAtHub(deal);
+  const hub = await world.openAtHub(deal);
 
   await hub.tap('Cancel this trade');
   await hub.sheet.tap('Cancel trade');
@@ -51,10 +46,11 @@ test('Stuck refunds are retried, or recorded as settled outside the app', async 
   world.paypal.failNext('refund', 'decline');
   await check(operator, trade, y, 'fail', 'Trimmed.');
   await world.advance();
-  const hub = await openAtHub(deal);
+  const hub = await world.openAtHub(deal);
   await hub.sees('Settle stuck money');
 
   await hub.confirm('Retry', 'Send it again', hub.group(`Refund to ${a.name}`));
+  await hub.confirm('Take over', 'Take it over', hub.group(`Refund to ${b.name}`));
   await hub.group(`Refund to ${b.name}`).tap('Settled outside');
   await hub.sheet.type('Note', 'Sent by cheque 1042.');
   await hub.sheet.tap('Record it');
@@ -76,7 +72,7 @@ test('Ship-out names the parcel at fault, and uses an address copied again on a 
   };
   await a.patch('/me', { shipAddress });
   await a.post('/tickets', { topic: 'shipping', tradeId: trade.id, body: 'I have moved.' });
-  const hub = await openAtHub(deal);
+  const hub = await world.openAtHub(deal);
   await hub.group(`From ${b.name}`).offersNo('Copy address again');
   await hub.tap('Read their ticket');
   await hub.sees('I have moved.');
@@ -116,6 +112,8 @@ test('A disputed cert is released from its ticket, and its holder is told', asyn
   await sam.confirm('Close ticket', 'Yes, close it');
   await sam.sees('This ticket is closed.');
 
+  await phone.sees('PSA 12345610 has been released. It is kept for you for 7 days');
+  await inspect(phone, 'ticket-cert-released');
   await phone.tap('Back');
   await phone.tap('Look up');
   await phone.tap('Confirm');

@@ -19,9 +19,10 @@ async function assertTimelinesAreLegal({ rows }) {
     const story = `${id}: ${steps.map((step) => step.event).join(', ')}`;
     let reached = null;
     for (const step of steps) {
-      const row = TRANSITIONS.find((r) => r.event === step.event && r.from.includes(reached));
-      assert.ok(row, `an illegal ${step.event} in ${story}`);
-      reached = row.to ?? reached;
+      const leadsThere = ({ event, from, to = reached }) =>
+        event === step.event && from.includes(reached) && to === step.status;
+      assert.ok(TRANSITIONS.some(leadsThere), `an illegal ${step.event} in ${story}`);
+      reached = step.status;
     }
     assert.equal(status, reached, story);
   }
@@ -42,20 +43,22 @@ async function assertCardsFollowTrades({ rows }) {
   assert.deepEqual(adrift, [], 'a card does not match the trade that holds it');
 }
 
-async function assertLedgersAgree({ rows, paypal }) {
+async function assertLedgersAgree({ rows, paypal }, lostOrderIds) {
   const inOrder = (entries) =>
     entries.map(({ kind, id, amountCents }) => `${kind} ${id} ${amountCents}`).sort();
+  const isKnown = ({ kind, providerOrderId }) =>
+    kind !== 'refund' || !lostOrderIds.includes(providerOrderId);
   const ours = await rows`select kind, provider_id as id, amount_cents from transfers
     where state = 'succeeded'`;
-  assert.deepEqual(inOrder(ours), inOrder(paypal.ledger()));
+  assert.deepEqual(inOrder(ours), inOrder(paypal.ledger().filter(isKnown)));
 }
 
-/** What must hold for the whole database, whatever raced or crashed. */
-export async function audit(cluster) {
+/** What must hold for the whole database, whatever raced or crashed, apart from refunds that a restore lost. */
+export async function audit(cluster, { lostOrderIds = [] } = {}) {
   await cluster.moneySettles();
   await assertTimelinesAreLegal(cluster);
   await assertCardsFollowTrades(cluster);
-  await assertLedgersAgree(cluster);
+  await assertLedgersAgree(cluster, lostOrderIds);
   assert.doesNotMatch(cluster.postgres.log(), /deadlock detected/);
 }
 

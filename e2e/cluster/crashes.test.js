@@ -147,7 +147,7 @@ for (const call of MOVING_MONEY) {
             const before = server.output().length;
             letReplyGo();
             // The loop or request that waits for PayPal logs nothing until it has the result.
-            const lost = /request failed|"job":"transfers"/;
+            const lost = /request failed|"job":"transfer"/;
             await until('the result is lost', () => lost.test(server.output().slice(before)));
           };
           outage = cluster.postgres.restart({ immediate: true, whileDown });

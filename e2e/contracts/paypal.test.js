@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { CARRIERS } from '../../domain/shipping.js';
 import { DAY, HOUR } from '../../domain/time.js';
 import { ProviderUnavailable } from '../../server/providers/unavailable.js';
 import { orderRequest, payoutRequest, setUpPayPal } from '../../testkit/paypalClient.js';
-import { violations } from './paypalSpec.js';
+import { addressOf } from '../../testkit/world.js';
+import { eventViolations, violations } from './paypalSpec.js';
 
 const FAULTS = [
   'error',
@@ -13,6 +15,9 @@ const FAULTS = [
   'wrong_amount',
   'unclaimed',
   'returned',
+  'batch_denied',
+  'no_funds',
+  'bad_address',
 ];
 
 /** Records what really crosses the wire, but for the token call, which the documents leave out. */
@@ -21,10 +26,16 @@ function recordExchanges(t) {
   const realFetch = fetch;
   t.mock.method(globalThis, 'fetch', async (address, { method, headers, body, signal }) => {
     const response = await realFetch(address, { method, headers, body, signal });
-    const url = new URL(address).pathname;
+    const { pathname: url, searchParams } = new URL(address);
     if (url !== '/v1/oauth2/token') {
       exchanges.push({
-        request: { method, url, headers, body: body && JSON.parse(body) },
+        request: {
+          method,
+          url,
+          query: Object.fromEntries(searchParams),
+          headers,
+          body: body && JSON.parse(body),
+        },
         reply: { status: response.status, body: await response.clone().json() },
       });
     }
@@ -54,7 +65,7 @@ async function exercise({ paypal, standIn, approved, captured, advance }) {
 
   for (const fault of [undefined, ...FAULTS]) {
     for (const [operation, request, read] of [
-      ['createOrder', orderRequest(), 'readOrder'],
+      ['createOrder', orderRequest({ shipTo: addressOf('Ana') }), 'readOrder'],
       ['capture', await approved(), 'readCapture'],
       ['refund', { ...(await captured()), amountCents: 8000 }, 'readRefund'],
       ['payout', payoutRequest(), 'readPayout'],
@@ -117,6 +128,50 @@ test("the client's requests and the stand-in's replies keep to PayPal's document
   const statuses = new Set(exchanges.map(({ reply }) => reply.status));
   assert.deepEqual([...statuses].sort(), [200, 201, 400, 401, 404, 422, 429, 500, 503]);
   t.diagnostic(`${exchanges.length} exchanges checked`);
+});
+
+test('disputes, tracking, recalled payouts and webhooks keep to the documents too', async (t) => {
+  const exchanges = recordExchanges(t);
+  const { paypal, standIn, captured } = await setUpPayPal(t);
+  standIn.takeWebhooks();
+  for (const showsAs of ['PENDING', 'PARTIALLY_REFUNDED']) {
+    for (const result of ['won', 'lost']) {
+      const payment = await captured();
+      const { providerOrderId, captureId } = payment;
+      for (const carrier of CARRIERS)
+        await paypal.addTracking({ ...payment, carrier, tracking: '9400111' });
+      standIn.openDispute(providerOrderId, showsAs);
+      assert.equal((await paypal.readPayment(captureId)).isDisputed, true);
+      assert.equal(
+        (await paypal.refund({ ...payment, amountCents: 100 })).problem,
+        'TRANSACTION_DISPUTED',
+      );
+      standIn.decideDispute(providerOrderId, result);
+      assert.equal((await paypal.readPayment(captureId)).lostCents, result === 'won' ? 0 : 8750);
+    }
+  }
+  await paypal.refund({ ...(await captured()), amountCents: 100 });
+  assert.equal((await paypal.listDisputedCaptures(new Date('2026-02-01'))).length, 4);
+
+  standIn.failNext('payout', 'unclaimed');
+  const { providerId } = await paypal.payout(payoutRequest());
+  const { itemId } = await paypal.readPayout(providerId);
+  for (const id of [itemId, itemId, 'NONE']) await paypal.cancelPayoutItem(id);
+  assert.equal((await paypal.readPayout(providerId)).state, 'failed');
+
+  const deliveries = standIn.takeWebhooks();
+  for (const { headers, body: event } of deliveries) {
+    assert.equal(await paypal.verifyEvent({ webhookId: standIn.webhookId, headers, event }), true);
+    assert.equal(await paypal.verifyEvent({ webhookId: 'ANOTHER', headers, event }), false);
+  }
+  const events = deliveries.map(({ body }) => JSON.parse(body));
+  assert.equal(new Set(events.map((event) => event.event_type.split('.')[1])).size, 5);
+  assert.deepEqual(events.flatMap(eventViolations), []);
+  assert.deepEqual(
+    exchanges.flatMap(({ request, reply }) => violations(request, reply)),
+    [],
+  );
+  t.diagnostic(`${exchanges.length} exchanges and ${events.length} events checked`);
 });
 
 test('the check fails for a wrong request or reply', async (t) => {

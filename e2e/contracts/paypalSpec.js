@@ -3,12 +3,19 @@ import Ajv from 'ajv';
 import addFormats from 'ajv-formats';
 import { readReference } from './reference.js';
 
-const DOCUMENTS = ['checkout_orders_v2', 'payments_payment_v2', 'payments_payouts_batch_v1'];
+const DOCUMENTS = [
+  'checkout_orders_v2',
+  'payments_payment_v2',
+  'payments_payouts_batch_v1',
+  'customer_disputes_v1',
+  'notifications_webhooks_v1',
+];
 
 /** JSON Schema allows unlisted fields, which would let a misspelt optional one pass. */
 function unlistedFields(document, schema, value, path = 'body') {
   if (typeof value !== 'object' || value === null) return [];
   const parts = partsOf(document, schema);
+  if (parts.some((part) => part.additionalProperties === true)) return [];
   return Object.entries(value).flatMap(([name, inner]) => {
     const allOf = parts.flatMap((part) => part.items ?? part.properties?.[name] ?? []);
     const field = `${path}.${name}`;
@@ -53,6 +60,7 @@ const routes = DOCUMENTS.flatMap((name) => {
 
   return Object.entries(document.paths).map(([path, methods]) => ({
     pattern: new RegExp(`^${path.replace(/\{(\w+)\}/g, '(?<$1>[^/]+)')}$`),
+    name,
     methods,
     document,
     check,
@@ -68,13 +76,19 @@ export function violations(request, reply) {
   if (!operation) return [`${request.method} ${request.url} is not in the specification`];
   const { document, check, pattern } = route;
 
-  const given = { header: request.headers, path: pattern.exec(request.url).groups };
-  const inParameters = operation.parameters.flatMap((reference) => {
+  const given = {
+    header: request.headers,
+    path: pattern.exec(request.url).groups,
+    query: request.query,
+  };
+  const inParameters = (operation.parameters ?? []).flatMap((reference) => {
     const { name, in: place, required, schema } = resolve(document, reference);
     const value = given[place]?.[name.toLowerCase()];
     if (value === undefined) return required ? [`${name} is missing`] : [];
-    return check(schema, value, name);
+    return check(schema, schema.type === 'integer' ? Number(value) : value, name);
   });
+  const names = (operation.parameters ?? []).map((reference) => resolve(document, reference).name);
+  const inQuery = Object.keys(request.query ?? {}).filter((name) => !names.includes(name));
 
   const requestSchema = jsonSchemaOf(operation.requestBody);
   const replySchema =
@@ -82,7 +96,23 @@ export function violations(request, reply) {
     jsonSchemaOf(resolve(document, operation.responses.default));
   return [
     ...inParameters,
+    ...inQuery.map((name) => `${name} is not in the specification`),
     ...(requestSchema ? check(requestSchema, request.body, 'request') : []),
     ...check(replySchema, reply.body, 'reply'),
   ];
+}
+
+const RESOURCES = {
+  'CHECKOUT.ORDER': ['checkout_orders_v2', 'order'],
+  'CUSTOMER.DISPUTE': ['customer_disputes_v1', 'dispute'],
+  'PAYMENT.PAYOUTS-ITEM': ['payments_payouts_batch_v1', 'payout_item-2'],
+  'PAYMENT.CAPTURE': ['payments_payment_v2', 'capture'],
+  'PAYMENT.REFUND': ['payments_payment_v2', 'refund'],
+};
+
+/** A webhook's resource is whatever the API that it comes from says it is. */
+export function eventViolations({ event_type: type, resource }) {
+  const [name, schema] = RESOURCES[type.replace(/\.[A-Z]+$/, '')];
+  const { check } = routes.find((route) => route.name === name);
+  return check({ $ref: `#/components/schemas/${schema}` }, resource, type);
 }

@@ -3,25 +3,34 @@ import assert from 'node:assert/strict';
 import { DAY, HOUR } from '../../domain/time.js';
 import { allPages } from '../../testkit/client.js';
 import { transfersOf } from './moves.js';
-import { cardsOf, isClosed } from './state.js';
+import { isFinished } from './moneyInvariants.js';
+import { cardsOf, isClosed, paidOrdersOf, sum } from './state.js';
 
-const WAITS = [HOUR, 6 * HOUR, 14 * DAY, HOUR, 31 * DAY, HOUR];
+const WAITS = [HOUR, 6 * HOUR, 14 * DAY, HOUR, 31 * DAY, HOUR, 31 * DAY];
 /** Sending again cannot help with these. */
 const HOPELESS = ['CAPTURE_FULLY_REFUNDED', 'REFUND_TIME_LIMIT_EXCEEDED', 'NO_PAYOUT_EMAIL'];
 
 async function nextStep(model, trade, hubStep) {
   const holding = (custody) => trade.sides.find((side) => side.custody === custody);
-  if (hubStep === 'return') return { type: 'return', side: holding('at_hub') };
+  if (hubStep === 'return') {
+    return {
+      type: holding('at_hub').user.purged ? 'unclaimed' : 'return',
+      side: holding('at_hub'),
+    };
+  }
   if (hubStep === 'await_late_package') return { type: 'never_arrived', side: holding('tracked') };
   if (hubStep === 'complete') return { type: 'complete' };
   if (hubStep === 'settle') {
     const transferId = transfersOf(model, trade).find((row) => row.needsOperator).id;
     const { transfers } = await model.operator.client.get(`/trades/${trade.id}`);
     const { remedies, problem } = transfers.find(({ id }) => id === transferId);
-    const remedy = HOPELESS.includes(problem) ? 'settled_outside' : remedies[0];
+    const remedy =
+      remedies[0] === 'retry' && (HOPELESS.includes(problem) || model.paidByHand.has(transferId))
+        ? 'settled_outside'
+        : remedies[0];
     return { type: 'settle', transferId, remedy };
   }
-  if (trade.sides.some((side) => side.paidOrder.reversed)) return { type: 'cancel' };
+  if (paidOrdersOf(trade).some(({ truth }) => truth === 'reversed')) return { type: 'cancel' };
   const card = cardsOf(trade).find((each) => !trade.passed.has(each));
   return card ? { type: 'pass', card } : { type: 'ship_out' };
 }
@@ -30,7 +39,9 @@ const readQueue = (model) => allPages(model.operator.client, '/hub/trades');
 
 async function workTheQueue({ model, command }) {
   for (;;) {
-    const queue = (await readQueue(model)).filter(({ hubStep }) => hubStep !== 'receive');
+    const queue = (await readQueue(model)).filter(
+      ({ hubStep }) => !['receive', 'await_dispute'].includes(hubStep),
+    );
     if (queue.length === 0) return;
     for (const trade of model.trades) {
       const { hubStep } = queue.find(({ id }) => id === trade.id) ?? {};
@@ -42,25 +53,41 @@ async function workTheQueue({ model, command }) {
   }
 }
 
-function checkPayments({ orders, stored }) {
-  for (const { providerOrderId, payments } of stored.orders) {
-    const { state, trade, side } = orders.get(providerOrderId) ?? {};
+async function checkPayments({ orders, stored, operator }, trade) {
+  const { payments } = await operator.client.get(`/trades/${trade.id}`);
+  for (const { providerOrderId, kind, status } of payments) {
+    const { state, known, side } = orders.get(providerOrderId);
     if (state !== 'paid') {
-      assert.ok(!payments.some((payment) => /created|approved|captured/.test(payment)), payments);
+      assert.ok(
+        ['failed', 'refunded'].includes(status),
+        `An order that is ${state} reads ${status}`,
+      );
       continue;
     }
-    const refund = stored.transfers.find(
-      (row) => row.kind === 'refund' && row.providerOrderId === providerOrderId,
+    const refunds = stored.transfers.filter(
+      (row) =>
+        row.kind === 'refund' &&
+        row.providerOrderId === providerOrderId &&
+        !row.replaced &&
+        row.state !== 'void',
     );
-    const cash = trade.status === 'completed' ? 'cash captured' : 'cash refunded';
-    const fee = refund?.amountCents > side.cashCents ? 'fee refunded' : 'fee captured';
-    assert.deepEqual(payments, side.cashCents > 0 ? [cash, fee] : [fee]);
+    const isRefunded =
+      sum(refunds, (row) => row.amountCents) > (kind === 'fee' ? side.cashCents : 0);
+    assert.equal(status, isRefunded ? 'refunded' : known === 'reversed' ? 'reversed' : 'captured');
   }
 }
 
 export async function calmDown(episode) {
   const { model } = episode;
   await episode.settleAtPayPal('succeed');
+  for (const [index, order] of [...model.orders.values()].entries()) {
+    if (order.truth === 'disputed') await episode.befall(order, index % 2 ? 'uphold' : 'reverse');
+  }
+  for (const side of model.trades.flatMap(({ sides }) => sides)) {
+    for (const ticketId of side.ticketIds) {
+      await episode.command({ type: 'close_ticket', actor: model.support, side, ticketId });
+    }
+  }
   for (const wait of WAITS) {
     await episode.runWorker(wait);
     await workTheQueue(episode);
@@ -72,13 +99,19 @@ export async function calmDown(episode) {
   const { transfers, orders } = model.stored;
   const left = {
     queue: (await readQueue(model)).map(({ hubStep }) => hubStep),
-    rows: [...transfers, ...orders].filter((row) => row.dueAt || row.needsOperator),
+    orders: orders.filter(
+      (row) => row.providerOrderId && ['open', 'capturing'].includes(row.state),
+    ),
+    rows: transfers.filter(
+      (row) => row.needsOperator || (row.kind !== 'capture' && !isFinished(row)),
+    ),
     trades: model.trades
       .filter((trade) => !isClosed(trade) || trade.account.owed > 0 || trade.account.held > 0)
       .map(({ name, status, account }) => ({ name, status, account })),
     locks: model.cards.filter((card) => card.lockedBy).map(({ name }) => name),
     unpurged: model.traders.filter((user) => user.leftAt && !user.purged).map(({ name }) => name),
   };
-  assert.deepEqual(left, { queue: [], rows: [], trades: [], locks: [], unpurged: [] });
-  checkPayments(model);
+  assert.deepEqual(left, { queue: [], orders: [], rows: [], trades: [], locks: [], unpurged: [] });
+  for (const trade of model.trades.filter(({ agreed }) => agreed))
+    await checkPayments(model, trade);
 }

@@ -9,7 +9,16 @@ const OUTCOMES = [
 ];
 
 const GOALS = [
-  ...['chargeback', 'label above the fee', 'stale answer'],
+  ...['chargeback', 'label above the fee', 'stale answer', 'expire for a no-show'],
+  ...['unheard dispute', 'unheard reverse', 'unheard reverse quietly', 'undo after a label'],
+  ...['new email unclaimed', 'new email paid by hand', 'send again failed', 'payout comes back'],
+  ...[
+    'take_over payout',
+    'take_over refund',
+    'send payout',
+    'withhold payout',
+    'acknowledge capture',
+  ],
   ...['outlive capture key', 'outlive refund key', 'outlive payout key'],
   ...['comes back late', 'result comes late', 'repeat would be late'].map(
     (end) => `last minute: ${end}`,

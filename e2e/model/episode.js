@@ -1,10 +1,12 @@
 // One group of traders, from their first card until all is settled. Each method is one checked step.
 import assert from 'node:assert/strict';
-import { MINUTE } from '../../domain/time.js';
+import { HOUR, MINUTE } from '../../domain/time.js';
 import { setRole } from '../../server/accounts/users.js';
 import { addCard } from '../../testkit/trading.js';
 import { ORDER_LIFETIME } from './commands/money.js';
+import { befall, DISPUTE_POLL, requireDisputesHeard } from './disputes.js';
 import { checkInvariants } from './invariants.js';
+import { requirePayoutsFollowed } from './moneyInvariants.js';
 import { hearCalls } from './paypalCalls.js';
 import { send } from './send.js';
 import { applyDeadline, leaveMarket, sideOf, statusNow } from './state.js';
@@ -22,14 +24,15 @@ export async function newUser(world, name, role) {
 
 function newModel(world, staff) {
   const ledgerStart = world.paypal.ledger().length;
+  const ledger = () => world.paypal.ledger().slice(ledgerStart);
   return {
     ...staff,
     now: () => world.context.now().getTime(),
-    ledger: () =>
-      world.paypal
-        .ledger()
-        .slice(ledgerStart)
-        .filter(({ kind }) => kind !== 'reversal'),
+    ledger,
+    movementOf(row) {
+      const entry = ledger().findLast(({ key }) => key === row.id);
+      return entry?.kind === row.kind ? entry : undefined;
+    },
     traders: [],
     cards: [],
     trades: [],
@@ -38,6 +41,10 @@ function newModel(world, staff) {
     createdOrders: new Map(),
     ordersByCapture: new Map(),
     keysSent: new Map(),
+    doubtfulKeys: new Set(),
+    doomedKeys: new Set(),
+    payoutsCalled: new Set(),
+    paidByHand: new Set(),
     resultsByKey: new Map(),
     stored: { trades: [], transfers: [] },
   };
@@ -52,6 +59,7 @@ function requireCaptureStarted(model, trade, { promisedOrder: order }) {
 export function newEpisode({ world, tap, staff, outcomes }) {
   const model = newModel(world, staff);
   const log = [];
+  world.paypal.takeWebhooks();
 
   function hearPayPal() {
     const calls = tap.takeCalls();
@@ -70,6 +78,10 @@ export function newEpisode({ world, tap, staff, outcomes }) {
     hearPayPal();
     const userIds = model.traders.map(({ id }) => id);
     if (weather) model.stored = await readStored(world.context, userIds);
+    for (const { id, state } of weather?.down ? model.stored.transfers : []) {
+      // A call that meets an outage is not seen here, and the server cannot know that it did nothing.
+      if (state === 'open') model.doubtfulKeys.add(id);
+    }
     checkInvariants(model, model.stored, before);
     return result;
   }
@@ -99,7 +111,8 @@ export function newEpisode({ world, tap, staff, outcomes }) {
     model.sent.push(given);
 
     const savedItsIntent = type === 'pay' && outcome === 'payments_unavailable';
-    if (outcome !== 'ok' && outcome !== 'repeat' && !savedItsIntent) {
+    const mayHaveHeard = type === 'ship_out' && outcome === 'wrong_state';
+    if (outcome !== 'ok' && outcome !== 'repeat' && !savedItsIntent && !mayHaveHeard) {
       assert.deepEqual(model.stored, before);
     }
     if (type === 'come_back' && outcome === 'ok') {
@@ -108,8 +121,8 @@ export function newEpisode({ world, tap, staff, outcomes }) {
     return outcome;
   }
 
-  const runWorker = (milliseconds, weather = CALM) =>
-    step(`${milliseconds} ms pass, and the worker runs`, weather, async () => {
+  async function runWorker(milliseconds, weather = CALM) {
+    await step(`${milliseconds} ms pass, and the worker runs`, weather, async () => {
       await tap.moveClock(milliseconds);
       for (const trade of model.trades) applyDeadline(model, trade);
       await world.advance();
@@ -119,6 +132,9 @@ export function newEpisode({ world, tap, staff, outcomes }) {
         requireCaptureStarted(model, trade, side);
       }
     });
+    if (weather === CALM && milliseconds >= DISPUTE_POLL) requireDisputesHeard(model);
+    if (weather === CALM && milliseconds >= HOUR) requirePayoutsFollowed(model);
+  }
 
   return {
     model,
@@ -157,9 +173,19 @@ export function newEpisode({ world, tap, staff, outcomes }) {
         if (world.paypal.approve(order.id)) order.approved = true;
       }),
 
-    chargeBack: (order) =>
-      happen(`${order.side.user.name} takes back the payment of ${order.trade.name}`, () => {
-        if (world.paypal.reverseCapture(order.id)) order.reversed = true;
+    befall: (order, event, shows) =>
+      happen(`At PayPal, ${order.side.user.name}'s payment of ${order.trade.name}: ${event}`, () =>
+        befall(world, model, order, event, shows),
+      ),
+
+    takeBackPayout: ({ providerId }, status) =>
+      arrange(`A payout that was paid reads ${status}`, async () => {
+        world.paypal.takeBackPayout(providerId, status);
       }),
+
+    async hearWebhooks() {
+      await arrange('Webhooks arrive', world.deliverWebhooks);
+      await runWorker(0);
+    },
   };
 }

@@ -12,7 +12,7 @@ import { playMove } from './moves.js';
 import { tapPayPal } from './weather.js';
 
 const { MODEL_STEPS, MODEL_SEED } = cleanEnv(process.env, {
-  MODEL_STEPS: num({ default: 1200 }),
+  MODEL_STEPS: num({ default: 3200 }),
   MODEL_SEED: num({ default: 1 }),
 });
 const STEPS_IN_EPISODE = 400;

@@ -1,5 +1,7 @@
 // Chooses and plays the next move: mostly a sensible one, and otherwise mischief or a clock jump.
+import assert from 'node:assert/strict';
 import { DAY, HOUR, MINUTE } from '../../domain/time.js';
+import { REMEDIES, remediesOpenTo } from './commands/remedies.js';
 import { cardsOf, isClosed, isOnMarket, KEY_LIFETIME } from './state.js';
 import { drawOffer, drawValue, offerable } from './terms.js';
 import { tradeMoves } from './tradeMoves.js';
@@ -12,7 +14,7 @@ const RARE_GOAL_WEIGHTS = [25, 0.7];
 const TRADE_COMMANDS = [
   ...['accept', 'counter', 'decline', 'withdraw', 'pay', 'come_back', 'track', 'view'],
   ...['receive', 'pass', 'fail', 'ship_out', 'complete', 'cancel', 'never_arrived', 'return'],
-  'recopy_address',
+  ...['recopy_address', 'undo_receive', 'correct_tracking', 'unclaimed', 'send_again'],
 ];
 
 const anyone = (model) => [...model.traders, model.operator, model.support];
@@ -65,6 +67,26 @@ function* marketMoves({ model, episode, dice, act }) {
   yield [0.1, 'promotion', () => episode.setRole(dice.pick(traders), 'operator')];
 }
 
+/** A trader leaves after a cancelled sale, and their box comes once they are gone. */
+function* unclaimedBoxMoves({ model, episode }) {
+  const buyer = model.traders.find(isOnMarket);
+  async function play() {
+    await episode.addTrader();
+    const seller = model.traders.at(-1);
+    await episode.addCard(seller, 5000);
+    const terms = { gives: [[], [model.cards.at(-1)]], cashCents: 5000, payer: buyer };
+    await episode.command({ type: 'propose', actor: buyer, recipient: seller, terms });
+    const trade = model.trades.at(-1);
+    await episode.command({ type: 'accept', actor: seller, trade, offer: trade.offers[0] });
+    await episode.command({ type: 'delete_account', actor: seller });
+    await episode.runWorker(30 * DAY);
+    for (const type of ['receive', 'return', 'unclaimed']) {
+      await episode.command({ type, actor: model.operator, trade, side: trade.sides[1] });
+    }
+  }
+  if (buyer) yield [0.01, 'box of a purged user', play];
+}
+
 /** Offers, revalues or removes a card that a trade has locked, or that a pending offer holds. */
 function* contestedCardMoves({ model, dice, act }) {
   const held = model.trades.filter((trade) => !isClosed(trade)).flatMap(cardsOf);
@@ -80,6 +102,10 @@ function* contestedCardMoves({ model, dice, act }) {
   }
   yield [4, null, contest];
 }
+
+/** No server can stop an operator who asks PayPal to send what they have just paid by hand. */
+const paysTwiceByHand = (model, { remedy, transferId }) =>
+  remedy === 'retry' && model.paidByHand.has(transferId);
 
 /** Any command, by anyone, on a trade in any state; and earlier commands sent again. */
 function* mischief({ model, episode, dice, act }) {
@@ -99,8 +125,11 @@ function* mischief({ model, episode, dice, act }) {
     });
   }
   yield [9, null, anyCommand];
-  yield [5, null, () => act(model.sent.at(-1))];
-  yield [3, null, () => act(dice.pick(model.sent.slice(-60)))];
+  const repeatable = model.sent
+    .slice(-60)
+    .filter((command) => !paysTwiceByHand(model, command) && command.type !== 'close_ticket');
+  yield [5, null, () => act(repeatable.at(-1))];
+  yield [3, null, () => act(dice.pick(repeatable))];
 
   for (const trade of model.trades.filter((each) => !isClosed(each) && each.offers.length > 1)) {
     if (trade.agreed) continue;
@@ -124,22 +153,60 @@ export function transfersOf(model, trade) {
 
 function* transferMoves({ model, episode, dice, weather, act }, trade, row) {
   const { id, kind, state, needsOperator, partyId } = row;
-  if (needsOperator) {
-    const settle = () =>
-      act({
+  const settle = (remedy) =>
+    act({
+      type: 'settle',
+      actor: dice.percent(90) ? model.operator : dice.pick(anyone(model)),
+      trade,
+      transferId: id,
+      remedy,
+      paysAtOnce: dice.percent(75),
+      pendingEnds: dice.pick(['succeed', 'fail']),
+    });
+  const isSane = (remedy) => !paysTwiceByHand(model, { remedy, transferId: id });
+  for (const remedy of remediesOpenTo(row).filter(isSane)) {
+    yield [remedy === 'retry' ? 2.5 : 1, `${remedy} ${kind}`, () => settle(remedy)];
+  }
+  if (needsOperator) yield [0.5, null, () => settle(dice.pick(REMEDIES.filter(isSane)))];
+
+  const actor = model.traders.find((user) => user.id === partyId);
+  if (
+    kind === 'payout' &&
+    !actor.purged &&
+    (needsOperator || ['unclaimed', 'held'].includes(state))
+  ) {
+    const situation = model.paidByHand.has(id) ? 'paid by hand' : state;
+    async function correctEmail() {
+      await act({ type: 'save_email', actor, email: `${dice.below(1000)}.${partyId}@example.com` });
+      await episode.runWorker(HOUR, dice.percent(70) ? undefined : weather());
+    }
+    async function overtakeOperator() {
+      const takeOver = {
         type: 'settle',
-        actor: dice.percent(90) ? model.operator : dice.pick(anyone(model)),
         trade,
         transferId: id,
-        remedy: dice.percent(state === 'failed' ? 75 : 40) ? 'retry' : 'settled_outside',
-        pendingEnds: dice.pick(['succeed', 'fail']),
-      });
-    yield [4, `settle ${kind} ${state}`, settle];
+        remedy: 'take_over',
+        paysAtOnce: true,
+      };
+      await episode.command({ ...takeOver, actor: model.operator });
+      await correctEmail();
+    }
+    yield [2, `new email ${situation}`, correctEmail];
+    if (situation === 'failed' && !row.takenOver)
+      yield [0.5, 'new email paid by hand', overtakeOperator];
+    yield [
+      1,
+      `send again ${situation}`,
+      async () => void (await act({ type: 'send_again', actor, trade })),
+    ];
   }
-  if (kind === 'payout' && needsOperator) {
-    const actor = model.traders.find((user) => user.id === partyId);
-    const email = `new.${partyId}@example.com`;
-    yield [3, `new email ${state}`, () => act({ type: 'save_email', actor, email })];
+  if (kind === 'payout' && state === 'succeeded' && !actor.purged) {
+    async function comeBack() {
+      await episode.takeBackPayout(row, dice.pick(['REFUNDED', 'REVERSED', 'RETURNED']));
+      await episode.hearWebhooks();
+      assert.equal(model.stored.transfers.find((each) => each.id === id).state, 'failed');
+    }
+    yield [0.15, 'payout comes back', comeBack];
   }
   if (state === 'open' && !needsOperator && model.keysSent.has(id)) {
     const left = model.keysSent.get(id).at + KEY_LIFETIME[kind] - model.now();
@@ -157,6 +224,7 @@ function* timeAndMoneyMoves(table) {
   yield [isAny('open') ? 16 : 4, null, work([MINUTE, MINUTE, 2 * MINUTE, 5 * MINUTE, HOUR])];
   yield [0.5, null, () => episode.moveClock(dice.pick([MINUTE, HOUR, 3 * HOUR, DAY]))];
   yield [0.1, null, work([DAY, 31 * DAY, 46 * DAY, 181 * DAY])];
+  yield [0.5, null, episode.hearWebhooks];
   if (episode.tap.hasStalled()) yield [2, null, episode.landStalled];
   if (isAny('pending', 'unclaimed')) {
     yield [3, null, () => episode.settleAtPayPal(dice.pick(['succeed', 'succeed', 'fail']))];
@@ -177,6 +245,7 @@ export async function playMove(episode, dice, timesPlayed) {
     ...marketMoves(table),
     ...model.trades.flatMap((trade) => [...tradeMoves(table, trade)]),
     ...contestedCardMoves(table),
+    ...unclaimedBoxMoves(table),
     ...mischief(table),
     ...timeAndMoneyMoves(table),
   ];

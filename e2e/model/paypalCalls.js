@@ -6,18 +6,22 @@ const centsIn = ({ value }) => Math.round(Number(value) * 100);
 const idIn = ({ url }) => url.split('/')[4];
 const captureIn = (order) => order.purchase_units[0].payments?.captures[0];
 
-/** Says whether the key was used before. */
-function checkKey(model, { operation, request, at }) {
+const DOOMED = ['decline', 'returned', 'denied', 'batch_denied'];
+
+/** Says whether an earlier call with this key may have landed. A 429 is as if it was never sent. */
+function checkKey(model, { operation, request, at, fault, answered }) {
   const key = request.headers['paypal-request-id'];
+  const mayHaveLanded = model.doubtfulKeys.has(key);
+  if (fault === 'rate_limit') return mayHaveLanded;
+  if (!answered) model.doubtfulKeys.add(key);
   const content = JSON.stringify([request.url, request.body]);
   const first = model.keysSent.get(key);
-  if (!first) {
-    model.keysSent.set(key, { at, content });
-    return false;
+  if (!first) model.keysSent.set(key, { at, content });
+  else {
+    assert.equal(content, first.content, `A repeated ${operation} changed its content`);
+    assert.ok(at < first.at + KEY_LIFETIME[operation], `A ${operation} outlived its key`);
   }
-  assert.equal(content, first.content, `A repeated ${operation} changed its content`);
-  assert.ok(at < first.at + KEY_LIFETIME[operation], `A ${operation} outlived its key`);
-  return true;
+  return mayHaveLanded;
 }
 
 function hearOfCapture(model, order, { id, status, amount }) {
@@ -51,7 +55,7 @@ const HEAR = {
     const order = model.orders.get(idIn(call.request));
     const { trade, side } = order;
     const isRepeat = checkKey(model, call);
-    assert.equal(order.state, isRepeat ? 'capturing' : 'open', 'An order was captured again');
+    assert.ok(['open', 'capturing'].includes(order.state), 'An order was captured again');
     assert.ok(order.approved, 'A capture started without approval');
     assert.ok(order === side.orders.at(-1), 'An old order was captured');
     assert.ok(
@@ -70,10 +74,9 @@ const HEAR = {
     if (!order || !answered || reply.status === 403) return;
     const isGone = reply.status === 404;
     const capture = !isGone && captureIn(reply.body);
-    if (capture) model.ordersByCapture.set(capture.id, order);
-    if (order.state !== 'capturing') return;
     if (capture) hearOfCapture(model, order, capture);
-    else if (isGone || refusedRepeats.has(order)) order.state = 'refused';
+    else if (order.state === 'capturing' && (isGone || refusedRepeats.has(order)))
+      order.state = 'refused';
   },
 
   readCapture(model, { request, answered, reply }) {
@@ -82,7 +85,12 @@ const HEAR = {
   },
 
   refund: checkKey,
-  payout: checkKey,
+  payout(model, call) {
+    const key = call.request.headers['paypal-request-id'];
+    checkKey(model, call);
+    model.payoutsCalled.add(key);
+    if (DOOMED.includes(call.fault) && call.reply.status < 300) model.doomedKeys.add(key);
+  },
 };
 
 export function hearCalls(model, calls) {

@@ -4,10 +4,17 @@ import { ACCOUNT_COMMANDS } from './commands/accounts.js';
 import { MONEY_COMMANDS } from './commands/money.js';
 import { OFFER_COMMANDS } from './commands/offers.js';
 import { PARCEL_COMMANDS } from './commands/parcels.js';
+import { REMEDY_COMMANDS } from './commands/remedies.js';
 import { applyDeadline, canSee, statusNow } from './state.js';
 import { meetsFault } from './weather.js';
 
-const COMMANDS = { ...OFFER_COMMANDS, ...MONEY_COMMANDS, ...PARCEL_COMMANDS, ...ACCOUNT_COMMANDS };
+const COMMANDS = {
+  ...OFFER_COMMANDS,
+  ...MONEY_COMMANDS,
+  ...REMEDY_COMMANDS,
+  ...PARCEL_COMMANDS,
+  ...ACCOUNT_COMMANDS,
+};
 
 /** Every code that the command may be refused with. None means that it must succeed. */
 function predictRefusals(model, command, weather) {
@@ -18,7 +25,8 @@ function predictRefusals(model, command, weather) {
   if (model.resultsByKey.has(command.key)) return [];
   if (trade && !canSee(actor, trade)) return ['not_found'];
   const applies = refusals(command, trade && statusNow(model, trade), model);
-  if (needs) applies.payments_unavailable = meetsFault(weather, needs);
+  if (needs)
+    applies.payments_unavailable = needs(command).some((call) => meetsFault(weather, call));
   return Object.keys(applies).filter((code) => applies[code]);
 }
 

@@ -23,6 +23,10 @@ export const sideOf = (trade, user) => trade.sides.find((side) => side.user === 
 export const otherSide = (trade, side) => trade.sides.find((each) => each !== side);
 export const cardsOf = (trade) => trade.sides.flatMap((side) => side.cards);
 export const isPaying = (side) => side.orders.some((order) => order.state === 'capturing');
+export const paidOrdersOf = (trade) => trade.sides.flatMap((side) => side.paidOrder ?? []);
+export const isKnownReversed = (trade) =>
+  paidOrdersOf(trade).some(({ known }) => known === 'reversed');
+export const isAway = ({ custody }) => ['with_sender', 'tracked'].includes(custody);
 export const feeOf = (side) => Math.max(500, Math.round((side.valueCents * 3) / 100));
 export const totalOf = (side) => feeOf(side) + side.cashCents;
 
@@ -43,7 +47,11 @@ export function enter(model, trade, status) {
 export function moveOn(model, trade) {
   const step = (from, to, isReady) =>
     trade.status === from && trade.sides.every(isReady) && enter(model, trade, to);
-  step('awaiting_payment', 'awaiting_shipment', (side) => side.paidOrder);
+  step(
+    'awaiting_payment',
+    'awaiting_shipment',
+    (side) => side.paidOrder && !isKnownReversed(trade),
+  );
   step('awaiting_shipment', 'in_transit_to_hub', (side) => side.custody !== 'with_sender');
   step('in_transit_to_hub', 'authenticating', (side) => side.custody !== 'tracked');
 }
@@ -52,21 +60,57 @@ export function owe(trade, kind, side, cents) {
   if (cents > 0) trade.debts.push({ kind, user: side.user, cents });
 }
 
-export function unwind(model, trade, status) {
+/** A no-show pays for the other's label. */
+export function unwind(model, trade, status, noShows = []) {
   enter(model, trade, status);
+  for (const side of trade.sides.filter(({ custody }) => custody === 'at_hub')) {
+    const payer = noShows[0] ?? side;
+    side.label = { payer, cents: Math.min(LABEL_CENTS, feeOf(payer)) };
+  }
   for (const side of trade.sides) {
-    if (side.custody === 'with_sender') for (const card of side.cards) card.lockedBy = null;
+    if (side.custody === 'with_sender') unlock(model, trade, side);
     if (!side.paidOrder) continue;
-    const label = side.custody === 'at_hub' ? Math.min(LABEL_CENTS, feeOf(side)) : 0;
-    trade.keptCents += label;
-    owe(trade, 'refund', side, totalOf(side) - label);
+    const labels = sum(trade.sides, ({ label }) => (label?.payer === side ? label.cents : 0));
+    trade.keptCents += labels;
+    owe(trade, 'refund', side, totalOf(side) - labels);
   }
 }
 
 export function applyDeadline(model, trade) {
   if (!isOverdue(model, trade)) return;
-  if (PENDING.includes(trade.status)) enter(model, trade, 'declined');
-  else unwind(model, trade, 'cancelled');
+  if (PENDING.includes(trade.status)) return enter(model, trade, 'declined');
+  const blames = trade.status === 'awaiting_shipment' && !isKnownReversed(trade);
+  const noShows = trade.sides.filter(({ custody }) => blames && custody === 'with_sender');
+  unwind(model, trade, 'cancelled', noShows);
+}
+
+export function unlock(model, trade, side, changes) {
+  for (const card of side.cards) {
+    if (card.lockedBy === trade) Object.assign(card, { lockedBy: null }, changes);
+  }
+  holdAtHub(model, side.user);
+}
+
+/** The trades in whose box, now at the hub, this card's owner sent it. */
+export const boxesOf = (model, card) =>
+  model.trades.filter((trade) =>
+    trade.sides.some(
+      (side) => side.user === card.owner && side.custody === 'at_hub' && side.cards.includes(card),
+    ),
+  );
+
+export const isAtHubFor = (trade, card) =>
+  ['at_hub', 'forwarded'].includes(trade && sideOf(trade, card.owner).custody);
+
+export function holdAtHub(model, user) {
+  for (const card of model.cards.filter(({ owner }) => owner === user)) {
+    const [rival, boxes] = [card.lockedBy, boxesOf(model, card)];
+    if (boxes.length === 0 || isAtHubFor(rival, card)) continue;
+    Object.assign(card, { lockedBy: boxes[0], open: false, mayBeLockedBy: boxes });
+    withdrawOffersOn(model, [card]);
+    if (rival) applyDeadline(model, rival);
+    if (rival && !isClosed(rival)) unwind(model, rival, 'cancelled', [sideOf(rival, user)]);
+  }
 }
 
 export function withdrawPending(model, isAffected) {
@@ -87,5 +131,5 @@ export function leaveMarket(model, user) {
 export function canSee(user, trade) {
   if (sideOf(trade, user)) return true;
   if (user.role === 'operator') return trade.agreed;
-  return user.role === 'support' && trade.sides.some((side) => side.asked && !side.user.purged);
+  return user.role === 'support' && trade.sides.some((side) => side.hasAsked && !side.user.purged);
 }

@@ -13,17 +13,19 @@ export async function readStored({ db }, userIds) {
     select
       ${all(sql`select id, status, revision, current_offer_id,
           (extract(epoch from due_at) * 1000)::bigint as due_at,
-          (select json_agg(json_build_array(paid, custody) order by user_id <> proposer_id)
+          (select json_agg(json_build_array(exists (select from orders
+            where trade_id = trades.id and payer_id = user_id and state = 'paid'), custody) order by seat)
             from trade_parties where trade_id = trades.id) as sides,
           (select count(*) from offers where trade_id = trades.id) as offers
         from trades where id = any(array(select id from mine))`)} as trades,
       ${all(sql`select id, owner_id, locked_trade_id, trade_open, declared_value_cents
         from cards where owner_id = ${users}`)} as cards,
-      ${all(sql`select id, state, provider_order_id, due_at,
-          array(select kind || ' ' || status from payments where order_id = orders.id order by kind) as payments
+      ${all(sql`select id, state, standing, provider_order_id
         from orders where trade_id = any(array(select id from mine))`)} as orders,
       ${all(sql`select id, kind, trade_id, party_id, amount_cents, state, replaced, needs_operator,
-          provider_id, due_at, (select provider_order_id from orders where id = order_id)
+          taken_over, receiver, provider_id,
+          (select due_at from jobs where kind = 'transfer' and id = transfers.id::text),
+          (select provider_order_id from orders where id = order_id)
         from transfers where party_id = ${users}`)} as transfers,
       ${all(sql`select id, purged_at is not null as purged,
           (select count(*) from notifications where user_id = users.id) as notifications

@@ -1,16 +1,20 @@
 // What the people in one trade might do next, as [weight, goal, play]. A goal that is still rare
 // makes its move likelier, which is how a short run reaches every transition.
 import { MINUTE } from '../../domain/time.js';
-import { mayGetParcel } from './commands/parcels.js';
+import { hasParcelFromHub, mayGetParcel } from './commands/parcels.js';
 import { ORDER_LIFETIME } from './commands/money.js';
+import { disputeMoves } from './disputes.js';
 import {
   cardsOf,
   feeOf,
   INBOUND,
+  isAway,
   isClosed,
+  isKnownReversed,
   isPaying,
   LABEL_CENTS,
   otherSide,
+  paidOrdersOf,
   PENDING,
   sideOf,
   statusNow,
@@ -40,10 +44,10 @@ function* offerMoves({ model, dice, trade, status, move, act }) {
   }
 }
 
-function* paymentMoves({ model, episode, move, act }, side) {
+function* paymentMoves({ model, episode, trade, move, act }, side) {
   const actor = side.user;
   const order = side.promisedOrder;
-  if (side.paidOrder || isPaying(side)) return;
+  if (side.paidOrder || isPaying(side) || isKnownReversed(trade)) return;
   if (!actor.email) {
     yield [5, null, () => act({ type: 'save_email', actor, email: `${actor.id}@example.com` })];
   }
@@ -56,7 +60,7 @@ function* paymentMoves({ model, episode, move, act }, side) {
 
 /** A payer approves one minute before the deadline, and the deadline overtakes them. */
 function* lastMinuteMoves({ model, episode, trade }, side) {
-  if (side.paidOrder || isPaying(side) || !side.user.email) return;
+  if (side.paidOrder || isPaying(side) || !side.user.email || isKnownReversed(trade)) return;
   const comeBack = (weather) =>
     episode.command({ type: 'come_back', actor: side.user, trade }, weather);
   const endings = {
@@ -76,21 +80,42 @@ function* lastMinuteMoves({ model, episode, trade }, side) {
   }
 }
 
-function* parcelMoves({ trade, status, move, act }, side) {
+function* parcelMoves({ model, trade, status, move, act }, side) {
   const { custody, user } = side;
-  const isAway = ['with_sender', 'tracked'].includes(custody);
-  if (INBOUND.includes(status) && isAway) {
+  if (INBOUND.includes(status) && isAway(side)) {
     yield move(custody === 'tracked' ? 0.5 : 8, 'track', { actor: user });
     yield move(custody === 'tracked' ? 7 : 3, 'receive', { side });
-  } else if (status === 'cancelled' && (isAway || custody === 'never_arrived')) {
+  } else if (status === 'cancelled' && (isAway(side) || custody === 'never_arrived')) {
     yield move(custody === 'tracked' ? 1 : 0.05, 'receive', { side });
     if (custody === 'tracked') yield move(1, 'never_arrived', { side });
+    const rival = side.cards.find(
+      (card) => card.owner === user && card.lockedBy !== trade,
+    )?.lockedBy;
+    if (rival && !isClosed(rival) && isAway(sideOf(rival, user))) {
+      yield [0.5, `late box ${statusNow(model, rival)}`, move(0, 'receive', { side })[2]];
+    }
   } else if (['cancelled', 'failed_auth'].includes(status) && custody === 'at_hub') {
-    yield move(2, 'return', { side });
+    yield move(2, user.purged ? 'unclaimed' : 'return', { side });
+  }
+  if (custody === 'at_hub' && status !== 'failed_auth' && trade.passed.size === 0) {
+    const undo = move(0.3, 'undo_receive', { side });
+    yield undo;
+    if (side.label) yield [0.3, 'undo after a label', undo[2]];
+  }
+  if (
+    model.trades.slice(-8).includes(trade) &&
+    !user.purged &&
+    hasParcelFromHub(status, side, trade)
+  ) {
+    yield move(0.03, 'correct_tracking', { side });
+  }
+  for (const ticketId of side.ticketIds) {
+    yield [0.2, null, () => act({ type: 'close_ticket', actor: model.support, side, ticketId })];
   }
   if (mayGetParcel(status, side)) {
     const play = async () => {
-      if (!side.asked) await act({ type: 'open_ticket', actor: user, about: trade });
+      if (side.ticketIds.length === 0)
+        await act({ type: 'open_ticket', actor: user, about: trade });
       return move(0, 'recopy_address', { side })[2]();
     };
     yield [0.15, `recopy_address ${status}`, play];
@@ -98,7 +123,8 @@ function* parcelMoves({ trade, status, move, act }, side) {
 }
 
 function* hubMoves({ model, episode, dice, trade, status, move }) {
-  const isReversed = trade.sides.some((side) => side.paidOrder?.reversed);
+  const isReversed = isKnownReversed(trade);
+  const isDisputed = paidOrdersOf(trade).some(({ known }) => known === 'disputed');
   if (['awaiting_payment', ...INBOUND, 'authenticating'].includes(status)) {
     const [weight, goal, play] = move(isReversed ? 3 : 0.5, 'cancel');
     const risksCash = (side) =>
@@ -109,9 +135,9 @@ function* hubMoves({ model, episode, dice, trade, status, move }) {
   if (status === 'shipping_out') yield move(12, 'complete');
   if (status !== 'authenticating') return;
   const card = cardsOf(trade).find((each) => !trade.passed.has(each));
-  yield card ? move(12, 'pass', { card }) : move(isReversed ? 5 : 12, 'ship_out');
+  yield card ? move(12, 'pass', { card }) : move(isReversed || isDisputed ? 1 : 12, 'ship_out');
   async function shipAfterChargeback() {
-    await episode.chargeBack(dice.pick(trade.sides).paidOrder);
+    await episode.befall(dice.pick(trade.sides).paidOrder, dice.pick(['dispute', 'reverse']));
     await episode.command({ type: 'ship_out', actor: model.operator, trade });
   }
   yield card ? move(0.7, 'ship_out') : [0.5, 'chargeback', shipAfterChargeback];
@@ -137,6 +163,7 @@ export function* tradeMoves(table, trade) {
     yield* parcelMoves(scene, side);
   }
   yield* hubMoves(scene);
+  yield* disputeMoves(table, trade);
 
   /** Takes the likeliest step again and again, or few trades would live to pay out. */
   async function hurry() {
@@ -165,4 +192,6 @@ export function* tradeMoves(table, trade) {
     await dice.weighted(inTime, ([weight]) => weight)[2]();
   }
   yield [0.08, `expire ${status}`, meetDeadline];
+  const custodies = trade.sides.map(({ custody }) => custody).sort();
+  if (custodies.join() === 'at_hub,with_sender') yield [0.1, 'expire for a no-show', meetDeadline];
 }

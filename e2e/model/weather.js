@@ -11,7 +11,7 @@ const ANY_WRITE = [...ANY_CALL, 'decline', 'pending'];
 export const MONEY_FAULTS = {
   capture: [...ANY_WRITE, 'wrong_amount'],
   refund: ANY_WRITE,
-  payout: [...ANY_WRITE, 'unclaimed', 'returned'],
+  payout: [...ANY_WRITE, 'unclaimed', 'returned', 'denied', 'batch_denied', 'no_funds'],
 };
 const OTHER_FAULTS = {
   createOrder: [...ANY_CALL, 'decline'],
@@ -19,6 +19,10 @@ const OTHER_FAULTS = {
   readCapture: ANY_CALL,
   readRefund: ANY_CALL,
   readPayout: ANY_CALL,
+  cancelPayoutItem: ANY_CALL,
+  listDisputes: ANY_CALL,
+  readDispute: ANY_CALL,
+  addTracking: ANY_CALL,
 };
 
 export const CALM = {};
@@ -28,6 +32,8 @@ function drawMoneyFault(dice, { met, lastFault }, operation) {
   const faults = MONEY_FAULTS[operation];
   const mayHaveLanded = ['lose_reply', 'land_late'].includes(lastFault[operation]);
   if (mayHaveLanded && dice.percent(40)) return 'forbid';
+  if (lastFault[operation] === 'rate_limit' && dice.percent(40)) return 'forbid';
+  if (operation === 'payout' && dice.percent(20)) return dice.pick(['unclaimed', 'decline']);
   const unmet = faults.filter((fault) => !met.has(`${operation} ${fault}`));
   if (unmet.length > 0 && dice.percent(70)) return dice.pick(unmet);
   if (dice.percent(operation === 'capture' ? 65 : 25)) return undefined;
@@ -41,7 +47,7 @@ export function drawWeather(dice, tap) {
     weather[operation] = drawMoneyFault(dice, tap, operation);
   }
   for (const [operation, faults] of Object.entries(OTHER_FAULTS)) {
-    if (dice.percent(10)) weather[operation] = dice.pick(faults);
+    if (dice.percent(7)) weather[operation] = dice.pick(faults);
   }
   return weather;
 }

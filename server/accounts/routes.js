@@ -1,36 +1,14 @@
 import { Type } from 'typebox';
-import { NOTIFICATION_GROUPS } from '../../domain/notifications.js';
-import { ROLES } from '../../domain/profile.js';
+import { Address, SignedIn, User } from '../../domain/shapes/accounts.js';
+import { choiceOf, nullable, Text } from '../../domain/shapes/basics.js';
 import { callerOf } from '../http/caller.js';
-import {
-  Address,
-  choiceOf,
-  Id,
-  NoContent,
-  nullable,
-  OptionalText,
-  Text,
-  Time,
-} from '../http/shapes.js';
+import { NoContent, OptionalText } from '../http/shapes.js';
+import { readUser } from '../users/rows.js';
 import { requestDeletion } from './deletion.js';
 import { closeSession, refreshSession } from './sessions.js';
 import { finishSignIn, redeemCode, startSignIn } from './signIn.js';
-import { readUser, updateProfile } from './users.js';
+import { updateProfile } from './users.js';
 
-const MutedGroups = Type.Array(choiceOf(NOTIFICATION_GROUPS), { maxItems: 20 });
-const User = Type.Object({
-  id: Id,
-  displayName: nullable(Text),
-  role: choiceOf(ROLES),
-  shipAddress: nullable(Address),
-  payoutEmail: nullable(Text),
-  termsAcceptedAt: nullable(Time),
-  mutedGroups: MutedGroups,
-  createdAt: Time,
-  deletionRequestedAt: nullable(Time),
-  purgeAt: nullable(Time),
-});
-const SignedIn = Type.Object({ accessToken: Text, refreshToken: Text, user: User });
 const Secret = Type.String({ maxLength: 200 });
 const RefreshToken = Type.Object({ refreshToken: Secret });
 
@@ -119,7 +97,7 @@ export function profileRoutes(app, context) {
           shipAddress: Type.Optional(Type.Partial(Address)),
           payoutEmail: OptionalText,
           acceptTerms: Type.Optional(Type.Boolean()),
-          mutedGroups: Type.Optional(MutedGroups),
+          mutedGroups: Type.Optional(User.properties.mutedGroups),
         }),
         response,
       },

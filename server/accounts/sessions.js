@@ -2,8 +2,8 @@ import { createSigner } from 'fast-jwt';
 import { Refusal } from '../../domain/refusal.js';
 import { after, DAY, SECOND } from '../../domain/time.js';
 import { inTransaction } from '../db/transaction.js';
+import { readUser } from '../users/rows.js';
 import { hashOf, newSecret } from './secrets.js';
-import { readUser } from './users.js';
 
 /** @import { Context } from '../context.js' */
 
@@ -97,4 +97,24 @@ export async function refreshSession(context, refreshToken) {
   if (tokens) return tokens;
   await closeSession(context, refreshToken);
   throw signedOut();
+}
+
+/** @param {Context} tx */
+export const endAllSignIns = ({ db }) => db.deleteFrom('sessions').execute();
+
+/**
+ * @param {Context} tx
+ * @param {string} userId
+ */
+export async function eraseSignIns({ db }, userId) {
+  await db.deleteFrom('sessions').where('userId', '=', userId).execute();
+  await db.deleteFrom('signInAttempts').where('userId', '=', userId).execute();
+}
+
+/** @param {Context} context */
+export async function sweepSignIns({ db }) {
+  const now = new Date();
+  await db.deleteFrom('signInAttempts').where('expiresAt', '<=', now).execute();
+  await db.deleteFrom('refreshTokens').where('expiresAt', '<=', now).execute();
+  await db.deleteFrom('sessions').where('expiresAt', '<=', now).execute();
 }

@@ -2,9 +2,9 @@ import { cleanLine } from '../../domain/fields.js';
 import { Refusal } from '../../domain/refusal.js';
 import { after, MINUTE } from '../../domain/time.js';
 import { orRefuse } from '../providers/unavailable.js';
+import { findOrCreateUser } from '../users/rows.js';
 import { hashOf, newSecret } from './secrets.js';
 import { openSession } from './sessions.js';
-import { findOrCreateUser } from './users.js';
 
 /** @import { Context } from '../context.js' */
 

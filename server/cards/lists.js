@@ -1,5 +1,7 @@
 // The busiest reads. PostgreSQL writes the page's JSON, which is several times quicker than
 // parsing its rows and serialising them again.
+import { fieldsOf } from '../../domain/shapes/basics.js';
+import { Card } from '../../domain/shapes/cards.js';
 import { NEWEST, PAGE_LIMIT, PAGE_SIZE } from '../db/paging.js';
 import { runSql } from '../db/plainSql.js';
 import { parseSearch } from './searchWords.js';
@@ -8,17 +10,23 @@ import { parseSearch } from './searchWords.js';
 
 const LISTED = 'trade_open and locked_trade_id is null';
 
+/** @type {Record<string, string>} */
+const COMPUTED = {
+  ownerName: '(select display_name from users where users.id = owner_id)',
+  createdAt: `to_char(created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`,
+};
+
+const CARD_FIELDS = fieldsOf(Card)
+  .map(
+    (field) => `${COMPUTED[field] ?? field.replace(/[A-Z]/g, '_$&').toLowerCase()} as "${field}"`,
+  )
+  .join(', ');
+
 /** @param {string} conditionAndOrder */
 const selectPage = (conditionAndOrder) => `
   select array_to_string((array_agg(json))[1 : ${PAGE_SIZE}], ',') as items,
     case when count(*) > ${PAGE_SIZE} then (array_agg(seq))[${PAGE_SIZE}]::text end as next_page
-  from (select seq, (select to_json(card)::text from (select
-    id, owner_id as "ownerId", grader, cert_number as "certNumber", player, year, set_name as "setName",
-    variety, card_number as "cardNumber", grade, image_front as "imageFront", image_back as "imageBack",
-    lookup_verified as "lookupVerified", failed_check as "failedCheck",
-    declared_value_cents as "declaredValueCents", trade_open as "tradeOpen", locked_trade_id as "lockedTradeId",
-    (select display_name from users where users.id = owner_id) as "ownerName",
-    to_char(created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "createdAt") card) as json
+  from (select seq, (select to_json(card)::text from (select ${CARD_FIELDS}) card) as json
   from cards where ${conditionAndOrder} limit ${PAGE_LIMIT}) page`;
 
 const FEED = selectPage(`${LISTED} and owner_id <> $1 and seq < $2 order by seq desc`);

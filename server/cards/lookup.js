@@ -1,17 +1,15 @@
-import { certKey } from '../../domain/cards.js';
 import { Refusal } from '../../domain/refusal.js';
 import { after, DAY, MINUTE } from '../../domain/time.js';
-import { findCardByCert } from '../db/cardRows.js';
 import { orUnknown } from '../providers/unavailable.js';
+import { certTaken, keyOfCert, requireNotKeptFrom } from './keptCerts.js';
+import { findCardByCert } from './rows.js';
 
 /** @import { Context } from '../context.js' */
-/** @typedef {{grader: import('../../domain/types.js').Grader, certNumber: string}} Cert */
+/** @import { Cert } from './keptCerts.js' */
 
 const KEEP_ANSWER_FOR = 30 * DAY;
 /** A slab that was graded today may be on record within the hour. */
 const ASK_AGAIN_AFTER = 10 * MINUTE;
-
-export const certTaken = () => new Refusal('cert_taken', 'Already registered');
 
 export const lookupUnavailable = () =>
   new Refusal(
@@ -26,7 +24,7 @@ export const lookupUnavailable = () =>
  * @returns {Promise<import('../../domain/types.js').CertDetails | null | undefined>} Undefined in an outage.
  */
 async function askGrader(context, { grader, certNumber }) {
-  const key = { grader, certKey: certKey(certNumber) };
+  const key = keyOfCert({ grader, certNumber });
   const kept = await context.db
     .selectFrom('certLookups')
     .select(['details', 'fetchedAt'])
@@ -54,9 +52,11 @@ async function askGrader(context, { grader, certNumber }) {
  * The grader's record of a cert that nobody has registered, or undefined when it can't be had.
  * @param {Context} context
  * @param {Cert} cert
+ * @param {string} userId
  */
-export async function lookUpFreeCert(context, cert) {
+export async function lookUpFreeCert(context, cert, userId) {
   if (await findCardByCert(context, cert)) throw certTaken();
+  await requireNotKeptFrom(context, cert, userId);
   const details = await askGrader(context, cert);
   if (details === null) {
     throw new Refusal(
@@ -65,4 +65,10 @@ export async function lookUpFreeCert(context, cert) {
     );
   }
   return details;
+}
+
+/** @param {Context} context */
+export async function sweepCerts(context) {
+  await context.db.deleteFrom('certLookups').where('expiresAt', '<=', new Date()).execute();
+  await context.db.deleteFrom('keptCerts').where('expiresAt', '<=', context.now()).execute();
 }

@@ -32,10 +32,14 @@ function prepared(text, values) {
   return { name, text, values: [...values] };
 }
 
-/** @param {string} url */
-export function connectPostgres(url) {
+/**
+ * @param {string} url
+ * @param {{connections?: number}} [options]
+ */
+export function connectPostgres(url, { connections = 10 } = {}) {
   const pool = new pg.Pool({
     connectionString: url,
+    max: connections,
     connectionTimeoutMillis: 5000,
     // A database host that vanishes sends no reset, and a worker would wait on its query for ever.
     keepAlive: true,

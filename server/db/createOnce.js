@@ -50,3 +50,14 @@ export const createOnce = (context, creator, create) =>
     await create(tx, resultId);
     return resultId;
   });
+
+/** @param {Context} context */
+export const sweepRequestKeys = ({ db }) =>
+  db.deleteFrom('requestKeys').where('expiresAt', '<=', new Date()).execute();
+
+/**
+ * @param {Context} tx
+ * @param {string} userId
+ */
+export const eraseRequestKeys = ({ db }, userId) =>
+  db.deleteFrom('requestKeys').where('userId', '=', userId).execute();

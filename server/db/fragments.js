@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 /**
  * A list as one parameter, for use after `=`.
  * @template T
- * @param {readonly T[]} values
+ * @param {readonly T[] | import('kysely').RawBuilder<T[]>} values
  * @returns {import('kysely').RawBuilder<T>}
  */
 export const anyOf = (values) => sql`any(${values})`;
@@ -27,3 +27,12 @@ export function recordsOf(rows, types) {
   );
   return sql`(select * from unnest(${sql.join(columns)}) as given (${sql.join(names.map((name) => sql.ref(name)))}))`;
 }
+
+/**
+ * A query's rows as one JSON array, for use as a column.
+ * @template Item
+ * @param {string} query
+ * @returns {import('kysely').RawBuilder<Item[]>}
+ */
+export const rowsOf = (query) =>
+  sql.raw(`(select coalesce(json_agg(item), '[]') from (${query}) item)`);

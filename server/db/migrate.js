@@ -1,8 +1,9 @@
 import { Migrator } from 'kysely/migration';
 import * as initial from './migrations/0001-initial.js';
+import * as sidesMoneyJobs from './migrations/0002-sides-money-jobs.js';
 
 // A released migration never changes. Add the next number instead.
-const MIGRATIONS = { '0001-initial': initial };
+const MIGRATIONS = { '0001-initial': initial, '0002-sides-money-jobs': sidesMoneyJobs };
 
 /**
  * Safe to run from several servers at once.

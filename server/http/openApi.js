@@ -1,17 +1,6 @@
 import swagger from '@fastify/swagger';
-import { Type } from 'typebox';
-import { HTTP_STATUS } from '../../domain/refusal.js';
+import { ErrorReply } from '../../domain/shapes/basics.js';
 import manifest from '../../package.json' with { type: 'json' };
-import { choiceOf, Text } from './shapes.js';
-
-const ErrorReply = Type.Object(
-  {
-    code: choiceOf(Object.keys(HTTP_STATUS)),
-    message: Text,
-    fields: Type.Optional(Type.Object({}, { additionalProperties: Text })),
-  },
-  { description: 'A refusal' },
-);
 
 /**
  * Serves a document made from the schemas of the routes that are added after this.

@@ -1,14 +1,12 @@
 import { sql } from 'kysely';
-import { GROUP_OF_KIND } from '../../domain/notifications.js';
+import { GROUP_OF_KIND, NOTIFICATION_KINDS } from '../../domain/notifications.js';
 import { anyOf } from '../db/fragments.js';
 import { NEWEST, PAGE_LIMIT, toPage } from '../db/paging.js';
 
 /** @import { Context } from '../context.js' */
-/** @import { NotificationKind } from '../../domain/notifications.js' */
 
 /** Counting stops here, so that a neglected list costs no more than a tended one. */
 const MOST_UNREAD = 1000;
-const KINDS = /** @type {NotificationKind[]} */ (Object.keys(GROUP_OF_KIND));
 
 /**
  * @param {Context} context
@@ -20,7 +18,7 @@ async function findUnread({ db }, userId) {
     .select('mutedGroups')
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
-  const kinds = KINDS.filter((kind) => !mutedGroups.includes(GROUP_OF_KIND[kind]));
+  const kinds = NOTIFICATION_KINDS.filter((kind) => !mutedGroups.includes(GROUP_OF_KIND[kind]));
   const unread = db
     .selectFrom('notifications')
     .select('kind')
@@ -37,10 +35,8 @@ async function findUnread({ db }, userId) {
 
 /** @type {import('kysely').RawBuilder<string | null>} */
 const subject = sql`coalesce(notifications.cert, (
-  select users.display_name from trades
-  join users on users.id = case notifications.user_id
-    when trades.proposer_id then trades.recipient_id when trades.recipient_id then trades.proposer_id end
-  where trades.id = notifications.trade_id))`;
+  select string_agg(display_name, ' and ' order by array_position(about_ids, users.id))
+  from users where users.id = any(about_ids)))`;
 
 /**
  * @param {Context} context
@@ -78,3 +74,10 @@ export async function markRead(context, userId, ids) {
   const { unreadCount } = await findUnread(context, userId);
   return { unreadCount };
 }
+
+/**
+ * @param {Context} tx
+ * @param {string} userId
+ */
+export const eraseNotifications = ({ db }, userId) =>
+  db.deleteFrom('notifications').where('userId', '=', userId).execute();

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { recordsOf } from '../db/fragments.js';
 
 /** @import { Context } from '../context.js' */
-/** @typedef {Pick<import('../db/tables.js').Row<'notifications'>, 'kind'> & {tradeId?: string, ticketId?: string, cert?: string, dueAt?: Date | null}} Notice */
+/** @typedef {Pick<import('../db/tables.js').Row<'notifications'>, 'kind'> & {tradeId?: string, aboutIds?: string[], ticketId?: string, cert?: string, dueAt?: Date | null}} Notice */
 
 /**
  * @param {Context} tx
@@ -10,16 +10,20 @@ import { recordsOf } from '../db/fragments.js';
  */
 export async function notify(tx, notices) {
   if (notices.length === 0) return;
-  const rows = recordsOf(notices, {
+  const flat = notices.map((notice) => ({ ...notice, aboutIds: `{${notice.aboutIds ?? ''}}` }));
+  const rows = recordsOf(flat, {
     userId: 'uuid',
     kind: 'text',
     tradeId: 'uuid',
     ticketId: 'uuid',
     cert: 'text',
     dueAt: 'timestamptz',
+    aboutIds: 'text',
   });
-  await sql`insert into notifications (user_id, kind, trade_id, ticket_id, cert, due_at, created_at)
-    select *, ${tx.now()}::timestamptz from ${rows} as notice`.execute(tx.db);
+  await sql`insert into notifications (user_id, kind, trade_id, ticket_id, cert, due_at, about_ids, created_at)
+    select user_id, kind, trade_id, ticket_id, cert, due_at, about_ids::uuid[], ${tx.now()}::timestamptz from ${rows} as notice`.execute(
+    tx.db,
+  );
 }
 
 /**

@@ -1,21 +1,9 @@
 import { Type } from 'typebox';
-import { GROUP_OF_KIND } from '../../domain/notifications.js';
+import { Id } from '../../domain/shapes/basics.js';
+import { NotificationPage } from '../../domain/shapes/notifications.js';
 import { callerOf } from '../http/caller.js';
-import { choiceOf, Id, nullable, pageOf, PageToken, Time } from '../http/shapes.js';
+import { PageToken } from '../http/shapes.js';
 import { listNotifications, markRead } from './inbox.js';
-
-const Notification = Type.Object({
-  id: Id,
-  kind: choiceOf(Object.keys(GROUP_OF_KIND)),
-  tradeId: nullable(Id),
-  ticketId: nullable(Id),
-  subject: nullable(Type.String()),
-  dueAt: nullable(Time),
-  readAt: nullable(Time),
-  unread: Type.Boolean(),
-  createdAt: Time,
-});
-const unreadCount = Type.Integer();
 
 /** @type {import('../http/shapes.js').Routes} */
 export function notificationRoutes(app, context) {
@@ -25,7 +13,7 @@ export function notificationRoutes(app, context) {
       schema: {
         summary: 'Your notifications, newest first',
         querystring: Type.Object({ page: PageToken }),
-        response: { 200: Type.Object({ ...pageOf(Notification).properties, unreadCount }) },
+        response: { 200: NotificationPage },
       },
     },
     (request) => listNotifications(context, callerOf(request).id, request.query.page),
@@ -37,7 +25,7 @@ export function notificationRoutes(app, context) {
       schema: {
         summary: 'Mark some notifications read, or all of them',
         body: Type.Object({ ids: Type.Optional(Type.Array(Id, { maxItems: 200 })) }),
-        response: { 200: Type.Object({ unreadCount }) },
+        response: { 200: Type.Pick(NotificationPage, ['unreadCount']) },
       },
     },
     (request) => markRead(context, callerOf(request).id, request.body.ids),

@@ -4,21 +4,43 @@ import {
   approvalUrlOf,
   captureOutcome,
   orderState,
+  paymentReport,
   payoutOutcome,
   refundOutcome,
   requireId,
-  REVERSED_CAPTURE,
 } from './paypalReplies.js';
 import { ProviderUnavailable } from './unavailable.js';
 
 /** @import {Outcome, OrderState, PayPal} from './types.js' */
-/** @import {PayPalSettings, Reply} from './paypalConnection.js' */
-/** @import {Batch, Order, Payment} from './paypalReplies.js' */
+/** @import {Link, PayPalSettings, Reply} from './paypalConnection.js' */
+/** @import {Batch, Dispute, Order, Payment} from './paypalReplies.js' */
 
 const ORDERS = '/v2/checkout/orders';
 const CAPTURES = '/v2/payments/captures';
 const REFUNDS = '/v2/payments/refunds';
 const PAYOUTS = '/v1/payments/payouts';
+const DISPUTES = '/v1/customer/disputes';
+const ADDRESS_PROBLEMS = ['SHIPPING_ADDRESS_INVALID', 'CITY_REQUIRED', 'POSTAL_CODE_REQUIRED'];
+const SIGNATURE_FIELDS = [
+  'auth_algo',
+  'cert_url',
+  'transmission_id',
+  'transmission_sig',
+  'transmission_time',
+];
+
+/** @param {import('../../domain/types.js').Address} address */
+const shippingTo = ({ name, line1, line2, city, region, postal, country }) => ({
+  name: { full_name: name },
+  address: {
+    address_line_1: line1,
+    address_line_2: line2 ?? undefined,
+    admin_area_2: city,
+    admin_area_1: region,
+    postal_code: postal,
+    country_code: country,
+  },
+});
 
 /** @param {number} cents */
 const dollars = (cents) => ({ currency_code: 'USD', value: toDecimal(cents) });
@@ -56,27 +78,50 @@ export function createPayPal(settings) {
     return !reply.ok && reply.status === 404 ? { state: 'gone' } : orderState(bodyOf(reply));
   }
 
+  /**
+   * The list names neither a dispute's capture nor its outcome, so each one is read.
+   * @param {Record<string, string>} filter
+   */
+  async function readDisputes(filter) {
+    /** @type {Dispute[]} */
+    const disputes = [];
+    for (let page = /** @type {{} | null} */ ({}); page;) {
+      const query = new URLSearchParams({ ...filter, ...page, page_size: '50' });
+      /** @type {{items?: Dispute[], links?: Link[]}} */
+      const { items = [], links } = bodyOf(await call(`${DISPUTES}?${query}`));
+      for (const { dispute_id: id } of items)
+        disputes.push(bodyOf(await call(`${DISPUTES}/${id}`)));
+      const next = links?.find(({ rel }) => rel === 'next')?.href;
+      const token = next && new URL(next).searchParams.get('next_page_token');
+      page = token ? { next_page_token: token } : null;
+    }
+    return disputes;
+  }
+
   return {
     readOrder,
 
-    async createOrder({ key, amountCents, description, returnUrl, cancelUrl }) {
+    async createOrder({ key, amountCents, description, returnUrl, cancelUrl, shipTo }) {
+      const shipping = shipTo ? shippingTo(shipTo) : undefined;
       const body = {
         intent: 'CAPTURE',
-        purchase_units: [{ invoice_id: key, description, amount: dollars(amountCents) }],
+        purchase_units: [{ invoice_id: key, description, amount: dollars(amountCents), shipping }],
         payment_source: {
           paypal: {
             experience_context: {
               return_url: returnUrl,
               cancel_url: cancelUrl,
               user_action: 'PAY_NOW',
-              shipping_preference: 'NO_SHIPPING',
+              shipping_preference: shipping ? 'SET_PROVIDED_ADDRESS' : 'NO_SHIPPING',
               payment_method_preference: 'IMMEDIATE_PAYMENT_REQUIRED',
             },
           },
         },
       };
-      /** @type {Order} */
-      const order = bodyOf(await call(ORDERS, { key, body }));
+      /** @type {Reply<Order>} */
+      const reply = await call(ORDERS, { key, body });
+      if (!reply.ok && ADDRESS_PROBLEMS.includes(reply.problem)) return 'bad_address';
+      const order = bodyOf(reply);
       return { providerOrderId: requireId(order.id), approvalUrl: approvalUrlOf(order) };
     },
 
@@ -91,10 +136,32 @@ export function createPayPal(settings) {
     },
 
     async readCapture(captureId) {
-      /** @type {Payment} */
-      const capture = bodyOf(await call(`${CAPTURES}/${captureId}`));
-      const reversed = REVERSED_CAPTURE.includes(capture.status ?? '');
-      return { ...captureOutcome(capture), reversed };
+      return captureOutcome(bodyOf(await call(`${CAPTURES}/${captureId}`)));
+    },
+
+    async readPayment(captureId) {
+      const [capture, disputes] = await Promise.all([
+        call(`${CAPTURES}/${captureId}`),
+        readDisputes({ disputed_transaction_id: captureId }),
+      ]);
+      return paymentReport(/** @type {Payment} */ (bodyOf(capture)), disputes);
+    },
+
+    async listDisputedCaptures(since) {
+      return (await readDisputes({ update_time_after: since.toISOString() }))
+        .flatMap((dispute) => dispute.disputed_transactions ?? [])
+        .flatMap((transaction) => transaction.seller_transaction_id ?? []);
+    },
+
+    async addTracking({ providerOrderId, captureId, carrier, tracking }) {
+      const body = {
+        capture_id: captureId,
+        transaction_id: captureId,
+        status: 'SHIPPED',
+        carrier: carrier.toUpperCase(),
+        tracking_number: tracking,
+      };
+      await call(`${ORDERS}/${providerOrderId}/track`, { body });
     },
 
     async refund({ key, captureId, amountCents }) {
@@ -129,6 +196,22 @@ export function createPayPal(settings) {
 
     async readPayout(batchId) {
       return payoutOutcome(bodyOf(await call(`${PAYOUTS}/${batchId}`)));
+    },
+
+    async cancelPayoutItem(itemId) {
+      await call(`${PAYOUTS}-item/${itemId}/cancel`, { body: {} });
+    },
+
+    async verifyEvent({ webhookId, headers, event }) {
+      const signature = Object.fromEntries(
+        SIGNATURE_FIELDS.map((field) => [field, headers[`paypal-${field.replace('_', '-')}`]]),
+      );
+      // The event goes back as it came, since JSON written anew may differ from what was signed.
+      const fields = JSON.stringify({ ...signature, webhook_id: webhookId });
+      const body = `${fields.slice(0, -1)},"webhook_event":${event}}`;
+      /** @type {Reply<{verification_status?: string}>} */
+      const reply = await call('/v1/notifications/verify-webhook-signature', { body });
+      return reply.ok && reply.body.verification_status === 'SUCCESS';
     },
   };
 }

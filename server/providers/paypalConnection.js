@@ -11,8 +11,9 @@ import { ProviderUnavailable } from './unavailable.js';
  * @typedef {{ok: true, body: Body} | {ok: false, status: number, problem: string, body: ErrorBody}} Reply
  */
 
-/** Any other error status leaves it unknown whether the work was done. */
+/** Any error status but these leaves it unknown whether the work was done. */
 const REFUSAL_STATUSES = [400, 403, 404, 422];
+const TURNED_AWAY_STATUSES = [401, 429];
 const TOKEN_MARGIN_SECONDS = 60;
 
 /**
@@ -49,13 +50,15 @@ export function connectToPayPal({ baseUrl, clientId, clientSecret, timeoutMs = 8
   async function currentToken(signal, rejected) {
     if (token && token.value !== rejected && Date.now() < token.expiresAt) return token.value;
     renewal ??= renewToken(signal).finally(() => (renewal = undefined));
-    return renewal;
+    return renewal.catch(({ message }) => {
+      throw new ProviderUnavailable(message, { didNothing: true });
+    });
   }
 
   /**
    * @template Body
    * @param {string} path
-   * @param {{key: string, body: object}} [write]
+   * @param {{key?: string, body: object | string}} [write] A string is JSON already.
    * @returns {Promise<Reply<Body>>}
    */
   return async function call(path, write) {
@@ -73,11 +76,10 @@ export function connectToPayPal({ baseUrl, clientId, clientSecret, timeoutMs = 8
           accept: 'application/json',
           ...(write && {
             'content-type': 'application/json',
-            'paypal-request-id': write.key,
-            prefer: 'return=representation',
           }),
+          ...(write?.key && { 'paypal-request-id': write.key, prefer: 'return=representation' }),
         },
-        body: write && JSON.stringify(write.body),
+        body: typeof write?.body === 'object' ? JSON.stringify(write.body) : write?.body,
         signal,
       });
 
@@ -90,7 +92,8 @@ export function connectToPayPal({ baseUrl, clientId, clientSecret, timeoutMs = 8
     if (REFUSAL_STATUSES.includes(status) && body?.name) {
       return { ok: false, status, problem: problemIn(body), body };
     }
-    throw new ProviderUnavailable(`PayPal gave no usable answer (${status})`);
+    const didNothing = TURNED_AWAY_STATUSES.includes(status);
+    throw new ProviderUnavailable(`PayPal gave no usable answer (${status})`, { didNothing });
   };
 }
 

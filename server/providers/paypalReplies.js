@@ -1,19 +1,25 @@
 // Reads PayPal's resources into outcomes. A status that is not listed here counts as pending.
-import { fromDecimal } from '../../domain/money.js';
+import { fromDecimal, sumOf } from '../../domain/money.js';
 import { problemIn } from './paypalConnection.js';
 import { ProviderUnavailable } from './unavailable.js';
 
-/** @import {Outcome, OrderState} from './types.js' */
+/** @import {Outcome, OrderState, PaymentReport} from './types.js' */
 /** @import {ErrorBody, Link} from './paypalConnection.js' */
 
 /**
  * A capture or a refund.
- * @typedef {{id?: string, status?: string, status_details?: {reason?: string}, amount?: {currency_code?: string, value?: string}}} Payment
+ * @typedef {{id?: string, status?: string, status_details?: {reason?: string}, amount?: {currency_code?: string, value?: string}, seller_protection?: {status?: string}}} Payment
  */
 /** @typedef {{id?: string, status?: string, links?: Link[], purchase_units?: {payments?: {captures?: Payment[]}}[]}} Order */
-/** @typedef {{batch_header?: {payout_batch_id?: string, batch_status?: string}, items?: {transaction_status?: string, errors?: ErrorBody}[]}} Batch */
+/** @typedef {{batch_header?: {payout_batch_id?: string, batch_status?: string}, items?: {payout_item_id?: string, transaction_status?: string, errors?: ErrorBody}[]}} Batch */
 
-export const REVERSED_CAPTURE = ['PARTIALLY_REFUNDED', 'REFUNDED'];
+/**
+ * @typedef {{dispute_id?: string, status?: string, dispute_amount?: {value?: string}, disputed_transactions?: {seller_transaction_id?: string}[],
+ *   dispute_outcome?: {outcome_code?: string, amount_refunded?: {value?: string}}}} Dispute
+ */
+
+const REVERSED_CAPTURE = ['PARTIALLY_REFUNDED', 'REFUNDED', 'REVERSED'];
+const LOST_DISPUTE = ['RESOLVED_BUYER_FAVOUR', 'ACCEPTED'];
 
 /** @typedef {Partial<Record<Outcome['state'], string[]>>} Statuses */
 /** @type {Statuses} */
@@ -24,10 +30,10 @@ const REFUND = { succeeded: ['COMPLETED'], failed: ['CANCELLED', 'FAILED'] };
 const PAYOUT_ITEM = {
   succeeded: ['SUCCESS'],
   unclaimed: ['UNCLAIMED'],
-  failed: ['FAILED', 'RETURNED', 'BLOCKED'],
+  failed: ['FAILED', 'RETURNED', 'BLOCKED', 'DENIED', 'REFUNDED', 'REVERSED'],
 };
 /** @type {Statuses} */
-const BATCH_WITHOUT_ITEMS = { failed: ['DENIED', 'CANCELED'] };
+const BATCH = { failed: ['DENIED', 'CANCELED'] };
 
 /** @param {string | undefined} id */
 export function requireId(id) {
@@ -53,12 +59,65 @@ function outcome(statuses, id, status = '', reason) {
  * @param {Payment} capture
  * @returns {Outcome}
  */
-export function captureOutcome({ id, status, status_details, amount }) {
+export function captureOutcome({ id, status, status_details, amount, seller_protection }) {
   const amountCents = amount?.value ? fromDecimal(amount.value) : NaN;
   return {
     ...outcome(CAPTURE, id, status, status_details?.reason),
     ...(amount?.currency_code === 'USD' && Number.isInteger(amountCents) && { amountCents }),
+    ...(REVERSED_CAPTURE.includes(status ?? '') && { isUndone: true }),
+    ...(seller_protection?.status && { sellerProtection: seller_protection.status }),
   };
+}
+
+/**
+ * A capture that was complete and is pending again is being held, whether or not a dispute is listed.
+ * @param {Payment} capture
+ * @param {Dispute[]} disputes
+ * @returns {PaymentReport}
+ */
+export function paymentReport(capture, disputes) {
+  const { state, isUndone } = captureOutcome(capture);
+  const lost = disputes.filter(({ dispute_outcome }) =>
+    LOST_DISPUTE.includes(dispute_outcome?.outcome_code ?? ''),
+  );
+  const isOpen = disputes.some(({ status }) => status !== 'RESOLVED');
+  const isWhollyBack = state === 'failed' || (isUndone && capture.status !== 'PARTIALLY_REFUNDED');
+  return {
+    isDisputed: isOpen || (state === 'pending' && lost.length === 0),
+    lostCents: sumOf(lost, ({ dispute_outcome, dispute_amount }) =>
+      fromDecimal(
+        (dispute_outcome?.amount_refunded ?? dispute_amount ?? capture.amount)?.value ?? '0',
+      ),
+    ),
+    returned: isWhollyBack ? 'all' : isUndone ? 'part' : 'none',
+  };
+}
+
+/**
+ * Every order, capture, refund and payout batch that a webhook's text may be about.
+ * @param {string} text
+ * @returns {string[]}
+ */
+export function idsInEvent(text) {
+  try {
+    const { resource } = JSON.parse(text);
+    const ids = [
+      resource.id,
+      resource.payout_batch_id,
+      resource.batch_header?.payout_batch_id,
+      ...(resource.disputed_transactions ?? []).map(
+        (/** @type {{seller_transaction_id: unknown}} */ each) => each.seller_transaction_id,
+      ),
+      // A reversal is shown as a refund, which links up to its capture.
+      resource.links
+        ?.find((/** @type {Link} */ { rel }) => rel === 'up')
+        ?.href.split('/')
+        .at(-1),
+    ];
+    return ids.filter((id) => typeof id === 'string' && /^[\w-]{1,64}$/.test(id));
+  } catch {
+    return [];
+  }
 }
 
 /** @param {Payment} refund */
@@ -66,14 +125,22 @@ export const refundOutcome = ({ id, status, status_details }) =>
   outcome(REFUND, id, status, status_details?.reason);
 
 /**
- * The item decides, since a batch reads SUCCESS whatever became of its items.
+ * Unless the batch was refused its item decides, since it reads SUCCESS whatever became of that.
  * @param {Batch} batch
  */
 export function payoutOutcome({ batch_header: header, items }) {
   const item = items?.[0];
   const id = header?.payout_batch_id;
-  if (!item) return outcome(BATCH_WITHOUT_ITEMS, id, header?.batch_status, undefined);
-  return outcome(PAYOUT_ITEM, id, item.transaction_status, item.errors && problemIn(item.errors));
+  const batch = outcome(BATCH, id, header?.batch_status, undefined);
+  if (!item) return batch;
+  const own = outcome(
+    PAYOUT_ITEM,
+    id,
+    item.transaction_status,
+    item.errors && problemIn(item.errors),
+  );
+  if (own.state === 'pending' && batch.state === 'failed') return batch;
+  return own.state === 'unclaimed' ? { ...own, itemId: item.payout_item_id } : own;
 }
 
 /**

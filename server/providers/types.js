@@ -8,6 +8,17 @@
  * @property {string} [providerId] The capture's, refund's or payout batch's id.
  * @property {number} [amountCents] What a capture took; absent when that was not US dollars.
  * @property {string} [problem]
+ * @property {boolean} [isUndone] Some of a capture has already gone back.
+ * @property {string} [sellerProtection] PayPal's word on whether a capture is covered.
+ * @property {string} [itemId] A payout's one item.
+ */
+
+/**
+ * What has become of a completed capture.
+ * @typedef {object} PaymentReport
+ * @property {boolean} isDisputed
+ * @property {number} lostCents What disputes that the payer won gave them.
+ * @property {'none' | 'part' | 'all'} returned How much has gone back, by our refunds or otherwise.
  */
 
 /**
@@ -20,17 +31,22 @@
  * Each `key` is the id of a committed row, sent as PayPal's idempotency key. A call whose result is
  * unknown (timeout, 401, 409, 429, 5xx, an unreadable reply) rejects with ProviderUnavailable.
  * @typedef {object} PayPal
- * @property {(order: {key: string, amountCents: number, description: string, returnUrl: string, cancelUrl: string}) => Promise<{providerOrderId: string, approvalUrl: string | null}>} createOrder
+ * @property {(order: {key: string, amountCents: number, description: string, returnUrl: string, cancelUrl: string, shipTo?: import('../../domain/types.js').Address | null}) => Promise<{providerOrderId: string, approvalUrl: string | null} | 'bad_address'>} createOrder
  *   A repeated key gives the same order, with no `approvalUrl` once it needs no approval.
  * @property {(providerOrderId: string) => Promise<OrderState>} readOrder
  * @property {(capture: {key: string, providerOrderId: string}) => Promise<Outcome>} capture
- * @property {(captureId: string) => Promise<Outcome & {reversed: boolean}>} readCapture
- *   `reversed` means that some or all of the money has gone back since.
+ * @property {(captureId: string) => Promise<Outcome>} readCapture
+ * @property {(captureId: string) => Promise<PaymentReport>} readPayment
+ * @property {(since: Date) => Promise<string[]>} listDisputedCaptures Those whose disputes have changed.
+ * @property {(parcel: {providerOrderId: string, captureId: string, carrier: string, tracking: string}) => Promise<void>} addTracking
+ *   A refusal is final, and resolves too.
  * @property {(refund: {key: string, captureId: string, amountCents: number}) => Promise<Outcome>} refund
  * @property {(refundId: string) => Promise<Outcome>} readRefund
  * @property {(payout: {key: string, email: string, amountCents: number}) => Promise<Outcome>} payout
  *   An accepted batch, new or repeated, is `pending` with its id.
  * @property {(batchId: string) => Promise<Outcome>} readPayout
+ * @property {(itemId: string) => Promise<void>} cancelPayoutItem Only reading the batch shows whether it worked.
+ * @property {(delivery: {webhookId: string, headers: import('node:http').IncomingHttpHeaders, event: string}) => Promise<boolean>} verifyEvent
  */
 
 /**

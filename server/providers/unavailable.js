@@ -1,6 +1,15 @@
 /** An outside service gave no usable answer, so a write that was sent to it may have happened. */
 export class ProviderUnavailable extends Error {
   name = 'ProviderUnavailable';
+
+  /**
+   * @param {string} message
+   * @param {{didNothing?: boolean}} [facts] Whether the call was turned away, or never made.
+   */
+  constructor(message, { didNothing = false } = {}) {
+    super(message);
+    this.didNothing = didNothing;
+  }
 }
 
 /**

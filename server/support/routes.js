@@ -1,47 +1,10 @@
 import { Type } from 'typebox';
+import { Id, nullable, pageOf, Text } from '../../domain/shapes/basics.js';
+import { Ticket, TicketSummary } from '../../domain/shapes/support.js';
 import { callerOf, creatorOf } from '../http/caller.js';
-import {
-  Card,
-  CreateHeaders,
-  Id,
-  IdParams,
-  nullable,
-  OptionalText,
-  pageOf,
-  PageToken,
-  Text,
-  Time,
-} from '../http/shapes.js';
+import { CreateHeaders, IdParams, OptionalText, PageToken } from '../http/shapes.js';
 import { closeTicket, openTicket, releaseCert, reply } from './tickets.js';
 import { listTickets, viewTicket } from './view.js';
-
-const TicketSummary = Type.Object({
-  id: Id,
-  userId: Id,
-  userName: Text,
-  tradeId: nullable(Id),
-  topic: Text,
-  status: Text,
-  grader: nullable(Text),
-  certNumber: nullable(Text),
-  preview: Text,
-  createdAt: Time,
-  updatedAt: Time,
-});
-const Message = Type.Object({
-  id: Id,
-  ticketId: Id,
-  authorId: Id,
-  fromStaff: Type.Boolean(),
-  body: Text,
-  createdAt: Time,
-});
-const Ticket = Type.Object({
-  ...TicketSummary.properties,
-  messages: Type.Array(Message),
-  actions: Type.Array(Text),
-  disputedCard: nullable(Card),
-});
 
 /** @type {import('../http/shapes.js').Routes} */
 export function supportRoutes(app, context) {

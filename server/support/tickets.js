@@ -1,11 +1,15 @@
+import { CERT_KEPT_DAYS } from '../../domain/cards.js';
 import { notFound, Refusal, wrongRole } from '../../domain/refusal.js';
 import { parseMessage, parseTicket } from '../../domain/tickets.js';
-import { requireUnlocked } from '../db/cardRows.js';
+import { keepCertFor } from '../cards/keptCerts.js';
+import { requireUnlocked } from '../cards/rows.js';
 import { createOnce } from '../db/createOnce.js';
 import { nextPosition } from '../db/fragments.js';
-import { inTransaction, lockUsers } from '../db/transaction.js';
+import { inTransaction } from '../db/transaction.js';
 import { notify, notifyStaff } from '../notifications/notify.js';
 import { removeFromMarket } from '../trades/withdrawals.js';
+import { saveOpenTicket } from '../trades/writes.js';
+import { lockUsers } from '../users/rows.js';
 import { findTicket } from './view.js';
 
 /** @import { Caller, Context } from '../context.js' */
@@ -52,6 +56,23 @@ const setStatus = (tx, ticket, status) =>
     .execute();
 
 /**
+ * Tells a trade which of a party's tickets about it is the latest that is not closed.
+ * @param {Context} tx
+ * @param {FoundTicket} ticket
+ */
+async function tellTrade(tx, { tradeId, userId }) {
+  if (!tradeId) return;
+  const latest = await tx.db
+    .selectFrom('tickets')
+    .select('id')
+    .where((eb) => eb.and({ tradeId, userId }))
+    .where('status', '<>', 'closed')
+    .orderBy('createdAt', 'desc')
+    .executeTakeFirst();
+  await saveOpenTicket(tx, { tradeId, userId, ticketId: latest?.id ?? null });
+}
+
+/**
  * @param {Context} context
  * @param {Creator} author
  * @param {Parameters<typeof parseTicket>[0] & {tradeId?: string | null}} request
@@ -62,13 +83,7 @@ export function openTicket(context, author, { tradeId, ...typed }) {
   return createOnce(context, author, async (tx, id) => {
     const [user] = await lockUsers(tx, [author.id]);
     if (user.purgedAt) throw notFound('account');
-    if (tradeId) {
-      await tx.db
-        .selectFrom('tradeParties')
-        .select('tradeId')
-        .where((eb) => eb.and({ tradeId, userId: author.id }))
-        .executeTakeFirstOrThrow(() => notFound('trade'));
-    }
+    if (tradeId) await saveOpenTicket(tx, { tradeId, userId: author.id, ticketId: id });
     const createdAt = tx.now();
     await tx.db
       .insertInto('tickets')
@@ -114,6 +129,7 @@ export const closeTicket = (context, actor, ticketId) =>
     const ticket = await lockTicket(tx, actor, ticketId);
     requireAction(ticket, 'close');
     await setStatus(tx, ticket, 'closed');
+    await tellTrade(tx, ticket);
     if (actor.id === ticket.userId) return;
     await tx.db
       .insertInto('staffActions')
@@ -132,6 +148,8 @@ export const releaseCert = (context, actor, ticketId, cardId) =>
   inTransaction(context, async (tx) => {
     const ticket = await lockTicket(tx, actor, ticketId);
     const { disputedCard: card, holderId } = ticket;
+    if (ticket.releasedAt)
+      throw new Refusal('wrong_state', 'This ticket has already released its cert.');
     if (card?.id !== cardId || card.ownerId !== holderId) {
       throw new Refusal(
         'wrong_state',
@@ -141,6 +159,20 @@ export const releaseCert = (context, actor, ticketId, cardId) =>
     requireUnlocked(card);
     requireAction(ticket, 'release');
     await removeFromMarket(tx, card);
+    await keepCertFor(tx, card, ticket.userId);
+
+    const cert = `${card.grader} ${card.certNumber}`;
+    const body = `${cert} has been released. It is kept for you for ${CERT_KEPT_DAYS} days: add it in My Cards.`;
+    await tx.db
+      .insertInto('ticketMessages')
+      .values({ ticketId, authorId: actor.id, body, createdAt: tx.now() })
+      .execute();
+    await setStatus(tx, ticket, 'answered');
+    await tx.db
+      .updateTable('tickets')
+      .set({ releasedAt: tx.now() })
+      .where('id', '=', ticketId)
+      .execute();
     await tx.db
       .insertInto('staffActions')
       .values({
@@ -153,6 +185,7 @@ export const releaseCert = (context, actor, ticketId, cardId) =>
       })
       .execute();
     await notify(tx, [
-      { userId: holderId, kind: 'card_released', cert: `${card.grader} ${card.certNumber}` },
+      { userId: holderId, kind: 'card_released', cert },
+      { userId: ticket.userId, kind: 'cert_released', cert, ticketId },
     ]);
   });

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { notFound } from '../../domain/refusal.js';
-import { findCardByCert } from '../db/cardRows.js';
+import { findCardByCert } from '../cards/rows.js';
 import { NEWEST, PAGE_LIMIT, toPage } from '../db/paging.js';
 
 /** @import { RawBuilder } from 'kysely' */
@@ -69,7 +69,8 @@ export async function findTicket(context, viewer, ticketId) {
   const actions = [];
   if (ticket.status !== 'closed') {
     if (isOwn || viewer.role === 'support') actions.push('reply', 'close');
-    if (disputedCard && !disputedCard.lockedTradeId && disputedCard.ownerId !== viewer.id)
+    const isFree = disputedCard && !disputedCard.lockedTradeId && !ticket.releasedAt;
+    if (isFree && ![viewer.id, ticket.userId].includes(disputedCard.ownerId))
       actions.push('release');
   }
   return { ...ticket, disputedCard, actions };

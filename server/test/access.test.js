@@ -1,10 +1,21 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { findOrCreateUser } from '../accounts/users.js';
+import { findOrCreateUser } from '../users/rows.js';
+import { DAY } from '../../domain/time.js';
 import { openSession } from '../accounts/sessions.js';
 import { clientOn, refused } from '../../testkit/client.js';
 import { keptLog } from '../../testkit/logs.js';
-import { addCard, approve, check, newParcel, termsOf, tradeAt } from '../../testkit/trading.js';
+import {
+  addCard,
+  approve,
+  cancel,
+  check,
+  hubStep,
+  newParcel,
+  receive,
+  termsOf,
+  tradeAt,
+} from '../../testkit/trading.js';
 import { useWorld } from '../../testkit/world.js';
 
 const log = keptLog();
@@ -37,8 +48,6 @@ const ticketed = async (scene) => {
     body: 'Help',
   });
 };
-const cancelled = ({ operator, trade }) =>
-  operator.post(`/trades/${trade.id}/cancel`, { reason: 'Test' });
 const failed = ({ operator, trade, y }) => check(operator, trade, y, 'fail', 'Test');
 const bothApproved = async ({ a, b, trade }) => [
   await approve(world, a, trade),
@@ -48,12 +57,28 @@ const closedCard = async (scene) =>
   (scene.card = await addCard(world, scene.a, { tradeOpen: false }));
 async function refundRefused(scene) {
   await world.advance();
-  await cancelled(scene);
+  await cancel(scene);
   world.paypal.failNext('refund', 'decline');
   await world.advance();
   scene.transfer = (await scene.read(scene.operator)).transfers.find(
     (transfer) => transfer.state === 'failed',
   );
+}
+
+async function payoutRefused(scene) {
+  await world.advance();
+  await scene.goOn('completed');
+  world.paypal.failNext('payout', 'decline');
+  await world.advance();
+}
+async function boxOfPurgedUser(scene) {
+  const { a, operator, trade } = scene;
+  await cancel(scene);
+  await hubStep(scene, 'never-arrived', a);
+  await a.delete('/me');
+  await world.advance(30 * DAY);
+  await receive(operator, trade, a);
+  scene.gone = a;
 }
 
 /**
@@ -95,9 +120,15 @@ const TABLE = {
   'POST /offers/:id/withdraw': [[401, 404, OK, 403, 403, 403], onOffer('withdraw')],
   'POST /trades/:id/pay': [PARTIES, onTrade('pay'), 'awaiting_payment'],
   'POST /trades/:id/capture': [PARTIES, onTrade('capture'), 'awaiting_payment', bothApproved],
+  'POST /trades/:id/send-again': [[401, 404, 409, OK, 409, 404], onTrade('send-again'), 'shipping_out', payoutRefused],
+  'POST /paypal/webhook': [ANYONE, () => ['/paypal/webhook', { resource: { id: 'UNKNOWN' } }]],
   'POST /shipments': [PARTIES, ({ trade }) => ['/shipments', { tradeId: trade.id, ...newParcel() }], 'in_transit_to_hub'],
   'GET /hub/trades': [OPERATOR, undefined, 'authenticating'],
   'POST /trades/:id/receive': [OPERATOR, onTrade('receive', aboutA), 'in_transit_to_hub'],
+  'POST /trades/:id/undo-receive': [OPERATOR, onTrade('undo-receive', aboutA), 'authenticating'],
+  'POST /trades/:id/correct-tracking': [OPERATOR,
+    onTrade('correct-tracking', (scene) => ({ ...aboutA(scene), ...newParcel() })), 'shipping_out'],
+  'POST /trades/:id/unclaimed': [[401, 403, 401, 403, OK, 403], onTrade('unclaimed', aboutA), 'in_transit_to_hub', boxOfPurgedUser],
   'POST /auth-checks': [OPERATOR,
     ({ trade, x }) => ['/auth-checks', { tradeId: trade.id, cardId: x.id, result: 'pass' }], 'authenticating'],
   'POST /trades/:id/ship-out': [OPERATOR,
@@ -106,7 +137,7 @@ const TABLE = {
   'POST /trades/:id/cancel': [OPERATOR, onTrade('cancel', () => ({ reason: 'Test' })), 'awaiting_shipment'],
   'POST /trades/:id/return': [OPERATOR,
     onTrade('return', (scene) => ({ ...aboutA(scene), ...newParcel() })), 'authenticating', failed],
-  'POST /trades/:id/never-arrived': [OPERATOR, onTrade('never-arrived', aboutA), 'in_transit_to_hub', cancelled],
+  'POST /trades/:id/never-arrived': [OPERATOR, onTrade('never-arrived', aboutA), 'in_transit_to_hub', cancel],
   'POST /trades/:id/recopy-address': [OPERATOR, onTrade('recopy-address', aboutA), 'awaiting_shipment', ticketed],
   'POST /trades/:id/settle': [OPERATOR,
     onTrade('settle', ({ transfer }) => ({ transferId: transfer.id, remedy: 'retry' })), 'awaiting_shipment', refundRefused],
@@ -156,7 +187,9 @@ for (const [route, [answers, request, stage, prepare]] of Object.entries(TABLE))
         answers[index],
         `${name}: ${reply.body?.message}`,
       );
-      for (const party of [scene.a, scene.b].filter((each) => each !== scene[name])) {
+      for (const party of [scene.a, scene.b].filter(
+        (each) => each !== scene[name] && each !== scene.gone,
+      )) {
         for (const secret of await secretsOf(scene, party, name)) {
           assert.ok(!JSON.stringify(reply.body).includes(secret), `${name} was sent ${secret}`);
         }

@@ -7,7 +7,9 @@ import { keptLog } from '../../testkit/logs.js';
 import {
   addCard,
   answer,
+  cancel,
   check,
+  hubStep,
   propose,
   shipReturn,
   termsOf,
@@ -133,15 +135,46 @@ test('the purge waits for an active trade, and then for its payout', async () =>
   assert.equal(await isPurged(deal.b), true);
 });
 
-test('the purge waits for cards that the hub still holds', async () => {
+test('the purge waits for cards that the hub holds, and then 30 days for their parcel', async () => {
   const { b, y, operator, trade } = await tradeAt(world, 'authenticating');
   await b.delete('/me');
   await check(operator, trade, y, 'fail', 'Cracked');
   await world.advance(40 * DAY);
   assert.equal(await isPurged(b), false);
   await shipReturn(operator, trade, b);
-  await world.advance();
+  await world.advance(30 * DAY - HOUR);
+  assert.ok((await b.get(`/trades/${trade.id}`)).shipments.at(-1).tracking);
+  await world.advance(HOUR);
   assert.equal(await isPurged(b), true);
+});
+
+test('the purge waits for an open ticket, and gives time to read its answer', async () => {
+  const [user, agent] = [await world.user(), await world.user({ role: 'support' })];
+  const ticket = await user.post('/tickets', { topic: 'other', body: 'Where is my parcel?' });
+  await user.delete('/me');
+  await world.advance(90 * DAY);
+  await agent.post(`/tickets/${ticket.id}/messages`, { body: 'On its way.' });
+  await world.advance(29 * DAY);
+  assert.equal(await isPurged(user), false);
+  await world.advance(DAY);
+  assert.equal(await isPurged(user), true);
+});
+
+test('a box that comes after its sender was purged is recorded as unclaimed', async () => {
+  const deal = await tradeAt(world, 'in_transit_to_hub');
+  const { a, b, operator, trade } = deal;
+  await cancel(deal);
+  for (const party of [a, b]) await hubStep(deal, 'never-arrived', party);
+  await a.delete('/me');
+  await world.advance(30 * DAY);
+  const received = await hubStep(deal, 'receive', a);
+  assert.deepEqual(received.parties[0].hubActions, ['undo_receive', 'unclaimed']);
+  await refused(shipReturn(operator, trade, a), 'wrong_state');
+  await hubStep(deal, 'receive', b);
+  await refused(hubStep(deal, 'unclaimed', b), 'wrong_state');
+  await shipReturn(operator, trade, b);
+  const cleared = await hubStep(deal, 'unclaimed', a);
+  assert.deepEqual([cleared.hubStep, cleared.parties[0].custody], [null, 'unclaimed']);
 });
 
 test('cards that a cancelled trade unlocks stay hidden', async () => {

@@ -6,9 +6,12 @@ import { allPages, refused } from '../../testkit/client.js';
 import {
   addCard,
   answer,
+  cancel,
   check,
+  hubStep,
   moneyOf,
   newParcel,
+  noticesOf,
   pay,
   propose,
   receive,
@@ -189,14 +192,41 @@ test("a late package is returned at the service's cost, and one that never came 
   assert.equal((await moneyOf(world, deal)).kept, 0);
 });
 
-test('returning an untracked late package leaves a lock by another trade alone', async () => {
-  const { a, b, x, y, operator, trade } = await tradeAt(world, 'awaiting_payment');
-  await refused(operator.post(`/trades/${trade.id}/cancel`, { reason: '' }), 'invalid', 'reason');
-  await operator.post(`/trades/${trade.id}/cancel`, { reason: 'Asked by both' });
-  const second = await answer(b, await propose(a, b, [x], [y]), 'accept');
-  assert.deepEqual(addressesIn(await receive(operator, trade, a)), ['Ana', null]);
-  await shipReturn(operator, trade, a);
-  assert.equal((await cardOf(a, x)).lockedTradeId, second.id);
+test('a wrong outbound or return number is corrected, and only its receiver is told', async () => {
+  const shipped = await tradeAt(world, 'shipping_out');
+  const returned = await tradeAt(world, 'authenticating');
+  await refused(hubStep(returned, 'correct-tracking', returned.a, newParcel()), 'wrong_state');
+  await cancel(returned);
+  await shipReturn(returned.operator, returned.trade, returned.a);
+  await refused(hubStep(returned, 'correct-tracking', returned.b, newParcel()), 'wrong_state');
+  for (const deal of [shipped, returned]) {
+    const [before, right] = [(await deal.read()).shipments.at(-1), newParcel()];
+    await hubStep(deal, 'correct-tracking', deal.a, right);
+    assert.deepEqual((await deal.read()).shipments.at(-1), { ...before, ...right });
+    assert.equal((await noticesOf(deal.a))[0], 'tracking_corrected');
+    assert.ok(
+      !(await deal.read(deal.b)).timeline.some(({ event }) => event === 'correct_tracking'),
+    );
+  }
+});
+
+test('a card that is passed twice has one check, and one that once failed shows its latest result', async () => {
+  const first = await tradeAt(world, 'authenticating');
+  const { a, b, x, y, operator } = first;
+  await check(operator, first.trade, y, 'fail', 'Scratched case');
+  for (const party of [a, b]) await shipReturn(operator, first.trade, party);
+  await b.patch(`/cards/${y.id}`, { tradeOpen: true });
+  const trade = await answer(b, await propose(a, b, [x], [y]), 'accept');
+  for (const party of [a, b]) await pay(world, party, trade);
+  for (const party of [a, b]) await receive(operator, trade, party);
+  const badges = ({ currentOffer }) => currentOffer.cards.map((card) => card.failedCheck);
+  assert.deepEqual(badges(await check(operator, trade, x)), [false, true]);
+
+  const [once, twice] = [await check(operator, trade, y), await check(operator, trade, y)];
+  assert.deepEqual(twice, once);
+  assert.deepEqual([badges(twice), (await cardOf(b, y)).failedCheck], [[false, false], false]);
+  const checks = world.context.db.selectFrom('authChecks').select('id');
+  assert.equal((await checks.where('tradeId', '=', trade.id).execute()).length, 2);
 });
 
 test('an operator sees an address only while a parcel to it is due', async () => {

@@ -13,11 +13,13 @@ import { startWorld } from '../../testkit/world.js';
 const fixtures = join(import.meta.dirname, 'fixtures');
 
 /** A later release may show more than an earlier one did, and never less. */
-function limitedTo(shape, value) {
+function limitedTo(shape, value, name = '') {
+  if (Array.isArray(value) && /actions$/i.test(name))
+    return value.filter((item) => shape.includes(item));
   if (Array.isArray(value)) return value.map((item, index) => limitedTo(shape?.[index], item));
   if (!shape || !value || typeof value !== 'object') return value;
   return Object.fromEntries(
-    Object.keys(shape).map((key) => [key, limitedTo(shape[key], value[key])]),
+    Object.keys(shape).map((key) => [key, limitedTo(shape[key], value[key], key)]),
   );
 }
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { DAY } from '../../domain/time.js';
 import { allPages, refused } from '../../testkit/client.js';
 import { addCard, tradeAt } from '../../testkit/trading.js';
 import { useWorld } from '../../testkit/world.js';
@@ -95,6 +96,36 @@ test('staff release a disputed cert from its ticket, and its holder is told', as
     .where('cardId', '=', y.id)
     .execute();
   assert.deepEqual(recorded, [{ staffId: agent.id }]);
+});
+
+test('a released cert is kept 7 days for its claimant, who is told, and a ticket releases once', async () => {
+  const [holder, claimant, agent] = [
+    await world.user(),
+    await world.user(),
+    await world.user({ role: 'support' }),
+  ];
+  const [claimed, unclaimed] = [await addCard(world, holder), await addCard(world, holder)];
+  const register = (user, { grader, certNumber }) => user.post('/cards', { grader, certNumber });
+  const release = (card, ticket) =>
+    agent.post(`/cards/${card.id}/release`, { ticketId: ticket.id });
+  await release(unclaimed, await dispute(claimant, unclaimed));
+  const ticket = await release(claimed, await dispute(claimant, claimed));
+
+  const notice = await latestNotice(claimant);
+  assert.deepEqual([notice.kind, notice.ticketId], ['cert_released', ticket.id]);
+  const { messages, status } = await claimant.get(`/tickets/${ticket.id}`);
+  assert.match(messages.at(-1).body, /has been released. It is kept for you for 7 days/);
+  assert.equal(status, 'answered');
+
+  await world.advance(7 * DAY - 1);
+  await refused(register(holder, claimed), 'cert_taken');
+  await refused(holder.get(`/certs/BGS/00${claimed.certNumber}`), 'cert_taken');
+  const card = await register(claimant, claimed);
+  assert.ok(!(await agent.get(`/tickets/${ticket.id}`)).actions.includes('release'));
+  await refused(release(card, ticket), 'wrong_state');
+  await refused(release(card, await dispute(claimant, card)), 'forbidden');
+  await world.advance(1);
+  assert.equal((await register(holder, unclaimed)).ownerId, holder.id);
 });
 
 test('a locked card cannot be released', async () => {

@@ -1,12 +1,15 @@
-import { certKey } from '../../domain/cards.js';
 import { parseFields } from '../../domain/fields.js';
 import { invalid } from '../../domain/refusal.js';
 import { parseNote, parseReason } from '../../domain/trade/terms.js';
+import { keyOfCert } from '../cards/keptCerts.js';
+import { updateCard } from '../cards/rows.js';
 import { command } from './change.js';
 
+/** @import { Caller, Context } from '../context.js' */
+
 /**
- * @param {import('../context.js').Context} context
- * @param {import('../context.js').Caller} actor
+ * @param {Context} context
+ * @param {Caller} actor
  * @param {{tradeId: string, cardId: string, result: 'pass' | 'fail', note?: string | null}} check
  */
 export function checkCard(context, actor, { tradeId, cardId, result, ...typed }) {
@@ -17,24 +20,28 @@ export function checkCard(context, actor, { tradeId, cardId, result, ...typed })
   return command(context, tradeId, { type: result, actor, cardId, note }, async (tx, trade) => {
     const card = trade.offer.cards.find(({ id }) => id === cardId);
     if (!card) throw invalid('That card is not in this trade.', 'cardId');
+    if (!failed && trade.passedCardIds.includes(cardId)) return false;
+    const checked = { tradeId, cardId, ownerId: card.ownerId, ...keyOfCert(card) };
     await tx.db
       .insertInto('authChecks')
-      .values({
-        tradeId,
-        cardId,
-        ownerId: card.ownerId,
-        grader: card.grader,
-        certKey: certKey(card.certNumber),
-        result,
-        note,
-        operatorId: actor.id,
-        checkedAt: tx.now(),
-      })
+      .values({ ...checked, result, note, operatorId: actor.id, checkedAt: tx.now() })
       .execute();
-    await tx.db
-      .updateTable('cards')
-      .set({ failedCheck: failed })
-      .where('id', '=', cardId)
-      .execute();
+    return updateCard(tx, cardId, { failedCheck: failed });
   });
+}
+
+/**
+ * Removing a failed card and adding it again does not wash off its badge.
+ * @param {Context} context
+ * @param {string} ownerId
+ * @param {import('../cards/keptCerts.js').Cert} cert
+ */
+export async function failedItsLastCheck({ db }, ownerId, cert) {
+  const last = await db
+    .selectFrom('authChecks')
+    .select('result')
+    .where((eb) => eb.and({ ownerId, ...keyOfCert(cert) }))
+    .orderBy('seq', 'desc')
+    .executeTakeFirst();
+  return last?.result === 'fail';
 }

@@ -1,89 +1,29 @@
-// The one place that writes a trade's status. Commands, timers and payment results all come here.
+// The one place that writes a trade's status. Commands, timers and PayPal's news all come here.
 import { sql } from 'kysely';
 import { invalid } from '../../domain/refusal.js';
-import { waitingOn } from '../../domain/trade/moves.js';
 import { isIn, PENDING } from '../../domain/trade/statuses.js';
-import { isOverdue, requireAllowed, sideOf, transition } from '../../domain/trade/transition.js';
+import {
+  allows,
+  isOverdue,
+  requireAllowed,
+  sideOf,
+  transition,
+} from '../../domain/trade/transition.js';
+import { handOverCards, lockCards, seizeCards, unlockCards } from '../cards/locks.js';
 import { anyOf } from '../db/fragments.js';
-import { inTransaction, lockUsers } from '../db/transaction.js';
-import { notify } from '../notifications/notify.js';
-import { handOverCards, lockCards, unlockCards } from './cardMoves.js';
-import { queuePayout, queueRefund } from './owedMoney.js';
-import { loadTrade, requireVisible, selectTrades } from './records.js';
+import { paused } from '../db/live.js';
+import { inTransaction } from '../db/transaction.js';
+import { openBooks } from '../money/books.js';
+import { owe } from '../money/debts.js';
+import { lockUsers } from '../users/rows.js';
+import { findStrayCards } from './boxes.js';
+import { announce } from './notices.js';
+import { loadTrade, selectTrades, visibleTo } from './records.js';
 import { saveSides, saveSteps, saveTrades } from './writes.js';
 
 /** @import { Effect, TradeEvent } from '../../domain/trade/types.js' */
 /** @import { Caller, Context } from '../context.js' */
 /** @import { TradeRecord } from './records.js' */
-
-/**
- * For a change to a locked trade's money or address that is no transition.
- * @param {Context} tx
- * @param {{id: string}} trade
- */
-export const saveMoneyChange = async (tx, { id }) => saveTrades(tx, [await loadTrade(tx, id)]);
-
-/**
- * @param {Context} tx
- * @param {TradeRecord} trade
- * @param {Exclude<Effect, {type: 'notify'}>} effect
- */
-async function carryOut(tx, trade, effect) {
-  if (effect.type === 'unlock_cards') await unlockCards(tx, trade, effect);
-  if (effect.type === 'hand_over_cards') await handOverCards(tx, trade);
-  if (effect.type === 'refund') await queueRefund(tx, trade, effect);
-  if (effect.type === 'payout') await queuePayout(tx, trade, effect);
-  if (effect.type === 'lock_cards') {
-    await lockCards(tx, trade);
-    const cardIds = trade.offer.cards.map((card) => card.id);
-    await voidTrades(tx, tradesHolding(tx, cardIds), { reason: 'card_locked' });
-  }
-}
-
-/**
- * @param {Context} tx
- * @param {{trade: TradeRecord, event: TradeEvent}[]} changes Each trade is locked by this transaction.
- */
-async function applyEvents(tx, changes) {
-  const results = changes.map(({ trade, event }) => {
-    const result = transition(trade, event, tx.now());
-    return {
-      ...result,
-      trade: { ...trade, .../** @type {Partial<TradeRecord>} */ (result.trade) },
-    };
-  });
-  const trades = results.map(({ trade }) => trade);
-  await saveTrades(tx, trades, changes[0].event.actor?.id);
-  await saveSides(tx, trades);
-  await saveSteps(
-    tx,
-    results.flatMap(({ trade, steps }) => steps.map((step) => ({ ...step, tradeId: trade.id }))),
-  );
-  const dropped = trades
-    .filter((trade) => isIn(trade, ['declined', 'withdrawn']))
-    .map(({ id }) => id);
-  if (dropped.length > 0)
-    await tx.db.deleteFrom('tradeCards').where('tradeId', '=', anyOf(dropped)).execute();
-
-  const notices = [];
-  for (const { trade, effects } of results) {
-    for (const effect of effects) {
-      if (effect.type !== 'notify') await carryOut(tx, trade, effect);
-      else {
-        const dueAt = waitingOn(trade).includes(effect.partyId) ? trade.dueAt : null;
-        notices.push({ userId: effect.partyId, kind: effect.kind, tradeId: trade.id, dueAt });
-      }
-    }
-  }
-  await notify(tx, notices);
-}
-
-/**
- * @param {Context} tx
- * @param {TradeRecord} trade Locked by this transaction.
- * @param {TradeEvent} event
- */
-export const applyEvent = (tx, trade, event) => applyEvents(tx, [{ trade, event }]);
 
 /**
  * @param {Context} tx
@@ -93,68 +33,143 @@ export const tradesHolding = (tx, cardIds) =>
   tx.db.selectFrom('tradeCards').select('tradeId').where('cardId', '=', anyOf(cardIds));
 
 /**
- * Withdraws those of the trades that are pending. The caller has locked only one party of each, so
+ * @param {Context} tx
+ * @param {TradeRecord} trade
+ * @param {Effect} effect
+ */
+async function moveCards(tx, trade, effect) {
+  if (effect.type === 'hand_over_cards') await handOverCards(tx, trade.offer.cards);
+  if (effect.type === 'unlock_cards') await unlockCards(tx, trade.id, effect);
+  if (effect.type === 'unlock_cards' || effect.type === 'hold_cards') {
+    await lockWhatTheHubHolds(tx, effect.partyId);
+  }
+  if (effect.type === 'lock_cards') {
+    const cardIds = trade.offer.cards.map((card) => card.id);
+    await lockCards(tx, trade.id, cardIds);
+    await voidTrades(tx, tradesHolding(tx, cardIds), { reason: 'card_locked' });
+  }
+}
+
+/**
+ * @param {Context} tx
+ * @param {TradeRecord} before
+ * @param {TradeEvent} event
+ */
+async function takeStep(tx, before, event) {
+  if (!before.isLive) throw paused();
+  const { steps, effects, ...result } = transition(before, event, tx.now());
+  const trade = /** @type {TradeRecord} */ (result.trade);
+  const debts = effects.filter((effect) => 'amountCents' in effect);
+  if (debts.length > 0) {
+    const books = await openBooks(tx, trade.id, () => false);
+    for (const debt of debts) await owe(books, debt);
+    const { needsOperator, notices } = await books.close();
+    trade.needsOperator = needsOperator;
+    effects.push(...notices.map((notice) => /** @type {Effect} */ ({ type: 'notify', ...notice })));
+  }
+  return { before, trade, steps, effects };
+}
+
+/**
+ * @param {Context} tx
+ * @param {{trade: TradeRecord, event: TradeEvent}[]} changes Each trade is locked by this transaction.
+ */
+async function applyEvents(tx, changes) {
+  const results = [];
+  for (const { trade, event } of changes) results.push(await takeStep(tx, trade, event));
+  const trades = await saveTrades(tx, results);
+  await saveSides(tx, trades);
+  await saveSteps(tx, results);
+  const dropped = trades.filter((trade) => isIn(trade, ['declined', 'withdrawn']));
+  if (dropped.length > 0) {
+    const ids = dropped.map(({ id }) => id);
+    await tx.db.deleteFrom('tradeCards').where('tradeId', '=', anyOf(ids)).execute();
+  }
+  await announce(tx, results, changes[0].event.actor?.id);
+  for (const { trade, effects } of results) {
+    for (const effect of effects) await moveCards(tx, trade, effect);
+  }
+  return trades;
+}
+
+/**
+ * @param {Context} tx
+ * @param {TradeRecord} trade Locked by this transaction.
+ * @param {TradeEvent} event
+ */
+export const applyEvent = async (tx, trade, event) =>
+  (await applyEvents(tx, [{ trade, event }]))[0];
+
+/**
+ * Ends those of the trades that allow the event. The caller has locked only one party of each, so
  * their rows are locked too, in the order of their ids.
  * @param {Context} tx
- * @param {import('kysely').Expression<{tradeId: string}>} tradeIds
- * @param {Pick<TradeEvent, 'reason' | 'partyId'>} cause
+ * @param {import('kysely').Expression<boolean>} which
+ * @param {TradeEvent} event
  */
-export async function voidTrades(tx, tradeIds, cause) {
+async function endTrades(tx, which, event) {
   const locked = await tx.db
     .selectFrom('trades')
     .select('id')
-    .where(sql`id`, 'in', tradeIds)
-    .where('status', '=', anyOf(PENDING))
+    .where(which)
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();
   if (locked.length === 0) return;
   const ids = locked.map(({ id }) => id);
   const trades = await selectTrades(tx.db).where('id', '=', anyOf(ids)).execute();
-  await applyEvents(
-    tx,
-    trades.map((trade) => ({
-      trade,
-      event: isOverdue(trade, tx.now()) ? { type: 'expire' } : { type: 'void', ...cause },
-    })),
-  );
+  /** @type {TradeEvent} */
+  const expire = { type: 'expire' };
+  const changes = trades
+    .filter((trade) => allows(trade, event))
+    .map((trade) => ({ trade, event: isOverdue(trade, tx.now()) ? expire : event }));
+  if (changes.length > 0) await applyEvents(tx, changes);
 }
 
 /**
- * Locks both parties, and applies a deadline that has passed before anything else can happen.
+ * Withdraws those of the trades that are pending.
+ * @param {Context} tx
+ * @param {import('kysely').Expression<{tradeId: string}>} tradeIds
+ * @param {Pick<TradeEvent, 'reason' | 'partyId'>} cause
+ */
+export const voidTrades = (tx, tradeIds, cause) =>
+  endTrades(tx, sql`id in ${tradeIds} and status = ${anyOf(PENDING)}`, { type: 'void', ...cause });
+
+/**
+ * A card in a box at the hub is locked, and a trade that expects it in another box cannot go on.
+ * @param {Context} tx
+ * @param {string} ownerId Locked by this transaction.
+ */
+export async function lockWhatTheHubHolds(tx, ownerId) {
+  const strays = await findStrayCards(tx, ownerId);
+  if (strays.length === 0) return;
+  const rivalIds = strays.flatMap((card) => card.lockedTradeId ?? []);
+  await endTrades(tx, sql`id = ${anyOf(rivalIds)}`, { type: 'card_at_hub', partyId: ownerId });
+  await seizeCards(tx, strays);
+  const cardIds = strays.map(({ id }) => id);
+  await voidTrades(tx, tradesHolding(tx, cardIds), { reason: 'card_at_hub' });
+}
+
+/**
+ * Locks every party, and applies a deadline that has passed before anything else can happen.
  * @param {Context} tx
  * @param {string} tradeId
+ * @param {Caller} [caller] Someone who may not see the trade locks nobody.
  */
-export async function lockTrade(tx, tradeId) {
-  const parties = await tx.db
-    .selectFrom('tradeParties')
-    .select('userId')
-    .where('tradeId', '=', tradeId)
-    .execute();
+export async function lockTrade(tx, tradeId, caller) {
   await lockUsers(
     tx,
-    parties.map(({ userId }) => userId),
+    sql`array(select party.user_id from trades join trade_parties party on party.trade_id = trades.id
+      where trades.id = ${tradeId} and ${visibleTo(caller)})`,
   );
-  const trade = await loadTrade(tx, tradeId);
-  if (!isOverdue(trade, tx.now())) return trade;
-  await applyEvent(tx, trade, { type: 'expire' });
-  return loadTrade(tx, tradeId);
-}
-
-/**
- * @param {Context} tx
- * @param {Caller} caller
- * @param {string} tradeId
- */
-export async function lockTradeFor(tx, caller, tradeId) {
-  const trade = await lockTrade(tx, tradeId);
-  await requireVisible(tx, trade, caller);
-  return trade;
+  const trade = await loadTrade(tx, tradeId, caller);
+  if (!trade.isLive) throw paused();
+  return isOverdue(trade, tx.now()) ? applyEvent(tx, trade, { type: 'expire' }) : trade;
 }
 
 /**
  * Runs one user's command on a trade. `record` writes what goes with the event, such as a shipment,
- * once the table has allowed it, and may still refuse.
+ * once the table has allowed it. It may still refuse, or give false when there is nothing to do.
  * @param {Context} context
  * @param {string} tradeId
  * @param {TradeEvent & {actor: Caller}} event
@@ -162,12 +177,11 @@ export async function lockTradeFor(tx, caller, tradeId) {
  */
 export const command = (context, tradeId, event, record) =>
   inTransaction(context, async (tx) => {
-    const before = await lockTradeFor(tx, event.actor, tradeId);
+    const before = await lockTrade(tx, tradeId, event.actor);
     if (event.partyId && !sideOf(before, event.partyId)) {
       throw invalid('That is not a party to this trade.', 'partyId');
     }
     requireAllowed(before, event);
-    await record?.(tx, before);
-    await applyEvent(tx, before, event);
+    if ((await record?.(tx, before)) !== false) await applyEvent(tx, before, event);
     return tradeId;
   });

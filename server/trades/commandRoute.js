@@ -1,7 +1,7 @@
 import { Type } from 'typebox';
+import { Trade } from '../../domain/shapes/trades.js';
 import { creatorOf } from '../http/caller.js';
 import { CreateHeaders, IdParams } from '../http/shapes.js';
-import { Trade } from './shapes.js';
 import { viewTrade } from './view.js';
 
 /** @import { Static, TObject, TProperties } from 'typebox' */

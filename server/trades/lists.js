@@ -61,13 +61,14 @@ function tradesMatching(text) {
  */
 export async function listHubTrades({ db }, operator, { q, page }) {
   const others = selectTrades(db)
-    .where('proposerId', '<>', operator.id)
-    .where('recipientId', '<>', operator.id)
+    .where(
+      sql`not exists (select from trade_parties where trade_id = trades.id and user_id = ${operator.id} offset 0)`.$castTo(),
+    )
     .limit(sql.lit(PAGE_LIMIT));
   const query = q?.trim()
     ? others
         .innerJoin('tradeParties as proposer', (join) =>
-          join.onRef('tradeId', '=', 'trades.id').onRef('userId', '=', 'proposerId'),
+          join.onRef('tradeId', '=', 'trades.id').on('seat', '=', sql.lit(0)),
         )
         .select('proposer.position')
         .where(sql`trades.id`, 'in', tradesMatching(q))

@@ -1,109 +1,111 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
-import { certKey } from '../../domain/cards.js';
 import { isOnboarded } from '../../domain/profile.js';
 import { invalid, notFound, Refusal } from '../../domain/refusal.js';
 import { parseDeal, pickOfferCards } from '../../domain/trade/terms.js';
 import { requireAllowed } from '../../domain/trade/transition.js';
-import { SNAPSHOT_COLUMNS } from '../db/cardRows.js';
+import { keyOfCert } from '../cards/keptCerts.js';
+import { SNAPSHOT_COLUMNS } from '../cards/rows.js';
 import { createOnce } from '../db/createOnce.js';
 import { anyOf, recordsOf } from '../db/fragments.js';
-import { lockUsers } from '../db/transaction.js';
-import { applyEvent, command, lockTradeFor } from './change.js';
+import { isOnMarket, lockUsers } from '../users/rows.js';
+import { applyEvent, command, lockTrade } from './change.js';
 import { newPackageCode } from './packageCode.js';
 import { loadTrade } from './records.js';
-import { isOnMarket } from './withdrawals.js';
 
-/** @import { CardSnapshot, Offer, Terms } from '../../domain/types.js' */
+/** @import { Terms } from '../../domain/trade/types.js' */
 /** @import { Caller, Context } from '../context.js' */
 /** @import { Creator } from '../db/createOnce.js' */
-/** @typedef {{id: string, proposerId: string, recipientId: string, offer?: Offer}} Negotiation */
+/** @import { OfferRecord } from './records.js' */
 
 /**
  * Checks terms against the cards as they stand now.
  * @param {Context} tx
- * @param {Negotiation} trade
- * @param {string} authorId
  * @param {Terms} terms
+ * @param {string} authorId
+ * @param {OfferRecord} [current]
  */
-async function checkTerms({ db }, trade, authorId, terms) {
-  const { proposerCardIds, recipientCardIds } = terms;
+async function checkTerms({ db }, terms, authorId, current) {
   const rows = await db
     .selectFrom('cards')
     .select([...SNAPSHOT_COLUMNS, 'tradeOpen', 'lockedTradeId'])
-    .where('id', '=', anyOf([...proposerCardIds, ...recipientCardIds]))
+    .where('id', '=', anyOf(terms.legs.map(({ cardId }) => cardId)))
     .execute();
-  const offeredIds = trade.offer?.cards.map((card) => card.id) ?? [];
-  const picked = pickOfferCards(terms, rows, { ...trade, authorId, offeredIds });
-  const deal = parseDeal({ ...terms, cards: picked }, trade);
-  const cards = picked.map(({ tradeOpen: _open, lockedTradeId: _lock, ...snapshot }) => snapshot);
-  return {
-    ...deal,
-    proposerCardIds,
-    recipientCardIds,
-    cards: /** @type {CardSnapshot[]} */ (cards),
-  };
+  const offeredIds = current?.cards.map((card) => card.id) ?? [];
+  const cards = pickOfferCards(terms, rows, { authorId, offeredIds }).map(
+    ({ tradeOpen: _open, lockedTradeId: _lock, ...snapshot }) => snapshot,
+  );
+  return parseDeal(terms, cards);
 }
 
 /**
  * @param {Context} tx
- * @param {Negotiation} trade
- * @param {{id: string, authorId: string}} identity
+ * @param {{id: string, tradeId: string, authorId: string}} identity
  * @param {Terms} terms
- * @returns {Promise<Offer>}
+ * @param {OfferRecord} [current]
+ * @returns {Promise<OfferRecord>}
  */
-async function insertOffer(tx, trade, identity, terms) {
+async function insertOffer(tx, identity, terms, current) {
+  const { tradeId, authorId } = identity;
   const offer = {
     ...identity,
-    ...(await checkTerms(tx, trade, identity.authorId, terms)),
-    tradeId: trade.id,
-    version: (trade.offer?.version ?? 0) + 1,
-    createdAt: tx.now().toISOString(),
+    ...(await checkTerms(tx, terms, authorId, current)),
+    version: (current?.version ?? 0) + 1,
+    cashFeePercent: current?.cashFeePercent ?? tx.settings.cashFeePercent,
+    createdAt: tx.now(),
   };
   await tx.db
     .insertInto('offers')
-    .values({ ...offer, cards: JSON.stringify(offer.cards) })
+    .values({ ...offer, cards: JSON.stringify(offer.cards), nets: JSON.stringify(offer.nets) })
     .execute();
-  await tx.db.deleteFrom('tradeCards').where('tradeId', '=', trade.id).execute();
-  const held = offer.cards.map((card) => ({
-    tradeId: trade.id,
-    cardId: card.id,
-    certKey: certKey(card.certNumber),
-  }));
-  const rows = recordsOf(held, { tradeId: 'uuid', cardId: 'uuid', certKey: 'text' });
-  await sql`insert into trade_cards (trade_id, card_id, cert_key) ${rows}`.execute(tx.db);
+  if (current) await tx.db.deleteFrom('tradeCards').where('tradeId', '=', tradeId).execute();
+  const rows = recordsOf(
+    offer.cards.map((card) => ({ ...card, ...keyOfCert(card), tradeId })),
+    { tradeId: 'uuid', id: 'uuid', ownerId: 'uuid', grader: 'text', certKey: 'text' },
+  );
+  await sql`insert into trade_cards (trade_id, card_id, owner_id, grader, cert_key) ${rows}`.execute(
+    tx.db,
+  );
   return offer;
 }
 
 /**
  * @param {Context} context
  * @param {Creator} actor
- * @param {Terms & {recipientId: string}} proposal
+ * @param {Terms} terms Its first party is the actor.
  * @returns {Promise<string>} The trade's id.
  */
-export const propose = (context, actor, { recipientId, ...terms }) =>
+export const propose = (context, actor, terms) =>
   createOnce(context, actor, async (tx, id) => {
-    if (recipientId === actor.id) throw invalid("You can't trade with yourself.", 'recipientId');
-    const users = await lockUsers(tx, [actor.id, recipientId]);
-    const traders = users
+    const partyIds = terms.nets.map(({ partyId }) => partyId);
+    if (partyIds.lastIndexOf(actor.id) !== 0) {
+      throw invalid("You can't trade with yourself.", 'recipientId');
+    }
+    const traders = (await lockUsers(tx, partyIds))
       .filter((user) => isOnMarket(user) && isOnboarded(user))
       .map((user) => user.id);
     if (!traders.includes(actor.id)) {
       throw new Refusal('forbidden', "An account that is being deleted can't start a trade.");
     }
-    if (!traders.includes(recipientId)) throw notFound('trader');
+    if (!partyIds.every((partyId) => traders.includes(partyId))) throw notFound('trader');
 
-    const trade = { id, proposerId: actor.id, recipientId };
     const currentOfferId = randomUUID();
     const { labelCostCents } = tx.settings;
     await tx.db
       .insertInto('trades')
-      .values({ ...trade, currentOfferId, labelCostCents, updatedAt: tx.now() })
+      .values({ id, currentOfferId, labelCostCents, updatedAt: tx.now() })
       .execute();
-    await insertOffer(tx, trade, { id: currentOfferId, authorId: actor.id }, terms);
+    await insertOffer(tx, { id: currentOfferId, tradeId: id, authorId: actor.id }, terms);
     await tx.db
       .insertInto('tradeParties')
-      .values(traders.map((userId) => ({ tradeId: id, userId, packageCode: newPackageCode() })))
+      .values(
+        partyIds.map((userId, seat) => ({
+          tradeId: id,
+          userId,
+          seat,
+          packageCode: newPackageCode(),
+        })),
+      )
       .execute();
     await applyEvent(tx, await loadTrade(tx, id), { type: 'propose', actor });
   });
@@ -111,14 +113,16 @@ export const propose = (context, actor, { recipientId, ...terms }) =>
 /**
  * @param {Context} context
  * @param {Creator} actor
- * @param {Terms & {tradeId: string, replacesOfferId: string}} counterOffer
+ * @param {{tradeId: string, replacesOfferId: string}} answered
+ * @param {(current: OfferRecord) => Terms} termsAfter
  */
-export async function counter(context, actor, { tradeId, replacesOfferId, ...terms }) {
+export async function counter(context, actor, { tradeId, replacesOfferId }, termsAfter) {
   await createOnce(context, actor, async (tx, id) => {
-    const trade = await lockTradeFor(tx, actor, tradeId);
+    const trade = await lockTrade(tx, tradeId, actor);
     const event = /** @type {const} */ ({ type: 'counter', actor, offerId: replacesOfferId });
     requireAllowed(trade, event);
-    const offer = await insertOffer(tx, trade, { id, authorId: actor.id }, terms);
+    const identity = { id, tradeId, authorId: actor.id };
+    const offer = await insertOffer(tx, identity, termsAfter(trade.offer), trade.offer);
     await applyEvent(tx, trade, { ...event, offer });
   });
   return tradeId;
@@ -136,7 +140,13 @@ export async function answer(context, actor, offerId, type) {
     .select('tradeId')
     .where('id', '=', offerId)
     .executeTakeFirstOrThrow(() => notFound('trade'));
-  return command(context, tradeId, { type, actor, offerId }, async (tx, trade) => {
-    if (type === 'accept') await checkTerms(tx, trade, trade.offer.authorId, trade.offer);
+  return command(context, tradeId, { type, actor, offerId }, async (tx, { offer }) => {
+    if (type !== 'accept') return;
+    const legs = offer.cards.map(({ id, ownerId, toId }) => ({
+      cardId: id,
+      fromId: ownerId,
+      toId,
+    }));
+    await checkTerms(tx, { legs, nets: offer.nets }, offer.authorId, offer);
   });
 }

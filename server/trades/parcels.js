@@ -1,37 +1,46 @@
-import { sql } from 'kysely';
-import { invalid, Refusal } from '../../domain/refusal.js';
+import { invalid } from '../../domain/refusal.js';
 import { parsePackages, parseParcel } from '../../domain/shipping.js';
-import { amountsFor } from '../../domain/trade/amounts.js';
-import { receivesCards } from '../../domain/trade/moves.js';
-import { sideOf } from '../../domain/trade/transition.js';
+import { cardsSentBy, cardsSentTo, valueOf } from '../../domain/trade/amounts.js';
+import { requireAllowed, sideOf } from '../../domain/trade/transition.js';
+import { checkPayments, reportParcel } from '../money/payments.js';
+import { orUnknown } from '../providers/unavailable.js';
+import { schedule } from '../work/jobs.js';
+import { copyAddress } from './addresses.js';
 import { command } from './change.js';
+import { deskOf } from './paying.js';
+import { loadTrade } from './records.js';
 
 /** @import { Caller, Context } from '../context.js' */
 /** @import { TradeRecord } from './records.js' */
 /** @typedef {{carrier: string, tracking: string}} Parcel */
 
 /**
- * The parcel goes where the party lived when this was called, whatever their profile says later.
- * @param {Context} tx
- * @param {string} tradeId
- * @param {string} partyId
+ * Gives PayPal the number of a parcel to a payer.
+ * @type {import('../work/jobs.js').JobKind}
  */
-export const copyAddress = ({ db }, tradeId, partyId) =>
-  db
-    .updateTable('tradeParties')
-    .set({ shipAddress: sql`(select ship_address from users where id = ${partyId})` })
-    .where('tradeId', '=', tradeId)
-    .where('userId', '=', partyId)
-    .execute();
+export const parcelJob = {
+  name: 'parcel',
+  concurrency: 16,
+  async run(context, id) {
+    const { carrier, tracking, ...parcel } = await context.db
+      .selectFrom('shipments')
+      .select(['tradeId', 'partyId', 'carrier', 'tracking'])
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow();
+    if (!carrier || !tracking) return null;
+    const told = reportParcel(context, { ...parcel, carrier, tracking }).then(() => null);
+    return (await orUnknown(told)) === null ? null : 'again';
+  },
+};
 
 /**
  * @param {Context} tx
  * @param {TradeRecord} trade
  * @param {string} partyId
- * @param {ReturnType<typeof parseParcel> | {receivedAt: Date}} facts
+ * @param {ReturnType<typeof parseParcel> | {receivedAt: Date | null}} facts
  */
 function saveInbound({ db }, trade, partyId, facts) {
-  const { insuredCents } = amountsFor(trade.offer, partyId);
+  const insuredCents = valueOf(cardsSentBy(trade.offer, partyId));
   return db
     .insertInto('shipments')
     .values({ tradeId: trade.id, direction: 'inbound', partyId, insuredCents, ...facts })
@@ -42,18 +51,45 @@ function saveInbound({ db }, trade, partyId, facts) {
 }
 
 /**
+ * Saves the hub's parcels, or corrects their tracking.
  * @param {Context} tx
  * @param {TradeRecord} trade
- * @param {ReturnType<typeof parseParcel> & {partyId: string}} parcel
- * @param {string} senderId Whose cards are in it.
+ * @param {(ReturnType<typeof parseParcel> & {partyId: string})[]} parcels
  */
-function saveOutbound({ db }, trade, parcel, senderId) {
-  const { insuredCents } = amountsFor(trade.offer, senderId);
-  const isReturn = senderId === parcel.partyId;
-  return db
+async function saveOutbound(tx, { id: tradeId, offer, endReason }, parcels) {
+  const isReturn = endReason !== null;
+  const shared = /** @type {const} */ ({
+    tradeId,
+    direction: 'outbound',
+    isReturn,
+    shippedAt: tx.now(),
+  });
+  const cardsFor = (/** @type {string} */ id) =>
+    isReturn ? cardsSentBy(offer, id) : cardsSentTo(offer, id);
+  const saved = await tx.db
     .insertInto('shipments')
-    .values({ ...parcel, tradeId: trade.id, direction: 'outbound', isReturn, insuredCents })
+    .values(
+      parcels.map((parcel) => ({
+        ...parcel,
+        ...shared,
+        insuredCents: valueOf(cardsFor(parcel.partyId)),
+      })),
+    )
+    .onConflict((conflict) =>
+      conflict.columns(['tradeId', 'direction', 'partyId']).doUpdateSet((eb) => ({
+        carrier: eb.ref('excluded.carrier'),
+        tracking: eb.ref('excluded.tracking'),
+        shippedAt: eb.ref('excluded.shippedAt'),
+      })),
+    )
+    .returning('id')
     .execute();
+  if (isReturn) return;
+  await schedule(
+    tx,
+    parcelJob.name,
+    saved.map(({ id }) => ({ id, dueAt: tx.now() })),
+  );
 }
 
 /**
@@ -75,45 +111,11 @@ export const enterTracking = (context, actor, { tradeId, ...parcel }) =>
 export const receivePackage = (context, actor, tradeId, partyId) =>
   command(context, tradeId, { type: 'receive', actor, partyId }, async (tx, trade) => {
     await saveInbound(tx, trade, partyId, { receivedAt: tx.now() });
+    const side = sideOf(trade, partyId);
+    if (!side || side.hasAddress) return;
     // Someone who shipped without paying gave no address, and their cards must still go home.
-    if (!sideOf(trade, partyId)?.shipAddress) await copyAddress(tx, tradeId, partyId);
+    side.hasAddress = await copyAddress(tx, tradeId, partyId);
   });
-
-/**
- * @param {Context} context
- * @param {Caller} actor
- * @param {string} tradeId
- * @param {(Parcel & {partyId: string})[]} packages
- */
-export const shipOut = (context, actor, tradeId, packages) =>
-  command(context, tradeId, { type: 'ship_out', actor }, async (tx, trade) => {
-    const { proposerId, recipientId } = trade;
-    const parcels = parsePackages(packages);
-    const receivers = [proposerId, recipientId].filter((id) => receivesCards(trade, id));
-    const addressed = parcels.map((parcel) => parcel.partyId);
-    if (addressed.length !== receivers.length || !receivers.every((id) => addressed.includes(id))) {
-      throw invalid('Enter one parcel for each party who receives cards.', 'packages');
-    }
-    for (const parcel of parcels) {
-      await saveOutbound(
-        tx,
-        trade,
-        parcel,
-        parcel.partyId === proposerId ? recipientId : proposerId,
-      );
-    }
-  });
-
-/**
- * @param {Context} context
- * @param {Caller} actor
- * @param {string} tradeId
- * @param {Parcel & {partyId: string}} parcel
- */
-export const shipReturn = (context, actor, tradeId, { partyId, ...parcel }) =>
-  command(context, tradeId, { type: 'return', actor, partyId }, (tx, trade) =>
-    saveOutbound(tx, trade, { partyId, ...parseParcel(parcel) }, partyId),
-  );
 
 /**
  * @param {Context} context
@@ -121,10 +123,40 @@ export const shipReturn = (context, actor, tradeId, { partyId, ...parcel }) =>
  * @param {string} tradeId
  * @param {string} partyId
  */
-export const recopyAddress = (context, actor, tradeId, partyId) =>
-  command(context, tradeId, { type: 'recopy_address', actor, partyId }, (tx, trade) => {
-    if (!sideOf(trade, partyId)?.ticketId) {
-      throw new Refusal('wrong_state', 'They must first ask for it in a ticket about this trade.');
+export const undoReceipt = (context, actor, tradeId, partyId) =>
+  command(context, tradeId, { type: 'undo_receive', actor, partyId }, (tx, trade) =>
+    saveInbound(tx, trade, partyId, { receivedAt: null }),
+  );
+
+/**
+ * Cards must not leave the hub while a payer is taking their money back.
+ * @param {Context} context
+ * @param {Caller} actor
+ * @param {string} tradeId
+ * @param {(Parcel & {partyId: string})[]} packages
+ */
+export async function shipOut(context, actor, tradeId, packages) {
+  const event = /** @type {const} */ ({ type: 'ship_out', actor });
+  requireAllowed(await loadTrade(context, tradeId, actor), event);
+  await checkPayments(deskOf(context), tradeId);
+  return command(context, tradeId, event, async (tx, trade) => {
+    const parcels = parsePackages(packages);
+    const receivers = new Set(trade.offer.cards.map((card) => card.toId));
+    if (parcels.length !== receivers.size || !parcels.every((to) => receivers.delete(to.partyId))) {
+      throw invalid('Enter one parcel for each party who receives cards.', 'packages');
     }
-    return copyAddress(tx, tradeId, partyId);
+    await saveOutbound(tx, trade, parcels);
   });
+}
+
+/**
+ * @param {Context} context
+ * @param {Caller} actor
+ * @param {string} tradeId
+ * @param {'return' | 'correct_tracking'} type
+ * @param {Parcel & {partyId: string}} parcel
+ */
+export const shipOne = (context, actor, tradeId, type, { partyId, ...parcel }) =>
+  command(context, tradeId, { type, actor, partyId }, (tx, trade) =>
+    saveOutbound(tx, trade, [{ partyId, ...parseParcel(parcel) }]),
+  );

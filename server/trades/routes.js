@@ -1,26 +1,19 @@
 import { Type } from 'typebox';
-import { parseFields } from '../../domain/fields.js';
+import { choiceOf, Id, pageOf } from '../../domain/shapes/basics.js';
+import { Approval } from '../../domain/shapes/money.js';
+import { Trade, TradeSummary, TwoSidedTerms } from '../../domain/shapes/trades.js';
 import { TRADE_TABS } from '../../domain/trade/statuses.js';
-import { parseReason } from '../../domain/trade/terms.js';
-import { callerOf, OPERATORS, TRADERS } from '../http/caller.js';
-import {
-  choiceOf,
-  Id,
-  IdParams,
-  OptionalText,
-  pageOf,
-  PageToken,
-  SearchText,
-  Text,
-} from '../http/shapes.js';
-import { checkCard } from './authentication.js';
-import { command } from './change.js';
+import { pairOf, termsBetween } from '../../domain/trade/twoSides.js';
+import { callerOf, TRADERS } from '../http/caller.js';
+import { IdParams, PageToken, PARCEL } from '../http/shapes.js';
 import { commandRoutes } from './commandRoute.js';
-import { listHubTrades, listTrades } from './lists.js';
+import { listTrades } from './lists.js';
 import { answer, counter, propose } from './offers.js';
-import { enterTracking, receivePackage, recopyAddress, shipReturn } from './parcels.js';
-import { PARCEL, TERMS, Trade, TradeSummary } from './shapes.js';
+import { enterTracking } from './parcels.js';
+import { capturePayment, sendPayoutAgain, startPayment } from './paying.js';
 import { viewTrade } from './view.js';
+
+const TERMS = TwoSidedTerms.properties;
 
 /** @type {import('../http/shapes.js').Routes} */
 export function tradeRoutes(app, context) {
@@ -56,7 +49,8 @@ export function tradeRoutes(app, context) {
   post(
     '/trades',
     { summary: 'Propose a trade', ...offering, body: { recipientId: Id, ...TERMS } },
-    (actor, body) => propose(context, actor, body),
+    (actor, { recipientId, ...terms }) =>
+      propose(context, actor, termsBetween(terms, { proposerId: actor.id, recipientId })),
   );
   post(
     '/offers',
@@ -65,7 +59,7 @@ export function tradeRoutes(app, context) {
       ...offering,
       body: { tradeId: Id, replacesOfferId: Id, ...TERMS },
     },
-    (actor, body) => counter(context, actor, body),
+    (actor, body) => counter(context, actor, body, (offer) => termsBetween(body, pairOf(offer))),
   );
   for (const type of /** @type {const} */ (['accept', 'decline', 'withdraw'])) {
     post(
@@ -74,73 +68,32 @@ export function tradeRoutes(app, context) {
       (actor, _body, id) => answer(context, actor, id, type),
     );
   }
+
+  app.post(
+    '/trades/:id/pay',
+    {
+      config: { limit: 'message' },
+      schema: {
+        summary: 'Make a PayPal order for your cash and fee',
+        params: IdParams,
+        response: { 200: Approval },
+      },
+    },
+    (request) => startPayment(context, callerOf(request), request.params.id),
+  );
+  post(
+    '/trades/:id/capture',
+    { summary: 'Capture your order, if you approved it', access: { limit: 'message' } },
+    (actor, _body, id) => capturePayment(context, actor, id),
+  );
+  post(
+    '/trades/:id/send-again',
+    { summary: 'Send your failed payout again', access: { limit: 'message' } },
+    (actor, _body, id) => sendPayoutAgain(context, actor, id),
+  );
   post(
     '/shipments',
     { summary: 'Enter or correct your tracking', body: { tradeId: Id, ...PARCEL } },
     (actor, body) => enterTracking(context, actor, body),
-  );
-}
-
-/** @type {import('../http/shapes.js').Routes} */
-export function hubRoutes(app, context) {
-  const access = OPERATORS;
-  app.get(
-    '/hub/trades',
-    {
-      config: access,
-      schema: {
-        summary: 'The queue, oldest first, or a search by package code, tracking number or cert',
-        querystring: Type.Object({ q: SearchText, page: PageToken }),
-        response: { 200: pageOf(TradeSummary) },
-      },
-    },
-    (request) => listHubTrades(context, callerOf(request), request.query),
-  );
-
-  const post = commandRoutes(app, context);
-  const party = { partyId: Id };
-  const check = {
-    tradeId: Id,
-    cardId: Id,
-    result: choiceOf(/** @type {const} */ (['pass', 'fail'])),
-    note: OptionalText,
-  };
-  post(
-    '/trades/:id/receive',
-    { summary: "Receive a party's package", access, body: party },
-    (actor, { partyId }, id) => receivePackage(context, actor, id, partyId),
-  );
-  post(
-    '/auth-checks',
-    { summary: 'Pass a card, or fail it with a note', access, body: check },
-    (actor, body) => checkCard(context, actor, body),
-  );
-  post(
-    '/trades/:id/complete',
-    { summary: 'Confirm delivery: cards change owner and cash is paid out', access },
-    (actor, _body, id) => command(context, id, { type: 'complete', actor }),
-  );
-  post(
-    '/trades/:id/cancel',
-    { summary: 'Cancel and refund', access, body: { reason: Text } },
-    (actor, body, id) => {
-      const { reason } = parseFields({ reason: () => parseReason(body.reason) });
-      return command(context, id, { type: 'cancel', actor, note: reason });
-    },
-  );
-  post(
-    '/trades/:id/return',
-    { summary: "Ship a party's cards back", access, body: { ...party, ...PARCEL } },
-    (actor, body, id) => shipReturn(context, actor, id, body),
-  );
-  post(
-    '/trades/:id/never-arrived',
-    { summary: 'Record that a package never came', access, body: party },
-    (actor, { partyId }, id) => command(context, id, { type: 'never_arrived', actor, partyId }),
-  );
-  post(
-    '/trades/:id/recopy-address',
-    { summary: "Copy a party's address again, as their ticket asks", access, body: party },
-    (actor, { partyId }, id) => recopyAddress(context, actor, id, partyId),
   );
 }

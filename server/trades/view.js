@@ -1,20 +1,27 @@
 // What one viewer may see of a trade.
-import { sql } from 'kysely';
-import { amountsFor } from '../../domain/trade/amounts.js';
-import { actionsFor, hubActionsFor, waitingOn } from '../../domain/trade/moves.js';
-import { isOverdue, operates, sideOf } from '../../domain/trade/transition.js';
 import { notFound } from '../../domain/refusal.js';
+import { amountsFor, isUnderinsured } from '../../domain/trade/amounts.js';
+import { labelCentsOf } from '../../domain/trade/labels.js';
+import { actionsFor, hubActionsFor, waitingOn } from '../../domain/trade/moves.js';
+import { hasPaid } from '../../domain/trade/sides.js';
+import { isOverdue, operates, sideOf } from '../../domain/trade/transition.js';
+import { pairOf, twoSidedFields } from '../../domain/trade/twoSides.js';
+import { rowsOf } from '../db/fragments.js';
+import { moneyOf, viewMoney } from '../money/view.js';
 import { applyDeadline } from './deadlines.js';
 import { formatPackageCode } from './packageCode.js';
-import { requireVisible, selectTrades } from './records.js';
+import { selectTrades, visibleTo } from './records.js';
 
 /** @import { RawBuilder } from 'kysely' */
 /** @import * as Api from '../../domain/types.js' */
 /** @import { Caller, Context } from '../context.js' */
-/** @import { SideRecord, TradeRecord } from './records.js' */
+/** @import { OfferRecord, SideRecord, TradeRecord } from './records.js' */
+
+/** Steps that say something of one party's address or parcel. */
+const PRIVATE_STEPS = ['recopy_address', 'correct_tracking'];
 
 /** @param {TradeRecord} trade */
-const shippingHasBegun = (trade) => trade.sides.every((side) => side.paid);
+const shippingHasBegun = (trade) => trade.sides.every(hasPaid);
 
 /**
  * @param {TradeRecord} trade
@@ -23,24 +30,41 @@ const shippingHasBegun = (trade) => trade.sides.every((side) => side.paid);
  * @returns {Api.Party}
  */
 function viewParty(trade, side, viewer) {
-  const isOwn = side.userId === viewer.id;
+  const { userId: id, displayName, accepted, payment, custody, atFault } = side;
+  const isOwn = id === viewer.id;
   const isOperator = operates(trade, viewer);
-  const hubActions = hubActionsFor(trade, viewer, side.userId).filter(
-    (action) => action !== 'recopy_address' || side.ticketId,
-  );
+  const hubActions = isOperator
+    ? hubActionsFor(trade, viewer, id).filter(
+        (action) => action !== 'recopy_address' || side.ticketId,
+      )
+    : [];
   const parcelIsDue = hubActions.includes('ship_out') || hubActions.includes('return');
-  const hasPackage = side.custody !== 'none' && shippingHasBegun(trade);
+  const hasPackage = custody !== 'none' && shippingHasBegun(trade);
   return {
-    id: side.userId,
-    displayName: side.displayName,
-    insuredCents: amountsFor(trade.offer, side.userId).insuredCents,
-    paid: side.paid,
-    custody: side.custody,
+    ...{ id, displayName, accepted, custody, atFault, hubActions },
+    insuredCents: amountsFor(trade.offer, id).insuredCents,
+    underinsured: isUnderinsured(trade.offer, id),
+    paid: hasPaid(side),
+    paymentProblem: payment === 'disputed' || payment === 'reversed' ? payment : null,
+    labelCents: isOwn || !sideOf(trade, viewer.id) ? labelCentsOf(trade, id) : 0,
     packageCode: (isOwn || isOperator) && hasPackage ? formatPackageCode(side.packageCode) : null,
     shipAddress: isOwn || parcelIsDue ? side.shipAddress : null,
-    hubActions,
     ticketId: isOperator ? side.ticketId : null,
   };
+}
+
+/** @param {OfferRecord} offer */
+const viewOffer = (offer) => ({ ...offer, ...twoSidedFields(offer) });
+
+/**
+ * A card that once failed and has now passed shows its latest result.
+ * @param {TradeRecord} trade
+ */
+function viewCurrentOffer({ offer, passedCardIds }) {
+  const cards = offer.cards.map((card) =>
+    card.failedCheck && passedCardIds.includes(card.id) ? { ...card, failedCheck: false } : card,
+  );
+  return viewOffer({ ...offer, cards });
 }
 
 /**
@@ -48,34 +72,26 @@ function viewParty(trade, side, viewer) {
  * @param {Caller} viewer
  */
 export function viewSummary(trade, viewer) {
-  const { id, proposerId, recipientId, revision, currentOfferId, dueAt, updatedAt } = trade;
+  const { id, revision, currentOfferId, dueAt, updatedAt, endReason, endNote } = trade;
   const isOperator = operates(trade, viewer);
   const parties = trade.sides.map((side) => viewParty(trade, side, viewer));
   const actions = new Set([...actionsFor(trade, viewer), ...parties.flatMap((p) => p.hubActions)]);
   if (isOperator && trade.needsOperator) actions.add('settle');
   return {
-    ...{ id, proposerId, recipientId, revision, currentOfferId, dueAt, updatedAt, parties },
+    ...{ id, revision, currentOfferId, dueAt, updatedAt, endReason, endNote, parties },
+    ...pairOf(trade.offer),
     status: /** @type {Api.TradeStatus} */ (trade.status),
-    currentOffer: trade.offer,
+    currentOffer: viewCurrentOffer(trade),
     actions: [...actions],
     waitingOn: waitingOn(trade),
     tab: sideOf(trade, viewer.id)?.tab ?? null,
     hubStep: isOperator ? trade.hubStep : null,
     hubSince: isOperator ? trade.hubSince : null,
-    endReason: trade.endReason,
-    endNote: trade.endNote,
     labelCostCents: trade.labelCostCents,
   };
 }
 
-/**
- * @template Item
- * @param {string} query Selects the rows that belong to `trades.id`, in order.
- * @returns {RawBuilder<Item[]>}
- */
-const rowsOf = (query) => sql.raw(`(select coalesce(json_agg(item), '[]') from (${query}) item)`);
-
-/** @type {RawBuilder<Api.Offer[]>} */
+/** @type {RawBuilder<OfferRecord[]>} */
 const offers = rowsOf('select * from offers where trade_id = trades.id order by version');
 
 /** @type {RawBuilder<Api.TimelineEntry[]>} */
@@ -83,46 +99,34 @@ const timeline = rowsOf(
   'select event, status, party_id, at from trade_events where trade_id = trades.id order by seq',
 );
 
-/** @type {RawBuilder<Api.Payment[]>} */
-const payments = rowsOf(`
-  select payments.id, trade_id, payer_id, payments.amount_cents, kind, provider_order_id, status
-  from orders join payments on order_id = orders.id where trade_id = trades.id order by seq`);
-
-/** @type {RawBuilder<(Omit<Api.Transfer, 'remedies'> & {needsOperator: boolean})[]>} */
-const transfers = rowsOf(`
-  select id, kind, party_id, amount_cents, state, provider_id, problem, note, needs_operator
-  from transfers where trade_id = trades.id and not replaced order by seq`);
-
 /** @type {RawBuilder<Api.Shipment[]>} */
-const shipments = rowsOf(
-  'select * from shipments where trade_id = trades.id order by direction, party_id',
-);
+const shipments = rowsOf(`select * from shipments where trade_id = trades.id
+  and (direction = 'outbound' or carrier is not null or received_at is not null) order by direction, party_id`);
 
 /** @type {RawBuilder<Api.AuthCheck[]>} */
 const authChecks = rowsOf(`
   select distinct on (card_id) id, trade_id, card_id, result, note, checked_at
   from auth_checks where trade_id = trades.id order by card_id, seq desc`);
 
-/**
- * Only a definite failure may be sent again.
- * @param {Pick<Api.Transfer, 'state'> & {needsOperator: boolean}} transfer
- * @returns {Api.Transfer['remedies']}
- */
-export function remediesFor({ state, needsOperator }) {
-  if (!needsOperator) return [];
-  return state === 'failed' ? ['retry', 'settled_outside'] : ['settled_outside'];
-}
+const HISTORY = [
+  offers.as('offers'),
+  timeline.as('timeline'),
+  authChecks.as('authChecks'),
+  shipments.as('shipments'),
+  moneyOf('trades.id').as('money'),
+];
 
 /**
  * One statement reads it all, so that the parts agree with each other and with the revision.
  * @param {Context} context
+ * @param {Caller} viewer
  * @param {string} tradeId
  */
-const loadWithHistory = ({ db }, tradeId) =>
+const loadWithHistory = ({ db }, viewer, tradeId) =>
   selectTrades(db)
-    .select([offers.as('offers'), timeline.as('timeline'), authChecks.as('authChecks')])
-    .select([payments.as('payments'), transfers.as('transfers'), shipments.as('shipments')])
+    .select(HISTORY)
     .where('id', '=', tradeId)
+    .where(visibleTo(viewer))
     .executeTakeFirstOrThrow(() => notFound('trade'));
 
 /**
@@ -131,31 +135,26 @@ const loadWithHistory = ({ db }, tradeId) =>
  * @param {string} tradeId
  */
 export async function viewTrade(context, viewer, tradeId) {
-  let trade = await loadWithHistory(context, tradeId);
-  await requireVisible(context, trade, viewer);
-  if (isOverdue(trade, context.now())) {
-    await applyDeadline(context, trade);
-    trade = await loadWithHistory(context, tradeId);
+  let trade = await loadWithHistory(context, viewer, tradeId);
+  if (trade.isLive && isOverdue(trade, context.now())) {
+    await applyDeadline(context, tradeId);
+    trade = await loadWithHistory(context, viewer, tradeId);
   }
   const isParty = Boolean(sideOf(trade, viewer.id));
+  const maySee = (/** @type {string | null} */ partyId) => !isParty || partyId === viewer.id;
   const isOperator = operates(trade, viewer);
-  const maySee = (/** @type {string} */ partyId) => !isParty || partyId === viewer.id;
+  const { maySendAgain, ...money } = viewMoney(trade.money, { id: viewer.id, isParty, isOperator });
+  const summary = viewSummary(trade, viewer);
+  if (maySendAgain) summary.actions.push('send_again');
   return {
-    ...viewSummary(trade, viewer),
-    offers: trade.offers,
+    ...summary,
+    ...money,
+    offers: trade.offers.map(viewOffer),
     timeline: trade.timeline.filter(
-      (entry) => entry.event !== 'recopy_address' || maySee(entry.partyId ?? ''),
+      ({ event, partyId }) => !PRIVATE_STEPS.includes(event) || maySee(partyId),
     ),
     authChecks: trade.authChecks,
-    payments: trade.payments.filter((payment) => maySee(payment.payerId)),
     shipments: trade.shipments.filter((shipment) => maySee(shipment.partyId)),
-    transfers: trade.transfers
-      .filter((transfer) => maySee(transfer.partyId))
-      .map((transfer) => ({
-        ...transfer,
-        note: isOperator ? transfer.note : null,
-        remedies: isOperator ? remediesFor(transfer) : [],
-      })),
     hubAddress: shippingHasBegun(trade) ? context.settings.hubAddress : null,
   };
 }

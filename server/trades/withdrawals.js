@@ -1,5 +1,6 @@
 // Each function here needs the lock on the user whose cards it touches.
-import { requireUnlocked } from '../db/cardRows.js';
+import { closeAllCards } from '../cards/locks.js';
+import { deleteCard, requireUnlocked } from '../cards/rows.js';
 import { anyOf } from '../db/fragments.js';
 import { tradesHolding, voidTrades } from './change.js';
 
@@ -24,7 +25,7 @@ export async function removeFromMarket(tx, card, removedBy) {
     reason: 'card_removed',
     partyId: removedBy,
   });
-  await tx.db.deleteFrom('cards').where('id', '=', card.id).execute();
+  await deleteCard(tx, card.id);
 }
 
 /**
@@ -33,12 +34,7 @@ export async function removeFromMarket(tx, card, removedBy) {
  * @param {string} userId
  */
 export async function takeOffMarket(tx, userId) {
-  await tx.db
-    .updateTable('cards')
-    .set({ tradeOpen: false })
-    .where('ownerId', '=', userId)
-    .where('tradeOpen', '=', true)
-    .execute();
+  await closeAllCards(tx, userId);
   const pending = tx.db
     .selectFrom('tradeParties')
     .select('tradeId')
@@ -46,6 +42,3 @@ export async function takeOffMarket(tx, userId) {
     .where('tab', '=', anyOf(/** @type {const} */ (['incoming', 'outgoing'])));
   await voidTrades(tx, pending, { reason: 'party_left', partyId: userId });
 }
-
-/** @param {import('../db/tables.js').Row<'users'>} user */
-export const isOnMarket = (user) => user.role === 'trader' && !user.deletionRequestedAt;

@@ -1,27 +1,29 @@
 // The rows that a step writes. Each statement takes any number of trades, so that withdrawing a
 // hundred rival offers costs as many statements as withdrawing one.
 import { sql } from 'kysely';
+import { notFound } from '../../domain/refusal.js';
 import { hubStepFor, tabFor } from '../../domain/trade/moves.js';
 import { nextPosition, recordsOf } from '../db/fragments.js';
-import { notifyStaff } from '../notifications/notify.js';
+import { schedule } from '../work/jobs.js';
 
 /** @import { Context } from '../context.js' */
 /** @import { TradeRecord } from './records.js' */
 
-const STEPS_THAT_CALL_AN_OPERATOR = ['check', 'return', 'settle'];
+/** @param {TradeRecord} trade */
+export const hubStepOf = (trade) => (trade.needsOperator ? 'settle' : hubStepFor(trade));
 
 /**
- * Writes each trade's own row, with a new revision and its place in the hub's queue.
+ * Writes each trade's own row, with a new revision, its place in the hub's queue and its deadline.
  * @param {Context} tx
- * @param {TradeRecord[]} trades
- * @param {string} [actorId] An operator who needs no notice of the work that they caused.
+ * @param {{before: TradeRecord, trade: TradeRecord}[]} changes
+ * @returns {Promise<TradeRecord[]>}
  */
-export async function saveTrades(tx, trades, actorId) {
+export async function saveTrades(tx, changes) {
   const now = tx.now();
-  const rows = trades.map((trade) => ({
+  const rows = changes.map(({ trade }) => ({
     ...trade,
     currentOfferId: trade.offer.id,
-    hubStep: trade.needsOperator ? 'settle' : hubStepFor(trade),
+    hubStep: hubStepOf(trade),
   }));
   const next = recordsOf(rows, {
     id: 'uuid',
@@ -40,16 +42,13 @@ export async function saveTrades(tx, trades, actorId) {
       hub_since = case when next.hub_step is not null then coalesce(hub_since, ${now}) end,
       hub_position = case when next.hub_step is not null then coalesce(hub_position, ${nextPosition}) end
     from ${next} as next where trades.id = next.id`.execute(tx.db);
-
-  for (const [index, { id, hubStep, proposerId, recipientId }] of rows.entries()) {
-    if (hubStep !== trades[index].hubStep && STEPS_THAT_CALL_AN_OPERATOR.includes(hubStep ?? '')) {
-      await notifyStaff(tx, 'operator', { kind: 'hub_work', tradeId: id }, [
-        actorId,
-        proposerId,
-        recipientId,
-      ]);
-    }
-  }
+  const moved = changes.filter(({ before, trade }) => before.dueAt !== trade.dueAt);
+  await schedule(
+    tx,
+    'deadline',
+    moved.map(({ trade }) => trade),
+  );
+  return rows;
 }
 
 /**
@@ -58,17 +57,26 @@ export async function saveTrades(tx, trades, actorId) {
  */
 export function saveSides({ db }, trades) {
   const rows = trades.flatMap((trade) =>
-    trade.sides.map((side) => ({ ...side, tradeId: trade.id, tab: tabFor(trade, side.userId) })),
+    trade.sides.map((side) => ({
+      ...side,
+      tab: tabFor(trade, side.userId),
+      labelPayers: JSON.stringify(side.labelPayers),
+    })),
   );
   const sides = recordsOf(rows, {
     tradeId: 'uuid',
     userId: 'uuid',
-    paid: 'boolean',
-    custody: 'text',
     tab: 'text',
+    accepted: 'boolean',
+    custody: 'text',
+    custodyBefore: 'text',
+    atFault: 'boolean',
+    labelPayers: 'text',
   });
-  return sql`update trade_parties party
-    set paid = side.paid, custody = side.custody, tab = side.tab, position = ${nextPosition}
+  return sql`update trade_parties party set
+      (tab, accepted, custody, custody_before, at_fault, label_payers) =
+        (side.tab, side.accepted, side.custody, side.custody_before, side.at_fault, side.label_payers::jsonb),
+      position = ${nextPosition}
     from ${sides} as side where party.trade_id = side.trade_id and party.user_id = side.user_id`.execute(
     db,
   );
@@ -76,16 +84,26 @@ export function saveSides({ db }, trades) {
 
 /**
  * @param {Context} tx
- * @param {(import('../../domain/trade/transition.js').Step & {tradeId: string})[]} steps
+ * @param {{trade: TradeRecord, steps: import('../../domain/trade/transition.js').Step[]}[]} changes
  */
-export function saveSteps(tx, steps) {
-  const rows = recordsOf(steps, {
-    tradeId: 'uuid',
-    event: 'text',
-    status: 'text',
-    partyId: 'uuid',
-    actorId: 'uuid',
-  });
+export function saveSteps(tx, changes) {
+  const rows = recordsOf(
+    changes.flatMap(({ trade, steps }) => steps.map((step) => ({ ...step, tradeId: trade.id }))),
+    { tradeId: 'uuid', event: 'text', status: 'text', partyId: 'uuid', actorId: 'uuid' },
+  );
   return sql`insert into trade_events (trade_id, event, status, party_id, actor_id, at)
     select *, ${tx.now()}::timestamptz from ${rows} as step`.execute(tx.db);
 }
+
+/**
+ * A ticket lets support see the trade, and an open one lets the hub copy that party's address again.
+ * @param {Context} tx
+ * @param {{tradeId: string, userId: string, ticketId: string | null}} ticket
+ */
+export const saveOpenTicket = ({ db }, { ticketId, ...party }) =>
+  db
+    .updateTable('tradeParties')
+    .set({ ticketId, askedSupport: true })
+    .where((eb) => eb.and(party))
+    .returning('tradeId')
+    .executeTakeFirstOrThrow(() => notFound('trade'));

@@ -1,4 +1,4 @@
-import { FEE_PERCENT, formatMoney, MIN_FEE_CENTS } from '../../domain/money.js';
+import { FEE_PERCENT, feeFor, formatMoney, MIN_FEE_CENTS } from '../../domain/money.js';
 import { amountsFor } from '../../domain/trade/amounts.js';
 import { Divider, Fact, Panel } from './Layout';
 import { Text } from './Text';
@@ -10,13 +10,20 @@ import { Text } from './Text';
  * @param {{deal: Deal, partyId: string, totalLabel?: string, withPayout?: boolean}} props
  */
 export function Costs({ deal, partyId, totalLabel = 'Your total', withPayout = true }) {
-  const { cashCents, feeCents, totalCents, payoutCents, insuredCents } = amountsFor(deal, partyId);
+  const { cashCents, cashFeeCents, totalCents, payoutCents, insuredCents } = amountsFor(
+    deal,
+    partyId,
+  );
+  const feeCents = feeFor(insuredCents);
   const feeRule =
     feeCents > MIN_FEE_CENTS ? `${FEE_PERCENT}% of ${formatMoney(insuredCents)}` : 'minimum';
   return (
     <Panel gap="sm" role="group" aria-label="Costs">
       {cashCents > 0 && <Fact label="Cash you add" value={formatMoney(cashCents)} />}
       <Fact label={`Service fee (${feeRule})`} value={formatMoney(feeCents)} />
+      {cashFeeCents > 0 && (
+        <Fact label={`Fee on cash (${deal.cashFeePercent}%)`} value={formatMoney(cashFeeCents)} />
+      )}
       <Divider />
       <Fact strong label={totalLabel} value={formatMoney(totalCents)} />
       {withPayout && payoutCents > 0 && (

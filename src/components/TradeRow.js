@@ -1,5 +1,5 @@
+import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { cardsSentBy } from '../../domain/trade/amounts.js';
 import { viewpoint } from '../../domain/trade/viewpoint.js';
 import { Badge, Medallion } from './Badge';
 import { CardBadges } from './CardSummary';
@@ -9,24 +9,24 @@ import { ListRow } from './ListRow';
 import { Slab } from './Slab';
 import { Text } from './Text';
 import { timeAgo, timeLeft } from './wording/time';
-import { sideInWords, TRADE_STATUSES } from './wording/trades';
+import { givenBy, gottenBy, lotInWords, namesOf, TRADE_STATUSES } from './wording/trades';
 
 /** @import { Offer, TradeSummary } from '../../domain/types.js' */
+/** @import { Lot } from './wording/trades' */
 
 const SLAB_WIDTH = 36;
 
-/** @param {{offer: Offer, partyId: string}} props */
-function SidePicture({ offer, partyId }) {
-  const [card] = cardsSentBy(offer, partyId);
+/** @param {Lot} props */
+function LotPicture({ cards: [card] }) {
   if (card) return <Slab card={card} width={SLAB_WIDTH} />;
   return <Medallion icon="cash-outline" tone="good" size={SLAB_WIDTH} />;
 }
 
 /**
  * Each side's first card, and what each gives in words.
- * @param {{offer: Offer, sides: {id: string, label: string}[]}} props
+ * @param {{offer: Offer, sides: (Lot & {label: string})[]}} props
  */
-export function OfferAtAGlance({ offer, sides: [left, right] }) {
+export function OfferAtAGlance({ offer, sides }) {
   const warnings = {
     lookupVerified: offer.cards.every((card) => card.lookupVerified),
     failedCheck: offer.cards.some((card) => card.failedCheck),
@@ -34,16 +34,19 @@ export function OfferAtAGlance({ offer, sides: [left, right] }) {
   return (
     <Row>
       <View style={styles.pictures}>
-        <SidePicture offer={offer} partyId={left.id} />
-        <Icon name="swap-horizontal" tone="muted" size={14} />
-        <SidePicture offer={offer} partyId={right.id} />
+        {sides.map((lot, index) => (
+          <Fragment key={index}>
+            {index > 0 && <Icon name="swap-horizontal" tone="muted" size={14} />}
+            <LotPicture {...lot} />
+          </Fragment>
+        ))}
       </View>
       <Stack gap="xs" fill>
-        {[left, right].map(({ id, label }) => (
-          <Text key={id} variant="small" tone="muted">
+        {sides.map(({ label, ...lot }, index) => (
+          <Text key={index} variant="small" tone="muted">
             {label}{' '}
             <Text variant="label" capitals>
-              {sideInWords(offer, id)}
+              {lotInWords(lot)}
             </Text>
           </Text>
         ))}
@@ -55,13 +58,14 @@ export function OfferAtAGlance({ offer, sides: [left, right] }) {
 
 /** @param {{trade: TradeSummary, viewerId: string, onPress: () => void}} props */
 export function TradeRow({ trade, viewerId, onPress }) {
-  const { own, other } = viewpoint(trade, viewerId);
+  const { own, others } = viewpoint(trade, viewerId);
+  const problem = trade.parties.find((party) => party.paymentProblem)?.paymentProblem;
   const isMyMove = trade.waitingOn.includes(viewerId);
   return (
     <ListRow onPress={onPress}>
       <Stack fill>
         <Row spread gap="none">
-          <Text variant="strong">{other.displayName}</Text>
+          <Text variant="strong">{namesOf(others)}</Text>
           <Text variant="small" tone={isMyMove ? 'warn' : 'muted'}>
             {trade.dueAt ? timeLeft(trade.dueAt) : timeAgo(trade.updatedAt)}
           </Text>
@@ -69,13 +73,20 @@ export function TradeRow({ trade, viewerId, onPress }) {
         <OfferAtAGlance
           offer={trade.currentOffer}
           sides={[
-            { id: own.id, label: 'Give' },
-            { id: other.id, label: 'Get' },
+            { label: 'Give', ...givenBy(trade.currentOffer, own.id) },
+            { label: 'Get', ...gottenBy(trade.currentOffer, own.id) },
           ]}
         />
         <Row wrap gap="xs">
           {isMyMove && <Badge label="Your move" icon="hand-right" tone="warn" />}
           <Badge {...TRADE_STATUSES[trade.status]} />
+          {problem && (
+            <Badge
+              label={`Payment ${problem}`}
+              icon="warning"
+              tone={problem === 'reversed' ? 'bad' : 'warn'}
+            />
+          )}
           {!isMyMove && trade.waitingOn.length > 0 && (
             <Badge label="Their move" icon="hourglass" tone="muted" />
           )}

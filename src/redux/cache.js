@@ -3,6 +3,7 @@ import { createAction } from '@reduxjs/toolkit';
 import { call, put, select, throttle } from 'redux-saga/effects';
 import { SECOND } from '../../domain/time.js';
 import { TRADE_TABS } from '../../domain/trade/statuses.js';
+import { upgradeTrade } from './cacheUpgrade';
 import { cardList, cardsSlice } from './cards';
 import { feedList } from './feed';
 import { forget, load, save } from './saved';
@@ -16,8 +17,8 @@ import { tradeList, tradesSlice } from './trades';
 
 /** @typedef {Pick<State, 'lists' | 'cards' | 'trades'>} Cached */
 
-/** Raise it when a cached shape changes, and older caches are ignored. */
-const VERSION = 1;
+/** Raise it when a cached shape changes, and bring older caches up to it in `restoreCache`. */
+const VERSION = 2;
 const MAX_ITEMS_PER_LIST = 200;
 const MAX_RECENT_TRADES = 20;
 // Android cannot read back a stored value of over 2 MB.
@@ -88,7 +89,9 @@ function* saveCache() {
 const isIntact = ({ lists, cards, trades }) =>
   Object.values(lists).every((list) => Array.isArray(list?.ids)) &&
   Object.values(cards).every((card) => card?.player && card.grade) &&
-  Object.values(trades).every((trade) => trade?.parties && trade.currentOffer?.cards);
+  Object.values(trades).every(
+    (trade) => trade?.parties && trade.offers && trade.currentOffer?.cards,
+  );
 
 /**
  * @param {Account} account
@@ -97,10 +100,14 @@ const isIntact = ({ lists, cards, trades }) =>
 export function* restoreCache(account) {
   /** @type {Partial<Cached & {version: number, userId: string}> | null} */
   const cache = yield call(load, 'cache');
-  if (cache?.version !== VERSION || cache.userId !== account.id) return;
+  if (!cache?.version || cache.version > VERSION || cache.userId !== account.id) return;
   const { lists, cards, trades } = cache;
   const cached = lists && cards && trades && { lists, cards, trades };
-  if (cached && isIntact(cached)) yield put(cacheRestored(cached));
+  if (!cached || !isIntact(cached)) return;
+  if (cache.version === 1) {
+    for (const trade of Object.values(trades)) if (trade) trades[trade.id] = upgradeTrade(trade);
+  }
+  yield put(cacheRestored(cached));
 }
 
 /** @returns {SagaIterator} */

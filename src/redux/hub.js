@@ -1,6 +1,6 @@
 import { tradeCommand, tradesReceived } from './trades';
 
-/** @import { Transfer } from '../../domain/types.js' */
+/** @import { Remedy } from '../../domain/types.js' */
 /** @import { ListSource } from './lists' */
 /** @import { KnownTrade, Parcel } from './trades' */
 
@@ -25,9 +25,12 @@ export const hubQueue = (q) => ({
  *   complete: undefined,
  *   cancel: {reason: string},
  *   return: Parcel & {partyId: string},
+ *   'correct-tracking': Parcel & {partyId: string},
+ *   'undo-receive': {partyId: string},
+ *   unclaimed: {partyId: string},
  *   'never-arrived': {partyId: string},
  *   'recopy-address': {partyId: string},
- *   settle: {transferId: string, remedy: Transfer['remedies'][number], note?: string},
+ *   settle: {transferId: string, remedy: Remedy, note?: string},
  * }} HubCommands
  */
 

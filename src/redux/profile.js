@@ -18,6 +18,12 @@ export function useConfig() {
   return config;
 }
 
+/** The fee on cash that a new trade gets, read afresh. Null until it is known. */
+export function useCashFeePercent() {
+  const read = useRead(readConfig);
+  return { percent: useSelect((state) => state.session.config?.cashFeePercent ?? null), read };
+}
+
 /** The whole profile, which is never cached. */
 export function useProfile() {
   const read = useRead(readProfile);

@@ -3,7 +3,7 @@ import { SECOND } from '../../domain/time.js';
 import { useRead, useSelect } from './hooks';
 
 /** @import { PayloadAction } from '@reduxjs/toolkit' */
-/** @import { Approval, Carrier, Offer, Page, Terms, Trade, TradeDetails, TradeSummary, TradeTab } from '../../domain/types.js' */
+/** @import { Approval, Carrier, Offer, Page, Trade, TradeDetails, TradeSummary, TradeTab, TwoSidedTerms } from '../../domain/types.js' */
 /** @import { ListSource } from './lists' */
 /** @import { Request } from './request' */
 /** @import { State } from './store' */
@@ -127,7 +127,7 @@ export const tradeCommand = (tradeId, path, body) => ({
 
 /**
  * @param {string} recipientId
- * @param {Terms} terms
+ * @param {TwoSidedTerms} terms
  */
 export const proposeTrade = (recipientId, terms) => ({
   ...tradeCommand(`new/${recipientId}`, '/trades', { recipientId, ...terms }),
@@ -136,7 +136,7 @@ export const proposeTrade = (recipientId, terms) => ({
 
 /**
  * @param {Offer} offer
- * @param {Terms} terms
+ * @param {TwoSidedTerms} terms
  */
 export const counterOffer = ({ id, tradeId }, terms) => ({
   ...tradeCommand(tradeId, '/offers', { tradeId, replacesOfferId: id, ...terms }),
@@ -158,6 +158,9 @@ export const startPayment = (tradeId) => ({ method: 'POST', path: `/trades/${tra
 
 /** @param {string} tradeId */
 export const capturePayment = (tradeId) => tradeCommand(tradeId, `/trades/${tradeId}/capture`);
+
+/** @param {string} tradeId */
+export const sendPayoutAgain = (tradeId) => tradeCommand(tradeId, `/trades/${tradeId}/send-again`);
 
 /**
  * @param {string} tradeId

@@ -12,7 +12,7 @@ const CONSEQUENCES = {
   'At once':
     'You and your cards are hidden, and your open offers are withdrawn. You can still sign in to finish active trades and tickets.',
   [`After ${PURGE_AFTER_DAYS} days`]:
-    'Your name, address, email, cards, tickets, notifications and device identifier are deleted. If a trade, package or payment is still open, this waits until it has settled.',
+    'Your name, address, email, cards, tickets, notifications and device identifier are deleted. If a trade, package, payment or ticket is still open, this waits until it has settled.',
   'What stays': `The law requires us to keep records of transactions: amounts, PayPal references and the cards in each offer. They stay under the name "${DELETED_NAME}".`,
 };
 

@@ -14,7 +14,7 @@ import { Labelled, TextField } from '../components/TextField';
 import { TradeRow } from '../components/TradeRow';
 import { useRuledForm } from '../components/useRuledForm';
 import { TOPIC_LABELS } from '../components/wording/tickets';
-import { sideInWords } from '../components/wording/trades';
+import { gottenBy, lotInWords, namesOf } from '../components/wording/trades';
 import { useAccount, useList, useSelect, useSend } from '../redux/hooks';
 import { openTicket } from '../redux/tickets';
 import { allTrades, selectTrade } from '../redux/trades';
@@ -57,14 +57,14 @@ function TradeField({ control }) {
   const { field, fieldState } = useController({ control, name: 'tradeId' });
   const [isPicking, setPicking] = useState(false);
   const trade = useSelect((state) => selectTrade(state, field.value));
-  const other = trade && viewpoint(trade, id).other;
+  const names = trade && namesOf(viewpoint(trade, id).others);
   return (
     <Labelled label="Trade" aside="Optional" error={fieldState.error?.message}>
       <RowGroup>
         <LinkRow
           icon="swap-horizontal"
-          label={other ? `Trade with ${other.displayName}` : 'Link a trade'}
-          detail={other && `For ${sideInWords(trade.currentOffer, other.id)}`}
+          label={names ? `Trade with ${names}` : 'Link a trade'}
+          detail={trade && `For ${lotInWords(gottenBy(trade.currentOffer, id))}`}
           onPress={() => setPicking(true)}
         />
       </RowGroup>

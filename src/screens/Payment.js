@@ -3,7 +3,7 @@ import { parseFields } from '../../domain/fields.js';
 import { formatMoney } from '../../domain/money.js';
 import { parseEmail } from '../../domain/profile.js';
 import { invalid } from '../../domain/refusal.js';
-import { amountsFor, refundFor } from '../../domain/trade/amounts.js';
+import { amountsFor } from '../../domain/trade/amounts.js';
 import { Address } from '../components/Address';
 import { ApprovalWebView } from '../components/ApprovalWebView';
 import { Button } from '../components/Button';
@@ -35,13 +35,12 @@ function requiredEmail(text) {
  * @param {string} partyId
  */
 function refundTerms({ currentOffer: offer, labelCostCents }, partyId) {
-  const { totalCents, insuredCents } = amountsFor(offer, partyId);
-  const keptCents =
-    totalCents - refundFor(offer, partyId, { heldAtHub: insuredCents > 0, labelCostCents });
+  const { feeCents, insuredCents } = amountsFor(offer, partyId);
+  const keptCents = insuredCents > 0 ? Math.min(feeCents, labelCostCents) : 0;
   const refund =
     'SlabTrade holds your payment, and refunds it if the trade is cancelled or a card fails.';
   return keptCents > 0
-    ? `${refund} If the hub has your package by then, ${formatMoney(keptCents)} of your fee pays for the return label.`
+    ? `${refund} If the hub has your package by then, ${formatMoney(keptCents)} of your fee pays for the return label. Whoever never ships pays for that label instead.`
     : refund;
 }
 

@@ -1,7 +1,7 @@
 import { formatMoney } from '../../domain/money.js';
 import { parseParcel } from '../../domain/shipping.js';
 import { cardsSentBy } from '../../domain/trade/amounts.js';
-import { CLOSED, isIn } from '../../domain/trade/statuses.js';
+import { CANCELLABLE, CLOSED, isIn } from '../../domain/trade/statuses.js';
 import { viewpoint } from '../../domain/trade/viewpoint.js';
 import { Address } from '../components/Address';
 import { CardSummary } from '../components/CardSummary';
@@ -39,7 +39,14 @@ function ShippingForm({ trade, onSaved }) {
       {isIn(trade, CLOSED) && (
         <Notice tone="bad" text="This trade has been cancelled. Do not ship your cards." />
       )}
-      {trade.dueAt && own.custody === 'with_sender' ? (
+      {isIn(trade, CANCELLABLE) &&
+        trade.parties.some((party) => party.paymentProblem === 'reversed') && (
+          <Notice
+            tone="bad"
+            text="A payment was reversed, and the hub will cancel this trade. Add tracking only if you have already shipped."
+          />
+        )}
+      {trade.dueAt && trade.waitingOn.includes(own.id) ? (
         <Notice
           tone="warn"
           icon="time"

@@ -6,7 +6,7 @@ import { launchChromium } from './chromium.js';
 import { Phone } from './phone.js';
 
 /** The demo and a browser, for all the tests of a file. Each test's phones close after it. */
-export function useWorld({ samples = false } = {}) {
+export function useWorld({ samples = false, settings } = {}) {
   const phones = [];
   const timesNamed = new Map();
   let demo;
@@ -45,13 +45,27 @@ export function useWorld({ samples = false } = {}) {
       return phone;
     },
 
+    /** The operator's app, at this trade. */
+    async openAtHub({ operator, x }) {
+      const hub = await world.phone(operator);
+      await hub.openHubTrade(x.certNumber);
+      return hub;
+    },
+
+    /** A trader's app, at their trade with `other`. */
+    async openAs(trader, tab, other) {
+      const phone = await world.phone(trader);
+      await phone.openTrade(tab, other);
+      return phone;
+    },
+
     /** Moves the server's clock, and finishes the work that is then due. */
     advance: (milliseconds = 0) => post('/demo/clock', { advanceSeconds: milliseconds / SECOND }),
   };
 
   before(async () => {
     browser = await launchChromium();
-    demo = await startDemo({ port: 0, samples });
+    demo = await startDemo({ port: 0, samples, settings });
     Object.assign(world, { certs: demo.standIns.certs, paypal: demo.standIns.paypal });
   });
   afterEach(async () => {

@@ -16,7 +16,11 @@ import { savedJson } from '../../savedJson.js';
  * @property {string} [description]
  * @property {string} [invoiceId]
  * @property {string} [captureId]
+ * @property {object} [shipping]
+ * @property {string[]} [trackers]
  */
+
+/** @typedef {{id: string, captureId: string, amountCents: number, createdAt: number, updatedAt: number, outcome?: string, lostCents?: number}} Dispute */
 
 /**
  * A capture, refund or payout. `status` is PayPal's word; `returnedCents` is the part of a capture
@@ -33,11 +37,14 @@ import { savedJson } from '../../savedJson.js';
  * @property {string} [providerOrderId]
  * @property {string} [captureId] What a refund gives back.
  * @property {string} [receiver]
+ * @property {string} [showsAs] A capture's status while it is disputed.
+ * @property {boolean} [isProtected]
  */
 
 /**
- * Money that really moved. A reversal is a capture taken back behind the merchant's back.
- * @typedef {Pick<Movement, 'id' | 'amountCents' | 'key' | 'providerOrderId' | 'receiver'> & {kind: Movement['kind'] | 'reversal'}} LedgerEntry
+ * Money that really moved. A reversal is a capture taken back behind the merchant's back, a
+ * reinstatement is its undoing, and a payout can come back after it was paid.
+ * @typedef {Pick<Movement, 'id' | 'amountCents' | 'key' | 'providerOrderId' | 'receiver'> & {kind: Movement['kind'] | 'reversal' | 'reinstatement' | 'payout_return'}} LedgerEntry
  */
 
 /**
@@ -55,29 +62,49 @@ const STATUS = {
   payout: { succeed: 'SUCCESS', fail: 'FAILED' },
 };
 
+const EVENT_FAMILY = {
+  capture: 'PAYMENT.CAPTURE',
+  refund: 'PAYMENT.REFUND',
+  payout: 'PAYMENT.PAYOUTS-ITEM',
+};
+/** @type {Record<string, string | undefined>} */
+const EVENT_NAME = { SUCCESS: 'SUCCEEDED' };
+
 export const newId = () => randomBytes(8).toString('hex').toUpperCase();
 
 /** @param {{now: () => Date, stateFile?: string}} options */
 export function openAccount({ now, stateFile }) {
-  /** @type {ReturnType<typeof savedJson<{orders: [string, Order][], movements: [string, Movement][], keys: [string, KeyUse][], invoices: [string, string][], openIds: string[], ledger: LedgerEntry[]}>>} */
+  /** @type {ReturnType<typeof savedJson<{orders: [string, Order][], movements: [string, Movement][], keys: [string, KeyUse][], invoices: [string, string][], disputes?: [string, Dispute][], openIds: string[], ledger: LedgerEntry[]}>>} */
   const file = savedJson(stateFile);
   const saved = file.read();
   const state = {
     orders: new Map(saved?.orders),
     movements: new Map(saved?.movements),
     keys: new Map(saved?.keys),
+    disputes: new Map(saved?.disputes),
     /** The capture that used each invoice id. */
     invoices: new Map(saved?.invoices),
     openIds: saved?.openIds ?? [],
     ledger: saved?.ledger ?? [],
   };
   const time = () => now().getTime();
+  /** @type {{type: string, id: string}[] | undefined} */
+  let announced;
+
+  /** @type {(type: string, id: string) => void} */
+  const announce = (type, id) => void announced?.push({ type, id });
+
+  /** @type {(movement: Movement, status: string) => void} */
+  function setStatus(movement, status) {
+    movement.status = status;
+    announce(`${EVENT_FAMILY[movement.kind]}.${EVENT_NAME[status] ?? status}`, movement.id);
+  }
 
   /** @param {string | undefined} id */
   function find(id) {
     const movement = state.movements.get(id ?? '');
     if (movement?.status === 'UNCLAIMED' && time() >= movement.createdAt + UNCLAIMED_LIFE_MS) {
-      movement.status = 'RETURNED';
+      setStatus(movement, 'RETURNED');
     }
     return movement;
   }
@@ -88,7 +115,7 @@ export function openAccount({ now, stateFile }) {
    */
   function settle(movement, result) {
     const { kind, id, amountCents, key, providerOrderId, receiver } = movement;
-    movement.status = STATUS[kind][result];
+    setStatus(movement, STATUS[kind][result]);
     const refunded = find(movement.captureId);
     if (refunded) refunded.reservedCents -= amountCents;
     if (result === 'fail') return;
@@ -101,6 +128,10 @@ export function openAccount({ now, stateFile }) {
     time,
     orders: state.orders,
     invoices: state.invoices,
+    disputes: state.disputes,
+    announce,
+    setStatus,
+    takeAnnounced: () => (announced ??= []).splice(0),
     save: () => file.write(state),
     ledger: () => [...state.ledger],
 
@@ -115,7 +146,7 @@ export function openAccount({ now, stateFile }) {
 
     /**
      * @param {Omit<Movement, 'id' | 'createdAt' | 'status' | 'returnedCents' | 'reservedCents'>} facts
-     * @param {'succeed' | 'fail' | 'PENDING' | 'UNCLAIMED' | 'RETURNED'} fate
+     * @param {'succeed' | 'fail' | 'PENDING' | 'UNCLAIMED' | 'RETURNED' | 'DENIED' | 'BATCH_DENIED'} fate
      */
     move(facts, fate) {
       const start = { id: newId(), createdAt: time(), returnedCents: 0, reservedCents: 0 };
@@ -132,18 +163,38 @@ export function openAccount({ now, stateFile }) {
     /** @param {'succeed' | 'fail'} result */
     resolvePending(result) {
       for (const movement of state.openIds.splice(0).map(find)) {
-        if (movement && movement.status !== 'RETURNED') settle(movement, result);
+        if (movement?.status === 'PENDING' || movement?.status === 'UNCLAIMED')
+          settle(movement, result);
       }
     },
 
-    /** @param {Movement} capture */
-    reverse(capture) {
-      const amountCents = refundableCents(capture);
-      if (amountCents === 0) return false;
+    /**
+     * Gives a capture back to its payer, and says how much that was.
+     * @param {Movement} capture
+     * @param {number} [most]
+     */
+    reverse(capture, most = Infinity) {
+      const amountCents = Math.min(most, refundableCents(capture));
+      if (amountCents === 0) return 0;
       giveBack(capture, amountCents);
       const { id, providerOrderId } = capture;
       state.ledger.push({ kind: 'reversal', amountCents, id, providerOrderId });
-      return true;
+      announce('PAYMENT.CAPTURE.REVERSED', id);
+      return amountCents;
+    },
+
+    /** @type {(capture: Movement, amountCents: number) => void} */
+    reinstate(capture, amountCents) {
+      giveBack(capture, -amountCents);
+      const { id, providerOrderId } = capture;
+      state.ledger.push({ kind: 'reinstatement', amountCents, id, providerOrderId });
+    },
+
+    /** @type {(payout: Movement, status: string) => void} */
+    takeBack(payout, status) {
+      const { id, key, amountCents, receiver } = payout;
+      setStatus(payout, status);
+      state.ledger.push({ kind: 'payout_return', amountCents, id, key, receiver });
     },
 
     /**
@@ -179,5 +230,5 @@ export function refundableCents({ status, amountCents, returnedCents, reservedCe
 function giveBack(capture, cents) {
   capture.returnedCents += cents;
   const wholly = capture.returnedCents === capture.amountCents;
-  capture.status = wholly ? 'REFUNDED' : 'PARTIALLY_REFUNDED';
+  capture.status = wholly ? 'REFUNDED' : capture.returnedCents ? 'PARTIALLY_REFUNDED' : 'COMPLETED';
 }

@@ -39,7 +39,10 @@ const approvalPage = (order) =>
  */
 export function approveOrder(account, providerOrderId) {
   const order = findOrder(account, providerOrderId);
-  if (order) order.approved = true;
+  if (order) {
+    order.approved = true;
+    account.announce('CHECKOUT.ORDER.APPROVED', order.id);
+  }
   account.save();
   return order;
 }

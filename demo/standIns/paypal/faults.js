@@ -3,7 +3,8 @@
  * the key is looked at), `stall` (no answer, and the work lands on `finishStalled`), `land_late` (a
  * stall whose socket drops at once) or `lose_reply` (the work is done and the socket drops).
  * `decline` is for any write, `pending` for a capture, refund or payout, `wrong_amount` (a cent
- * short) for a capture, and `unclaimed` and `returned` for a payout; elsewhere they do nothing.
+ * short) for a capture, `bad_address` for an order, and `unclaimed`, `returned`, `denied`,
+ * `batch_denied` and `no_funds` for a payout; elsewhere they do nothing.
  * @typedef {typeof FAULTS[number]} Fault
  */
 
@@ -19,6 +20,10 @@ const FAULTS = /** @type {const} */ ([
   'wrong_amount',
   'unclaimed',
   'returned',
+  'denied',
+  'batch_denied',
+  'no_funds',
+  'bad_address',
 ]);
 
 /**

@@ -22,10 +22,28 @@ const SHORTFALL_CENTS = 1;
 
 const Url = Type.String({ format: 'uri' });
 const ShortText = Type.Optional(Type.String({ minLength: 1, maxLength: 127 }));
+const Shipping = Type.Object({
+  name: Type.Object({ full_name: Type.String() }),
+  address: Type.Object({
+    admin_area_2: Type.String(),
+    postal_code: Type.String(),
+    country_code: Type.Literal('US'),
+  }),
+});
+const TrackRequest = Type.Object({
+  capture_id: Type.String(),
+  carrier: Type.String(),
+  tracking_number: Type.String(),
+});
 const OrderRequest = Type.Object({
   intent: Type.Literal('CAPTURE'),
   purchase_units: Type.Tuple([
-    Type.Object({ amount: Money, description: ShortText, invoice_id: ShortText }),
+    Type.Object({
+      amount: Money,
+      description: ShortText,
+      invoice_id: ShortText,
+      shipping: Type.Optional(Shipping),
+    }),
   ]),
   payment_source: Type.Object({
     paypal: Type.Object({ experience_context: Type.Object({ return_url: Url, cancel_url: Url }) }),
@@ -50,7 +68,7 @@ function statusOf(account, order) {
 }
 
 /** @type {(account: Account, order: Order, origin: string) => Record<string, unknown>} */
-function orderBody(account, order, origin) {
+export function orderBody(account, order, origin) {
   const status = statusOf(account, order);
   const capture = account.movement('capture', order.captureId);
   const approval = { href: `${origin}/checkoutnow?token=${order.id}`, rel: 'payer-action' };
@@ -65,6 +83,7 @@ function orderBody(account, order, origin) {
         amount: money(order.amountCents),
         description: order.description,
         invoice_id: order.invoiceId,
+        shipping: order.shipping,
         payments: capture && { captures: [paymentBody(capture, origin)] },
       },
     ],
@@ -82,10 +101,11 @@ export function createOrder(account, { key, body, origin, fault }) {
   const earlier = account.orders.get(first?.id ?? '');
   if (earlier) return { status: 200, body: orderBody(account, earlier, origin) };
 
-  const [{ amount, description, invoice_id: invoiceId }] = body.purchase_units;
+  const [{ amount, description, invoice_id: invoiceId, shipping }] = body.purchase_units;
   if (centsIn(amount) === 0) return errorReply(422, 'CANNOT_BE_ZERO_OR_NEGATIVE');
   if (invoiceId && account.invoices.has(invoiceId)) return errorReply(422, 'DUPLICATE_INVOICE_ID');
   if (fault === 'decline') return errorReply(422, 'TRANSACTION_REFUSED');
+  if (fault === 'bad_address' && shipping) return errorReply(422, 'SHIPPING_ADDRESS_INVALID');
 
   const { return_url, cancel_url } = body.payment_source.paypal.experience_context;
   const order = {
@@ -94,6 +114,7 @@ export function createOrder(account, { key, body, origin, fault }) {
     amountCents: centsIn(amount),
     description,
     invoiceId,
+    shipping,
     returnUrl: return_url,
     cancelUrl: cancel_url,
     approved: false,
@@ -130,10 +151,27 @@ export function capture(account, { id, key, origin, fault }) {
 
   const amountCents = order.amountCents - (fault === 'wrong_amount' ? SHORTFALL_CENTS : 0);
   order.captureId = account.move(
-    { kind: 'capture', amountCents, key, providerOrderId: id },
+    {
+      kind: 'capture',
+      amountCents,
+      key,
+      providerOrderId: id,
+      isProtected: Boolean(order.shipping),
+    },
     fault === 'pending' ? 'PENDING' : 'succeed',
   ).id;
   if (invoiceId) account.invoices.set(invoiceId, order.captureId);
   remember({ id: order.captureId });
   return { status: 201, body: orderBody(account, order, origin) };
+}
+
+/** @type {Operation} */
+export function addTracking(account, { id, body, origin }) {
+  if (!Check(TrackRequest, body)) return malformed();
+  const order = findOrder(account, id);
+  if (!order) return notFound();
+  if (order.captureId !== body.capture_id) return errorReply(404, 'CAPTURE_ID_NOT_FOUND');
+  const isRepeat = order.trackers?.includes(body.tracking_number);
+  if (!isRepeat) order.trackers = [...(order.trackers ?? []), body.tracking_number];
+  return { status: isRepeat ? 200 : 201, body: orderBody(account, order, origin) };
 }

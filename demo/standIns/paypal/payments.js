@@ -26,6 +26,7 @@ export const readRefund = reader('refund');
 /** @type {(account: Account, capture: Movement, amountCents: number) => string | undefined} */
 function refundIssue(account, capture, amountCents) {
   if (amountCents === 0) return 'CANNOT_BE_ZERO_OR_NEGATIVE';
+  if (capture.showsAs) return 'TRANSACTION_DISPUTED';
   if (capture.status === 'PENDING') return 'PENDING_CAPTURE';
   if (capture.status === 'REFUNDED') return 'CAPTURE_FULLY_REFUNDED';
   if (account.time() >= capture.createdAt + REFUND_WINDOW_MS) return 'REFUND_TIME_LIMIT_EXCEEDED';

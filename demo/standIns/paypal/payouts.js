@@ -27,6 +27,8 @@ const FATE_BY_FAULT = {
   pending: 'PENDING',
   unclaimed: 'UNCLAIMED',
   returned: 'RETURNED',
+  denied: 'DENIED',
+  batch_denied: 'BATCH_DENIED',
 };
 
 /** @type {Record<string, {name: string, message: string} | undefined>} */
@@ -65,6 +67,13 @@ export function payout(account, { body, origin, fault }) {
     ]);
   }
 
+  if (fault === 'no_funds') {
+    return {
+      ...refusal('INSUFFICIENT_FUNDS', 'Sender does not have sufficient funds.'),
+      status: 422,
+    };
+  }
+
   const [{ receiver, amount }] = body.items;
   const batch = account.move(
     { kind: 'payout', amountCents: centsIn(amount), key, receiver },
@@ -75,22 +84,41 @@ export function payout(account, { body, origin, fault }) {
   return { status: 201, body: { batch_header: batchHeader(batch, 'PENDING'), links } };
 }
 
+/** @param {Movement} batch */
+export function itemBody({ id, status, receiver, amountCents }) {
+  const error = ITEM_ERRORS[status];
+  return {
+    payout_item_id: `${id}1`,
+    payout_batch_id: id,
+    transaction_status: status === 'BATCH_DENIED' ? 'PENDING' : status,
+    payout_item: {
+      recipient_type: 'EMAIL',
+      receiver,
+      amount: { currency: 'USD', value: toDecimal(amountCents) },
+    },
+    errors: error && { ...error, debug_id: newId() },
+  };
+}
+
+/** @type {Record<string, string | undefined>} */
+const BATCH_STATUS = { PENDING: 'PROCESSING', BATCH_DENIED: 'DENIED' };
+
 /** @type {Operation} */
 export function readPayout(account, { id, origin }) {
   const batch = account.movement('payout', id);
   if (!batch) return notFound();
-  const error = ITEM_ERRORS[batch.status];
-  const item = {
-    payout_item_id: `${id}1`,
-    payout_batch_id: id,
-    transaction_status: batch.status,
-    payout_item: {
-      recipient_type: 'EMAIL',
-      receiver: batch.receiver,
-      amount: { currency: 'USD', value: toDecimal(batch.amountCents) },
-    },
-    errors: error && { ...error, debug_id: newId() },
-  };
-  const header = batchHeader(batch, batch.status === 'PENDING' ? 'PROCESSING' : 'SUCCESS');
-  return { status: 200, body: { batch_header: header, items: [item], links: linksTo(id, origin) } };
+  const header = batchHeader(batch, BATCH_STATUS[batch.status] ?? 'SUCCESS');
+  const body = { batch_header: header, items: [itemBody(batch)], links: linksTo(id, origin) };
+  return { status: 200, body };
+}
+
+/** @type {Operation} */
+export function cancelPayoutItem(account, { id }) {
+  const batch = account.movement('payout', id.slice(0, -1));
+  if (!batch) return notFound();
+  if (batch.status !== 'UNCLAIMED') {
+    return refusal('ITEM_INCORRECT_STATUS', 'Only items in Unclaimed status can be cancelled.');
+  }
+  account.setStatus(batch, 'RETURNED');
+  return { status: 200, body: itemBody(batch) };
 }

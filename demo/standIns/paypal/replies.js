@@ -9,6 +9,7 @@ import { newId } from './account.js';
  * @typedef {object} Call
  * @property {string} id The resource named in the path.
  * @property {string | undefined} key The PayPal-Request-Id header.
+ * @property {Record<string, string>} query
  * @property {unknown} body
  * @property {string} origin The stand-in's own address, for links.
  * @property {import('./faults.js').Fault | undefined} fault
@@ -67,10 +68,18 @@ export const selfLink = (href) => ({ href, rel: 'self', method: 'GET' });
  * @param {import('./account.js').Movement} movement
  * @param {string} origin
  */
-export const paymentBody = ({ kind, id, status, amountCents, createdAt }, origin) => ({
+export const paymentBody = (
+  { kind, id, status, showsAs, isProtected, amountCents, createdAt },
+  origin,
+) => ({
   id,
-  status,
-  ...(status === 'PENDING' && { status_details: { reason: 'ECHECK' } }),
+  status: showsAs ?? status,
+  ...((showsAs ?? status) === 'PENDING' && {
+    status_details: { reason: showsAs ? 'BUYER_COMPLAINT' : 'ECHECK' },
+  }),
+  ...(kind === 'capture' && {
+    seller_protection: { status: isProtected ? 'ELIGIBLE' : 'NOT_ELIGIBLE' },
+  }),
   amount: money(amountCents),
   create_time: new Date(createdAt).toISOString(),
   links: [selfLink(`${origin}/v2/payments/${kind}s/${id}`)],

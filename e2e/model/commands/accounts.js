@@ -57,8 +57,17 @@ export const ACCOUNT_COMMANDS = {
       { topic: 'shipping', tradeId: about.id, body: 'I have moved.' },
     ],
     refusals: ({ actor, about }) => ({ not_found: !sideOf(about, actor) }),
-    apply(_model, { actor, about }) {
-      sideOf(about, actor).asked = true;
+    apply(_model, { actor, about }, { id }) {
+      sideOf(about, actor).hasAsked = true;
+      sideOf(about, actor).ticketIds.push(id);
+    },
+  },
+
+  close_ticket: {
+    request: ({ ticketId }) => ['POST', `/tickets/${ticketId}/close`],
+    refusals: ({ side, ticketId }) => ({ wrong_state: !side.ticketIds.includes(ticketId) }),
+    apply(_model, { side, ticketId }) {
+      side.ticketIds = side.ticketIds.filter((id) => id !== ticketId);
     },
   },
 

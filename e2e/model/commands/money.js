@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { HOUR } from '../../../domain/time.js';
-import { isPaying, otherSide, sideOf, totalOf } from '../state.js';
+import { isKnownReversed, isPaying, otherSide, sideOf, totalOf } from '../state.js';
 
 export const ORDER_LIFETIME = 3 * HOUR;
 
@@ -12,7 +12,11 @@ export const MONEY_COMMANDS = {
       const side = sideOf(trade, actor);
       return {
         forbidden: !side,
-        wrong_state: status !== 'awaiting_payment' || side?.paidOrder || (side && isPaying(side)),
+        wrong_state:
+          status !== 'awaiting_payment' ||
+          isKnownReversed(trade) ||
+          side?.paidOrder ||
+          (side && isPaying(side)),
         invalid: side && otherSide(trade, side).cashCents > 0 && !actor.email,
       };
     },
@@ -24,7 +28,15 @@ export const MONEY_COMMANDS = {
       const side = sideOf(trade, actor);
       const { cents, createdAt } = model.createdOrders.get(id);
       if (!model.orders.has(id)) {
-        model.orders.set(id, { id, trade, side, createdAt, state: 'open' });
+        model.orders.set(id, {
+          id,
+          trade,
+          side,
+          createdAt,
+          state: 'open',
+          truth: 'good',
+          known: 'good',
+        });
         side.orders.push(model.orders.get(id));
       }
       const order = side.orders.at(-1);
@@ -43,31 +55,5 @@ export const MONEY_COMMANDS = {
       wrong_state: !sideOf(trade, actor)?.triedToPay,
     }),
     apply() {},
-  },
-
-  settle: {
-    role: 'operator',
-    request: ({ trade, transferId, remedy }) => [
-      'POST',
-      `/trades/${trade.id}/settle`,
-      { transferId, remedy, note: 'Checked at PayPal' },
-    ],
-    refusals({ actor, trade, transferId, remedy }, _status, model) {
-      const row = model.stored.transfers.find(({ id }) => id === transferId);
-      return {
-        forbidden: sideOf(trade, actor),
-        wrong_state: !row.needsOperator || (remedy === 'retry' && row.state !== 'failed'),
-      };
-    },
-    /** The operator believes a failure. For any other row they look at PayPal's own record. */
-    apply(model, { trade, transferId, remedy }) {
-      if (remedy === 'retry') return;
-      const row = model.stored.transfers.find(({ id }) => id === transferId);
-      const moved = row.state !== 'failed' && model.ledger().find(({ key }) => key === row.id);
-      if (row.kind === 'capture') {
-        model.orders.get(row.providerOrderId).state = 'written_off';
-        if (moved) trade.byHandCents += moved.amountCents;
-      } else if (!moved) trade.byHandCents += row.amountCents;
-    },
   },
 };

@@ -70,7 +70,12 @@ export const OFFER_COMMANDS = {
       const trade = {
         id: reply.id,
         name: `trade ${model.trades.length + 1}`,
-        sides: [actor, recipient].map((user) => ({ user, custody: 'none', orders: [] })),
+        sides: [actor, recipient].map((user) => ({
+          user,
+          custody: 'none',
+          orders: [],
+          ticketIds: [],
+        })),
         offers: [],
         passed: new Set(),
         debts: [],

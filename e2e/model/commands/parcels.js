@@ -3,11 +3,14 @@ import {
   cardsOf,
   enter,
   feeOf,
+  holdAtHub,
   INBOUND,
   moveOn,
   otherSide,
   owe,
+  paidOrdersOf,
   sideOf,
+  unlock,
   UNWOUND,
   unwind,
 } from '../state.js';
@@ -46,12 +49,30 @@ const check = (result, apply) => ({
 
 const giveBack =
   (custody) =>
-  (_model, { trade, side }) => {
+  (model, { trade, side }) => {
     side.custody = custody;
-    for (const card of side.cards) {
-      if (card.lockedBy === trade) Object.assign(card, { lockedBy: null, open: false });
-    }
+    if (custody === 'returned') side.user.lastParcelAt = model.now();
+    unlock(model, trade, side, { open: false });
   };
+
+function undoReceipt(model, { trade, side }) {
+  side.custody = side.custodyBefore;
+  if (trade.status !== 'cancelled') {
+    if (side.custody === 'with_sender') enter(model, trade, 'awaiting_shipment');
+    else if (trade.status === 'authenticating') enter(model, trade, 'in_transit_to_hub');
+  } else if (side.custody !== 'tracked') unlock(model, trade, side);
+  if (side.label) {
+    trade.keptCents -= side.label.cents;
+    owe(trade, 'refund', side.label.payer, side.label.cents);
+    side.label = undefined;
+  }
+  holdAtHub(model, side.user);
+}
+
+export function hasParcelFromHub(status, side, trade) {
+  if (UNWOUND.includes(status)) return side.custody === 'returned';
+  return ['shipping_out', 'completed'].includes(status) && otherSide(trade, side).cards.length > 0;
+}
 
 export const PARCEL_COMMANDS = {
   track: {
@@ -74,9 +95,29 @@ export const PARCEL_COMMANDS = {
       [...INBOUND, 'cancelled'].includes(status) &&
       ['with_sender', 'tracked', 'never_arrived'].includes(custody),
     (model, { trade, side }) => {
-      side.custody = 'at_hub';
+      Object.assign(side, { custodyBefore: side.custody, custody: 'at_hub' });
       moveOn(model, trade);
+      holdAtHub(model, side.user);
     },
+  ),
+
+  undo_receive: hubStep(
+    post('undo-receive', party),
+    (status, { custody }, trade) =>
+      status !== 'failed_auth' && custody === 'at_hub' && trade.passed.size === 0,
+    undoReceipt,
+  ),
+
+  correct_tracking: hubStep(
+    post('correct-tracking', (command) => ({ ...party(command), ...newParcel() })),
+    (status, side, trade) => !side.user.purged && hasParcelFromHub(status, side, trade),
+    (model, { side }) => (side.user.lastParcelAt = model.now()),
+  ),
+
+  unclaimed: hubStep(
+    post('unclaimed', party),
+    (status, { custody, user }) => status === 'cancelled' && custody === 'at_hub' && user.purged,
+    (_model, { side }) => (side.custody = 'unclaimed'),
   ),
 
   pass: check('pass', (_model, { trade, card }) => trade.passed.add(card)),
@@ -93,13 +134,20 @@ export const PARCEL_COMMANDS = {
       (status, _side, trade) =>
         status === 'authenticating' &&
         cardsOf(trade).every((card) => trade.passed.has(card)) &&
-        !trade.sides.some((side) => side.paidOrder.reversed),
+        paidOrdersOf(trade).every(({ truth, known }) => truth === 'good' && known === 'good'),
       (model, { trade }) => {
-        for (const side of trade.sides) if (side.cards.length > 0) side.custody = 'forwarded';
+        for (const side of trade.sides.filter(({ cards }) => cards.length > 0)) {
+          side.custody = 'forwarded';
+          otherSide(trade, side).user.lastParcelAt = model.now();
+        }
         enter(model, trade, 'shipping_out');
       },
     ),
-    needs: 'readCapture',
+    needs: ({ trade }) => [
+      'readCapture',
+      'listDisputes',
+      ...(paidOrdersOf(trade).some((order) => order.hasDispute) ? ['readDispute'] : []),
+    ],
   },
 
   complete: hubStep(
@@ -131,13 +179,13 @@ export const PARCEL_COMMANDS = {
 
   return: hubStep(
     post('return', (command) => ({ ...party(command), ...newParcel() })),
-    (status, { custody }) => UNWOUND.includes(status) && custody === 'at_hub',
+    (status, { custody, user }) => UNWOUND.includes(status) && custody === 'at_hub' && !user.purged,
     giveBack('returned'),
   ),
 
   recopy_address: hubStep(
     post('recopy-address', party),
-    (status, side) => side.asked && !side.user.purged && mayGetParcel(status, side),
+    (status, side) => side.ticketIds.length > 0 && mayGetParcel(status, side),
     () => {},
   ),
 };

@@ -1,5 +1,6 @@
 import { formatMoney } from '../../../domain/money.js';
-import { amountsFor, cardsSentBy } from '../../../domain/trade/amounts.js';
+import { amountsFor, cardsSentBy, cardsSentTo } from '../../../domain/trade/amounts.js';
+import { timeAllowedInWords } from '../../../domain/trade/statuses.js';
 import { cardNames } from './cards';
 
 /** @import { Custody, EndReason, HubStep, Offer, Shipment, TradeStatus } from '../../../domain/types.js' */
@@ -25,16 +26,19 @@ export const TRADE_STATUSES = {
 /** @type {Record<EndReason, string>} */
 export const END_REASONS = {
   declined: 'The offer was declined.',
-  offer_expired: 'The offer had no answer for 7 days.',
+  offer_expired: `The offer had no answer for ${timeAllowedInWords('proposed')}.`,
   withdrawn: 'The offer was withdrawn.',
   card_locked: 'One of its cards went into another trade.',
   card_revalued: "One of its cards' declared values changed.",
   card_removed: 'One of its cards was removed.',
   party_left: 'One of the traders left SlabTrade.',
-  payment_overdue: 'Payment was not made within 72 hours.',
-  shipping_overdue: 'A package was not shipped within 7 days.',
-  delivery_overdue: 'A package did not reach the hub within 14 days.',
+  payment_overdue: `Payment was not made within ${timeAllowedInWords('awaiting_payment')}.`,
+  shipping_overdue: `A package was not shipped within ${timeAllowedInWords('awaiting_shipment')}.`,
+  delivery_overdue: `A package did not reach the hub within ${timeAllowedInWords('in_transit_to_hub')}.`,
   hub_cancelled: 'The hub cancelled this trade.',
+  card_at_hub:
+    'One of its cards came to the hub in the box of an earlier trade, and is going back to its owner.',
+  payment_reversed: 'PayPal reversed one of the payments.',
   card_failed: "A card did not pass the hub's check.",
 };
 
@@ -47,11 +51,14 @@ export const CUSTODY_LABELS = {
   forwarded: 'Shipped from the hub',
   returned: 'Shipped back',
   never_arrived: 'Never arrived',
+  unclaimed: 'Unclaimed at the hub',
 };
 
 /** @type {Record<HubStep, Status>} */
 export const HUB_STEPS = {
   settle: { label: 'Settle stuck money', icon: 'alert-circle', tone: 'bad' },
+  cancel: { label: 'Cancel: payment reversed', icon: 'ban', tone: 'bad' },
+  await_dispute: { label: 'Wait for a dispute', icon: 'pause-circle', tone: 'muted' },
   return: { label: 'Ship returns', icon: 'arrow-undo', tone: 'warn' },
   await_late_package: { label: 'Watch for a late package', icon: 'time', tone: 'muted' },
   receive: { label: 'Receive packages', icon: 'cube', tone: 'info' },
@@ -60,17 +67,29 @@ export const HUB_STEPS = {
   complete: { label: 'Confirm delivery', icon: 'checkmark-done', tone: 'good' },
 };
 
+/** @typedef {{cards: Offer['cards'], cashCents: number}} Lot */
+
+/** @type {(offer: Offer, partyId: string) => Lot} */
+export const givenBy = (offer, partyId) => ({
+  cards: cardsSentBy(offer, partyId),
+  cashCents: amountsFor(offer, partyId).cashCents,
+});
+
+/** @type {(offer: Offer, partyId: string) => Lot} */
+export const gottenBy = (offer, partyId) => ({
+  cards: cardsSentTo(offer, partyId),
+  cashCents: amountsFor(offer, partyId).payoutCents,
+});
+
 /**
- * What one party gives, in a few words: "Ken Griffey Jr. + $50".
- * @param {Offer} offer
- * @param {string} partyId
+ * "Ken Griffey Jr. + $50".
+ * @param {Lot} lot
  */
-export function sideInWords(offer, partyId) {
-  const { cashCents } = amountsFor(offer, partyId);
-  return [cardNames(cardsSentBy(offer, partyId)), cashCents > 0 && formatMoney(cashCents)]
-    .filter(Boolean)
-    .join(' + ');
-}
+export const lotInWords = ({ cards, cashCents }) =>
+  [cardNames(cards), cashCents > 0 && formatMoney(cashCents)].filter(Boolean).join(' + ');
+
+/** @param {{displayName: string}[]} parties */
+export const namesOf = (parties) => parties.map(({ displayName }) => displayName).join(' and ');
 
 /** @param {Shipment | undefined} shipment */
 export const trackingLine = (shipment) =>

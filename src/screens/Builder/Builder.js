@@ -1,7 +1,7 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { formatMoney } from '../../../domain/money.js';
-import { amountsFor, cardsSentBy } from '../../../domain/trade/amounts.js';
+import { amountsFor, cardsSentBy, isUnderinsured } from '../../../domain/trade/amounts.js';
 import { MAX_NOTE_LENGTH } from '../../../domain/trade/terms.js';
 import { viewpoint } from '../../../domain/trade/viewpoint.js';
 import { Button } from '../../components/Button';
@@ -10,12 +10,15 @@ import { DealColumns } from '../../components/DealColumns';
 import { Fact, Stack } from '../../components/Layout';
 import { Screen, Submit } from '../../components/Screen';
 import { ChoiceField } from '../../components/Segments';
+import { Pending } from '../../components/States';
 import { Text } from '../../components/Text';
 import { FieldError, TextField } from '../../components/TextField';
 import { useRuledForm } from '../../components/useRuledForm';
 import { useAccount, useSelect, useSend } from '../../redux/hooks';
+import { useCashFeePercent } from '../../redux/profile';
 import { counterOffer, proposeTrade, selectTrade } from '../../redux/trades';
 import { CardPicker } from './CardPicker';
+import { CoverSheet } from './CoverSheet';
 import { dealOf, draftOf, NO_CASH, parseDraft } from './draft';
 
 /** @import { Control } from 'react-hook-form' */
@@ -32,7 +35,7 @@ function useStartingPoint(params) {
   const offer = 'offer' in params ? params.offer : null;
   const trade = useSelect((state) => selectTrade(state, offer?.tradeId ?? ''));
   const card = 'card' in params ? params.card : null;
-  const other = trade ? viewpoint(trade, id).other : null;
+  const other = trade ? viewpoint(trade, id).others[0] : null;
   const theirId = other?.id ?? card?.ownerId ?? '';
   return {
     myId: id,
@@ -67,15 +70,28 @@ export function Builder({ navigation, route }) {
   const send = useSend();
   const { myId, theirId, theirName, offer, start, parties } = useStartingPoint(route.params);
   const [pickingFrom, setPickingFrom] = useState(/** @type {string | null} */ (null));
+  const [isAskingCover, setAskingCover] = useState(false);
+  const isCoverConfirmed = useRef(false);
+  const cashFee = useCashFeePercent();
+  const cashFeePercent = offer?.cashFeePercent ?? cashFee.percent;
   const form = useRuledForm({
     defaultValues: draftOf(start, parties),
     parse: (draft) => parseDraft(draft, parties),
-    send: (terms) => send(offer ? counterOffer(offer, terms) : proposeTrade(theirId, terms)),
+    async send(terms) {
+      const needsConfirming = isUnderinsured(deal, myId) && !isCoverConfirmed.current;
+      isCoverConfirmed.current = false;
+      setAskingCover(needsConfirming);
+      if (needsConfirming) return null;
+      return send(offer ? counterOffer(offer, terms) : proposeTrade(theirId, terms));
+    },
     onSaved: ({ id }) =>
       offer ? navigation.goBack() : navigation.replace('Trade', { tradeId: id }),
   });
   const { control } = form;
-  const deal = useWatch({ control, compute: dealOf });
+  const cashPayerId = useWatch({ control, name: 'cashPayerId' });
+  const drafted = useWatch({ control, compute: (draft) => dealOf(draft, parties) });
+  /** @type {import('../../../domain/trade/types.js').Deal} */
+  const deal = { ...drafted, cashFeePercent: cashFeePercent ?? 0 };
   const mine = useSide(control, parties, myId);
   const theirs = useSide(control, parties, theirId);
   const picking = [mine, theirs].find(({ ownerId }) => ownerId === pickingFrom);
@@ -101,6 +117,8 @@ export function Builder({ navigation, route }) {
       </>
     ),
   });
+
+  if (cashFeePercent === null) return <Pending read={cashFee.read} />;
 
   const footer = (
     <>
@@ -134,7 +152,7 @@ export function Builder({ navigation, route }) {
           { value: theirId, label: 'They add' },
         ]}
       />
-      {deal.cashPayerId !== NO_CASH && (
+      {cashPayerId !== NO_CASH && (
         <TextField
           control={control}
           name="cashCents"
@@ -152,6 +170,17 @@ export function Builder({ navigation, route }) {
         multiline
         limit={MAX_NOTE_LENGTH}
       />
+      {isAskingCover && (
+        <CoverSheet
+          deal={deal}
+          payerId={myId}
+          onConfirm={() => {
+            isCoverConfirmed.current = true;
+            form.submit();
+          }}
+          onClose={() => setAskingCover(false)}
+        />
+      )}
       {picking && (
         <CardPicker
           title={picking === mine ? 'Your cards' : `${theirName}'s cards`}

@@ -3,12 +3,13 @@ import { parseAmount } from '../../../domain/money.js';
 import { attempt, invalid } from '../../../domain/refusal.js';
 import { cardsSentBy } from '../../../domain/trade/amounts.js';
 import { parseDeal } from '../../../domain/trade/terms.js';
+import { dealBetween, termsBetween } from '../../../domain/trade/twoSides.js';
 import { amountText } from '../../components/wording/cards';
 
-/** @import { Offer, Terms } from '../../../domain/types.js' */
+/** @import { Offer, TwoSidedTerms } from '../../../domain/types.js' */
 /** @import { DealCard } from '../../components/DealColumns' */
 
-/** @typedef {{proposerId: string, recipientId: string}} Parties */
+/** @typedef {import('../../../domain/trade/twoSides.js').Pair} Parties */
 
 /**
  * The form's values. Fields have the request's names, so that faults find them, but the two lists
@@ -42,23 +43,32 @@ function parseCash({ cashPayerId, cashCents }) {
 /**
  * The deal as it stands, for the running totals. Cash that cannot be read yet counts as none.
  * @param {Draft} draft
+ * @param {Parties} parties
  */
-export const dealOf = (draft) => ({
-  cards: [...draft.proposerCardIds, ...draft.recipientCardIds],
-  cashPayerId: draft.cashPayerId,
-  cashCents: attempt(() => parseCash(draft)).value ?? 0,
-});
+export const dealOf = (draft, parties) =>
+  dealBetween(
+    {
+      cards: [...draft.proposerCardIds, ...draft.recipientCardIds],
+      cashPayerId: draft.cashPayerId,
+      cashCents: attempt(() => parseCash(draft)).value ?? 0,
+    },
+    parties,
+  );
 
 /**
  * @param {Draft} draft
  * @param {Parties} parties
- * @returns {Terms}
+ * @returns {TwoSidedTerms}
  */
 export function parseDraft(draft, parties) {
-  const cash = parseFields({ cashCents: () => parseCash(draft) });
-  return {
-    ...parseDeal({ ...dealOf(draft), ...cash, note: draft.note }, parties),
+  const { cashCents } = parseFields({ cashCents: () => parseCash(draft) });
+  const request = {
     proposerCardIds: draft.proposerCardIds.map(({ id }) => id),
     recipientCardIds: draft.recipientCardIds.map(({ id }) => id),
+    cashCents,
+    cashPayerId: cashCents > 0 ? draft.cashPayerId : null,
+    note: draft.note,
   };
+  const { note } = parseDeal(termsBetween(request, parties), dealOf(draft, parties).cards);
+  return { ...request, note };
 }

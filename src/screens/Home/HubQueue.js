@@ -8,7 +8,7 @@ import { SearchBox } from '../../components/SearchBox';
 import { Text } from '../../components/Text';
 import { OfferAtAGlance } from '../../components/TradeRow';
 import { timeAgo } from '../../components/wording/time';
-import { HUB_STEPS, TRADE_STATUSES } from '../../components/wording/trades';
+import { givenBy, HUB_STEPS, TRADE_STATUSES } from '../../components/wording/trades';
 import { useList } from '../../redux/hooks';
 import { hubQueue } from '../../redux/hub';
 
@@ -28,7 +28,10 @@ function QueueRow({ trade, onPress }) {
         </Row>
         <OfferAtAGlance
           offer={trade.currentOffer}
-          sides={trade.parties.map(({ id, displayName }) => ({ id, label: `${displayName}:` }))}
+          sides={trade.parties.map(({ id, displayName }) => ({
+            label: `${displayName}:`,
+            ...givenBy(trade.currentOffer, id),
+          }))}
         />
         {codes.length > 0 && (
           <Text variant="small" tone="muted" digits>

@@ -21,16 +21,23 @@ const GUIDANCE = {
   check: 'Compare each slab with its cert and look at its condition. Then pass or fail it.',
   ship_out: 'Every card has passed. Pack each side for its new owner, insured for the value shown.',
   complete: 'Confirm once every parcel has been delivered.',
-  return: 'The trade is off. Send each package back to its sender.',
+  return:
+    'The trade is off. Send each package back, or record it as unclaimed if its sender is gone.',
   await_late_package:
     'The trade is off, and a package is still on its way. Receive it, or record that it never arrived.',
-  settle: 'PayPal could not finish moving this money.',
+  settle: 'This money needs a decision.',
+  cancel:
+    'PayPal has reversed a payment. Ship nothing out: cancel the trade, and the other payments are refunded.',
+  await_dispute:
+    'A payment is under dispute. Keep the cards, and answer the dispute at PayPal. The trade goes on if the service wins.',
 };
 
 const MAIN_STEPS = /** @type {const} */ ([
   ['ship_out', 'Ship out'],
   ['complete', 'Confirm delivery'],
 ]);
+
+const CANCEL = /** @type {const} */ (['cancel', 'Cancel this trade']);
 
 /**
  * The package, card or transfer whose button is the gold one.
@@ -52,7 +59,10 @@ export function HubTrade({ navigation, route }) {
 
   const { hubStep, endReason, endNote, transfers } = trade;
   const hub = { trade, nextId: subjectOfNextStep(trade), onStep: setStep };
-  const [action, label] = MAIN_STEPS.find(([name]) => trade.actions.includes(name)) ?? [];
+  const [action, label] =
+    hubStep === 'cancel'
+      ? CANCEL
+      : (MAIN_STEPS.find(([name]) => trade.actions.includes(name)) ?? []);
   return (
     <Screen
       banner={<StaleBanner read={read} loadedAt={trade.loadedAt} />}
@@ -88,7 +98,7 @@ export function HubTrade({ navigation, route }) {
         transfers={transfers.filter(({ remedies }) => remedies.length === 0)}
       />
       <Timeline trade={trade} />
-      {trade.actions.includes('cancel') && (
+      {trade.actions.includes('cancel') && hubStep !== 'cancel' && (
         <Button
           kind="danger"
           label="Cancel this trade"

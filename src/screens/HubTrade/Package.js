@@ -6,8 +6,9 @@ import { checkedCards } from '../../../domain/trade/viewpoint.js';
 import { Button, ButtonRow } from '../../components/Button';
 import { CardSummary } from '../../components/CardSummary';
 import { Divider, Fact, Panel, Row, Section, Stack } from '../../components/Layout';
-import { FailureNotice } from '../../components/Notice';
+import { FailureNotice, Notice } from '../../components/Notice';
 import { useAction } from '../../components/useAction';
+import { coverInWords } from '../../components/wording/money';
 import { CUSTODY_LABELS, trackingLine } from '../../components/wording/trades';
 import { useSend } from '../../redux/hooks';
 import { checkCard } from '../../redux/hub';
@@ -54,10 +55,18 @@ function CardCheck({ trade, card, nextId, onStep }) {
   );
 }
 
+const PAYMENT_PROBLEMS = { disputed: 'Disputed', reversed: 'Reversed' };
+
 const PARCEL_STEPS = /** @type {const} */ ([
   ['receive', 'Receive package'],
   ['return', 'Ship return'],
   ['never_arrived', 'Never arrived'],
+  ['unclaimed', 'Record as unclaimed'],
+]);
+
+const CORRECTIONS = /** @type {const} */ ([
+  ['undo_receive', 'Undo receipt'],
+  ['correct_tracking', 'Correct tracking'],
 ]);
 
 /**
@@ -68,6 +77,7 @@ export function Package({ party, onOpenTicket, ...hub }) {
   const { trade, nextId, onStep } = hub;
   const { id, displayName, ticketId, hubActions } = party;
   const { cashCents, insuredCents } = amountsFor(trade.currentOffer, id);
+  const { title, cash, cover } = coverInWords(trade.currentOffer, id);
   /** @param {'inbound' | 'outbound'} way */
   const tracking = (way) =>
     trackingLine(
@@ -83,7 +93,23 @@ export function Package({ party, onOpenTicket, ...hub }) {
         <Fact label="Tracking to them" value={tracking('outbound')} />
         <Fact label="Insured value" value={insuredCents && formatMoney(insuredCents)} />
         <Fact label="Cash" value={cashCents && formatMoney(cashCents)} />
-        <Fact label="Payment" value={party.paid ? null : 'Not paid'} />
+        <Fact
+          label="Payment"
+          value={
+            party.paymentProblem
+              ? PAYMENT_PROBLEMS[party.paymentProblem]
+              : party.paid
+                ? null
+                : 'Not paid'
+          }
+        />
+        {party.underinsured && (
+          <Notice
+            tone="warn"
+            title={title}
+            text={`They pay ${cash}, and their parcel is insured for its declared ${cover}.`}
+          />
+        )}
         <ButtonRow
           buttons={PARCEL_STEPS.filter(([action]) => hubActions.includes(action)).map(
             ([action, label]) => ({
@@ -98,6 +124,14 @@ export function Package({ party, onOpenTicket, ...hub }) {
             <Divider />
             <CardCheck {...hub} card={card} />
           </Stack>
+        ))}
+        {CORRECTIONS.filter(([action]) => hubActions.includes(action)).map(([action, label]) => (
+          <Button
+            key={action}
+            kind="link"
+            label={label}
+            onPress={() => onStep({ action, party })}
+          />
         ))}
         {ticketId ? (
           <Row spread gap="none">

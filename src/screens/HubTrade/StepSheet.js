@@ -1,13 +1,5 @@
-import { useState } from 'react';
 import { parseFields } from '../../../domain/fields.js';
-import { formatMoney } from '../../../domain/money.js';
-import { parsePackages, parseParcel } from '../../../domain/shipping.js';
-import { cardsSentBy } from '../../../domain/trade/amounts.js';
 import { parseReason } from '../../../domain/trade/terms.js';
-import { viewpoint } from '../../../domain/trade/viewpoint.js';
-import { Address } from '../../components/Address';
-import { Fact, Panel, Section, Stack } from '../../components/Layout';
-import { NO_PARCEL, ParcelFields } from '../../components/ParcelFields';
 import { ConfirmSheet, FormSheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
@@ -15,19 +7,19 @@ import { useRuledForm } from '../../components/useRuledForm';
 import { cardNames } from '../../components/wording/cards';
 import { useSend } from '../../redux/hooks';
 import { checkCard, hubCommand } from '../../redux/hub';
+import { CorrectTracking, ShipOut, ShipReturn } from './ParcelSheets';
+import { REMEDIES } from './remedies';
 
-/** @import { CardSnapshot, Party, Trade, Transfer } from '../../../domain/types.js' */
+/** @import { CardSnapshot, Party, Remedy, Trade, Transfer } from '../../../domain/types.js' */
 /** @import { Request } from '../../redux/request' */
 
 /**
  * What the operator has tapped, and a sheet now asks them to confirm.
- * @typedef {{action: 'receive' | 'never_arrived' | 'recopy_address' | 'return', party: Party}
+ * @typedef {{action: 'receive' | 'never_arrived' | 'recopy_address' | 'return' | 'undo_receive' | 'unclaimed' | 'correct_tracking', party: Party}
  *   | {action: 'fail', card: CardSnapshot}
- *   | {action: 'retry' | 'settled_outside', transfer: Transfer}
+ *   | {action: 'settle', remedy: Remedy, transfer: Transfer}
  *   | {action: 'ship_out' | 'complete' | 'cancel'}} Step
  */
-
-/** @typedef {{trade: Trade, onClose: () => void}} StepProps */
 
 /** @param {{title: string, text: string, label: string, danger?: boolean, request: Request<Trade>, onClose: () => void}} props */
 function Confirm({ label, request, ...sheet }) {
@@ -57,71 +49,7 @@ function GiveReason({ text, label, field, request, ...sheet }) {
   );
 }
 
-/** @param {{trade: Trade, to: Party, from: Party}} props */
-function ParcelLabel({ trade, to, from }) {
-  const cards = cardsSentBy(trade.currentOffer, from.id);
-  return (
-    <Panel>
-      {to.shipAddress && <Address address={to.shipAddress} />}
-      <Fact label="Contents" value={cardNames(cards)} />
-      <Fact label="From package" value={from.packageCode} />
-      <Fact label="Insure for" value={formatMoney(from.insuredCents)} />
-    </Panel>
-  );
-}
-
-/** @param {StepProps} props */
-function ShipOut({ trade, onClose }) {
-  const send = useSend();
-  const [receivers] = useState(() =>
-    trade.parties.filter(({ hubActions }) => hubActions.includes('ship_out')),
-  );
-  const form = useRuledForm({
-    defaultValues: { packages: receivers.map(({ id }) => ({ partyId: id, ...NO_PARCEL })) },
-    parse: ({ packages }) => parsePackages(packages),
-    send: (packages) => send(hubCommand(trade.id, 'ship-out', { packages })),
-    onSaved: onClose,
-  });
-  return (
-    <FormSheet title="Ship out" form={form} submitLabel="Mark as shipped" onClose={onClose}>
-      {receivers.map(({ id, displayName }, index) => {
-        const { own, other } = viewpoint(trade, id);
-        return (
-          <Stack key={id} role="group" aria-label={`To ${displayName}`}>
-            <Section title={`To ${displayName}`}>
-              <ParcelLabel trade={trade} to={own} from={other} />
-              <ParcelFields control={form.control} within={`packages.${index}.`} />
-            </Section>
-          </Stack>
-        );
-      })}
-    </FormSheet>
-  );
-}
-
-/** @param {StepProps & {party: Party}} props */
-function ShipReturn({ trade, party, onClose }) {
-  const send = useSend();
-  const form = useRuledForm({
-    defaultValues: NO_PARCEL,
-    parse: parseParcel,
-    send: (parcel) => send(hubCommand(trade.id, 'return', { partyId: party.id, ...parcel })),
-    onSaved: onClose,
-  });
-  return (
-    <FormSheet
-      title={`Return to ${party.displayName}`}
-      form={form}
-      submitLabel="Mark as shipped"
-      onClose={onClose}
-    >
-      <ParcelLabel trade={trade} to={party} from={party} />
-      <ParcelFields control={form.control} />
-    </FormSheet>
-  );
-}
-
-/** @param {StepProps & {step: Step}} props */
+/** @param {import('./ParcelSheets').StepProps & {step: Step}} props */
 export function StepSheet({ trade, step, onClose }) {
   const { id } = trade;
   switch (step.action) {
@@ -129,7 +57,14 @@ export function StepSheet({ trade, step, onClose }) {
       return (
         <Confirm
           title={`Receive ${step.party.displayName}'s package?`}
-          text={`Its code is ${step.party.packageCode}. They will be told that it is at the hub.`}
+          text={[
+            step.party.packageCode && `Its code is ${step.party.packageCode}.`,
+            'They will be told that it is at the hub.',
+            trade.endReason &&
+              'Its cards are locked, and any other trade that counts on them is ended.',
+          ]
+            .filter(Boolean)
+            .join(' ')}
           label="Mark as received"
           request={hubCommand(id, 'receive', { partyId: step.party.id })}
           onClose={onClose}
@@ -160,39 +95,45 @@ export function StepSheet({ trade, step, onClose }) {
       return (
         <Confirm
           title="Complete this trade?"
-          text="Do this once every parcel is delivered, or its insurance claim is settled. The cards change owner, and any cash is paid out."
+          text="Do this once every parcel is delivered, or its insurance claim is settled. The cards change owner, and any cash is paid out unless a payment is disputed or reversed."
           label="Complete trade"
           request={hubCommand(id, 'complete')}
           onClose={onClose}
         />
       );
-    case 'retry':
+    case 'undo_receive':
       return (
         <Confirm
-          title={`Retry this ${step.transfer.kind}?`}
-          text={`PayPal will be asked again to send ${formatMoney(step.transfer.amountCents)}.`}
-          label="Send it again"
-          request={hubCommand(id, 'settle', { transferId: step.transfer.id, remedy: 'retry' })}
+          danger
+          title="Undo this receipt?"
+          text={`Do this if the box was not ${step.party.displayName}'s for this trade. They will be told that the hub does not have it.`}
+          label="Undo it"
+          request={hubCommand(id, 'undo-receive', { partyId: step.party.id })}
           onClose={onClose}
         />
       );
-    case 'settled_outside':
+    case 'unclaimed':
       return (
-        <GiveReason
-          title="Settled outside the app?"
-          text={`Say how this ${formatMoney(step.transfer.amountCents)} ${step.transfer.kind} was settled. The app will stop trying to move it.`}
+        <Confirm
+          danger
+          title="Record it as unclaimed?"
+          text="Its sender's data has been deleted, so there is no address to return it to. It leaves the queue; keep the box with its package code."
           label="Record it"
-          field="note"
-          request={(note) =>
-            hubCommand(id, 'settle', {
-              transferId: step.transfer.id,
-              remedy: 'settled_outside',
-              note,
-            })
-          }
+          request={hubCommand(id, 'unclaimed', { partyId: step.party.id })}
           onClose={onClose}
         />
       );
+    case 'settle': {
+      const { remedy, transfer } = step;
+      const { button: _button, withNote, ...words } = REMEDIES[remedy](transfer);
+      const request = (/** @type {string | undefined} */ note) =>
+        hubCommand(id, 'settle', { transferId: transfer.id, remedy, note });
+      return withNote ? (
+        <GiveReason {...words} field="note" request={request} onClose={onClose} />
+      ) : (
+        <Confirm {...words} request={request(undefined)} onClose={onClose} />
+      );
+    }
     case 'fail':
       return (
         <GiveReason
@@ -210,7 +151,7 @@ export function StepSheet({ trade, step, onClose }) {
         <GiveReason
           danger
           title="Cancel this trade?"
-          text="Payments are refunded and all cards go back. Both traders will read your reason."
+          text="Payments that still stand are refunded, and all cards go back. Both traders will read your reason."
           label="Cancel trade"
           field="reason"
           request={(reason) => hubCommand(id, 'cancel', { reason })}
@@ -219,6 +160,8 @@ export function StepSheet({ trade, step, onClose }) {
       );
     case 'ship_out':
       return <ShipOut trade={trade} onClose={onClose} />;
+    case 'correct_tracking':
+      return <CorrectTracking trade={trade} party={step.party} onClose={onClose} />;
     case 'return':
       return <ShipReturn trade={trade} party={step.party} onClose={onClose} />;
   }

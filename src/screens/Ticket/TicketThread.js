@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { CERT_KEPT_DAYS } from '../../../domain/cards.js';
 import { MAX_MESSAGE_LENGTH, parseMessage } from '../../../domain/tickets.js';
 import { SECOND } from '../../../domain/time.js';
 import { Badge } from '../../components/Badge';
@@ -25,10 +26,13 @@ import { Message } from './Message';
  * For staff: who holds the cert that the ticket disputes.
  * @param {{ticket: Ticket}} props
  */
-function Registration({ ticket: { id, disputedCard: card, actions } }) {
+function Registration({ ticket: { id, userName, releasedAt, disputedCard: card, actions } }) {
   const send = useSend();
   const [isAsking, setAsking] = useState(false);
-  if (!card) return <Notice tone="good" text="Nobody holds this cert now. It can be registered." />;
+  if (!card) {
+    const text = releasedAt ? `It was released to ${userName}.` : 'It can be registered.';
+    return <Notice tone="good" text={`Nobody holds this cert now. ${text}`} />;
+  }
   return (
     <Section title="Current registration">
       <Panel>
@@ -41,7 +45,7 @@ function Registration({ ticket: { id, disputedCard: card, actions } }) {
         <ConfirmSheet
           danger
           title="Release this cert?"
-          text={`The card is removed from ${card.ownerName}'s collection, and they are told. Anyone can then register it.`}
+          text={`The card is removed from ${card.ownerName}'s collection, and they are told. The cert is kept for ${userName} for ${CERT_KEPT_DAYS} days.`}
           confirmLabel="Release"
           onConfirm={() => send(releaseCert(card.id, id))}
           onClose={() => setAsking(false)}

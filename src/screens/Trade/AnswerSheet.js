@@ -1,7 +1,12 @@
+import { isUnderinsured } from '../../../domain/trade/amounts.js';
+import { timeAllowedInWords } from '../../../domain/trade/statuses.js';
 import { Costs } from '../../components/Costs';
+import { Notice } from '../../components/Notice';
 import { ConfirmSheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { OfferAtAGlance } from '../../components/TradeRow';
+import { coverInWords } from '../../components/wording/money';
+import { givenBy, gottenBy } from '../../components/wording/trades';
 import { useSend } from '../../redux/hooks';
 import { answerOffer } from '../../redux/trades';
 
@@ -26,30 +31,32 @@ const ENDINGS = {
   },
 };
 
-/** @param {Answer & {ownId: string, otherId: string, warning: Problem | null, onClose: () => void}} props */
-export function AnswerSheet({ answer, offer, ownId, otherId, ...sheet }) {
+/** @param {Answer & {ownId: string, warning: Problem | null, onClose: () => void}} props */
+export function AnswerSheet({ answer, offer, ownId, ...sheet }) {
   const send = useSend();
   const confirm = () => send(answerOffer(offer, answer));
   if (answer !== 'accept') {
     return <ConfirmSheet danger {...ENDINGS[answer]} onConfirm={confirm} {...sheet} />;
   }
+  const lowCover = isUnderinsured(offer, ownId) && coverInWords(offer, ownId);
   return (
     <ConfirmSheet
       title="Accept this offer?"
-      confirmLabel="Accept offer"
+      confirmLabel={lowCover ? `Accept with ${lowCover.cover} of cover` : 'Accept offer'}
       onConfirm={confirm}
       {...sheet}
     >
+      {lowCover && <Notice tone="warn" title={lowCover.title} text={lowCover.text} />}
       <OfferAtAGlance
         offer={offer}
         sides={[
-          { id: ownId, label: 'You give' },
-          { id: otherId, label: 'You get' },
+          { label: 'You give', ...givenBy(offer, ownId) },
+          { label: 'You get', ...gottenBy(offer, ownId) },
         ]}
       />
       <Costs deal={offer} partyId={ownId} />
       <Text variant="small" tone="muted">
-        The cards are locked at once, and you both have 72 hours to pay.
+        {`The cards are locked at once, and you both have ${timeAllowedInWords('awaiting_payment')} to pay.`}
       </Text>
     </ConfirmSheet>
   );

@@ -5,7 +5,7 @@ import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { cardNames, gradeLine } from '../../components/wording/cards';
 import { dateAndTime } from '../../components/wording/time';
-import { sideInWords } from '../../components/wording/trades';
+import { givenBy, lotInWords } from '../../components/wording/trades';
 
 /** @import { CardSnapshot, Offer, Trade } from '../../../domain/types.js' */
 
@@ -56,7 +56,7 @@ export function OfferHistory({ trade: { offers, parties }, nameOf }) {
     lines:
       index > 0
         ? changesInWords(offers[index - 1], offer, nameOf)
-        : parties.map(({ id }) => `From ${nameOf(id)}: ${sideInWords(offer, id)}`),
+        : parties.map(({ id }) => `From ${nameOf(id)}: ${lotInWords(givenBy(offer, id))}`),
   }));
   return (
     <Section title="Offer history">

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { amountsFor, cardsSentBy } from '../../../domain/trade/amounts.js';
 import { isIn, PENDING, UNWOUND } from '../../../domain/trade/statuses.js';
 import { checkedCards, viewpoint } from '../../../domain/trade/viewpoint.js';
 import { Button, ButtonRow } from '../../components/Button';
@@ -13,15 +12,17 @@ import { Screen } from '../../components/Screen';
 import { isOffline, Pending, StaleBanner } from '../../components/States';
 import { Text } from '../../components/Text';
 import { Timeline } from '../../components/Timeline';
+import { givenBy, gottenBy } from '../../components/wording/trades';
 import { useAccount } from '../../redux/hooks';
 import { useTrade } from '../../redux/trades';
 import { AnswerSheet } from './AnswerSheet';
+import { paymentProblemStory } from './moneyStory';
 import { LatestChanges, OfferHistory } from './OfferHistory';
 import { storyOf } from './story';
 import { usePayPalReturn } from './usePayPalReturn';
 import { Aftermath, Standing } from './Whereabouts';
 
-/** @import { Party, TradeAction } from '../../../domain/types.js' */
+/** @import { TradeAction } from '../../../domain/types.js' */
 /** @import { ButtonProps } from '../../components/Button' */
 /** @import { Answer } from './AnswerSheet' */
 
@@ -40,10 +41,10 @@ export function TradeDetail({ navigation, route }) {
   if (!trade) return <Pending read={read} />;
 
   const offer = trade.currentOffer;
-  const { own, other, isParty } = viewpoint(trade, account.id);
+  const { own, isParty } = viewpoint(trade, account.id);
   const offline = read.failure && isOffline(read.failure) ? read.failure : null;
   /** @param {string | null} id */
-  const nameOf = (id) => (id === account.id ? 'you' : (id === own.id ? own : other).displayName);
+  const nameOf = (id) => (id === account.id ? 'you' : viewpoint(trade, id ?? '').own.displayName);
 
   /** @type {Partial<Record<TradeAction, ButtonProps>>} */
   const buttons = {
@@ -61,7 +62,7 @@ export function TradeDetail({ navigation, route }) {
       onPress: () => navigation.navigate('Payment', { tradeId }),
     },
     add_tracking: {
-      kind: 'primary',
+      kind: trade.waitingOn.includes(account.id) ? 'primary' : 'secondary',
       label: 'Add tracking',
       onPress: () => navigation.navigate('Shipping', { tradeId }),
     },
@@ -74,15 +75,16 @@ export function TradeDetail({ navigation, route }) {
     .filter(([action]) => trade.actions.some((allowedAction) => allowedAction === action))
     .map(([, button]) => button);
 
-  /**
-   * @param {Party} party
-   * @param {string} title
-   */
-  const side = ({ id, displayName }, title) => ({
-    title: isParty ? title : `${displayName} gives`,
-    cards: cardsSentBy({ cards: checkedCards(trade) }, id),
-    cashCents: amountsFor(offer, id).cashCents,
-  });
+  const checked = { ...offer, cards: checkedCards(trade) };
+  const sides = isParty
+    ? [
+        { title: 'You give', ...givenBy(checked, own.id) },
+        { title: 'You get', ...gottenBy(checked, own.id) },
+      ]
+    : trade.parties.map(({ id, displayName }) => ({
+        title: `${displayName} gives`,
+        ...givenBy(checked, id),
+      }));
 
   return (
     <Screen
@@ -95,6 +97,11 @@ export function TradeDetail({ navigation, route }) {
           urgent={trade.waitingOn.includes(account.id)}
           {...storyOf(trade, account.id)}
         />
+        {trade.parties
+          .filter((party) => party.paymentProblem)
+          .map((payer) => (
+            <Notice key={payer.id} {...paymentProblemStory(trade, payer, account.id)} />
+          ))}
         {paypal.notice && <Notice {...paypal.notice} />}
         {isParty && (
           <Aftermath
@@ -110,7 +117,7 @@ export function TradeDetail({ navigation, route }) {
         aside={<Text variant="caption" tone="muted">{`Version ${offer.version}`}</Text>}
       >
         <DealColumns
-          sides={[side(own, 'You give'), side(other, 'You get')]}
+          sides={sides}
           onOpen={({ id }) => navigation.navigate('Card', { cardId: id, tradeId })}
         />
         {isIn(trade, PENDING) && <LatestChanges trade={trade} nameOf={nameOf} />}
@@ -153,7 +160,6 @@ export function TradeDetail({ navigation, route }) {
         <AnswerSheet
           {...asked}
           ownId={own.id}
-          otherId={other.id}
           warning={asked.offer.id === offer.id ? offline : OFFER_CHANGED}
           onClose={() => setAsked(null)}
         />

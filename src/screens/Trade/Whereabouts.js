@@ -1,13 +1,17 @@
 import { formatMoney } from '../../../domain/money.js';
-import { amountsFor } from '../../../domain/trade/amounts.js';
 import { isIn, NEVER_AGREED, UNWOUND } from '../../../domain/trade/statuses.js';
 import { viewpoint } from '../../../domain/trade/viewpoint.js';
+import { ButtonRow } from '../../components/Button';
 import { Fact, Panel, Section } from '../../components/Layout';
-import { Notice } from '../../components/Notice';
+import { FailureNotice, Notice } from '../../components/Notice';
+import { useAction } from '../../components/useAction';
 import { CUSTODY_LABELS, trackingLine } from '../../components/wording/trades';
-import { CARDS_AFTER_ENDING, transferStory } from './story';
+import { useSend } from '../../redux/hooks';
+import { sendPayoutAgain } from '../../redux/trades';
+import { transferStory } from './moneyStory';
+import { CARDS_AFTER_ENDING } from './story';
 
-/** @import { Party, Shipment, Trade } from '../../../domain/types.js' */
+/** @import { Party, Shipment, Trade, Transfer } from '../../../domain/types.js' */
 /** @import { KnownTrade } from '../../redux/trades' */
 
 /**
@@ -15,7 +19,7 @@ import { CARDS_AFTER_ENDING, transferStory } from './story';
  * @param {Trade} trade
  * @param {Party} own
  */
-function restOfTheMoney({ currentOffer, transfers }, own) {
+function restOfTheMoney({ transfers }, own) {
   if (!own.paid) {
     const captures = transfers.filter(
       ({ kind, state }) => kind === 'capture' && state !== 'failed',
@@ -24,9 +28,39 @@ function restOfTheMoney({ currentOffer, transfers }, own) {
     const isOpen = captures.some(({ state }) => state === 'open' || state === 'pending');
     return isOpen ? 'If PayPal completes your payment, it will be refunded in full.' : null;
   }
-  const refund = transfers.findLast(({ kind }) => kind === 'refund');
-  const keptCents = amountsFor(currentOffer, own.id).totalCents - (refund?.amountCents ?? 0);
-  return keptCents > 0 ? `${formatMoney(keptCents)} of your fee pays for the return label.` : null;
+  if (own.labelCents === 0 || own.paymentProblem === 'reversed') return null;
+  const label =
+    own.atFault && own.custody !== 'at_hub' && own.custody !== 'returned'
+      ? 'sending back the cards that did reach the hub'
+      : 'the return label';
+  return `${formatMoney(own.labelCents)} of your fee pays for ${label}.`;
+}
+
+/** @param {{trade: Trade, transfer: Transfer, onEditEmail: () => void}} props */
+function TransferNotice({ trade, transfer, onEditEmail }) {
+  const send = useSend();
+  const again = useAction(() => send(sendPayoutAgain(trade.id)));
+  const isTheirsToMend = transfer.cause === 'receiver' && !transfer.takenOver;
+  return (
+    <>
+      <Notice {...transferStory(transfer)} />
+      <FailureNotice failure={again.failure} />
+      <ButtonRow
+        buttons={[
+          (isTheirsToMend || transfer.state === 'unclaimed') && {
+            label: 'Edit payout email',
+            onPress: onEditEmail,
+          },
+          isTheirsToMend &&
+            trade.actions.includes('send_again') && {
+              label: 'Send again',
+              busy: again.busy,
+              onPress: again.run,
+            },
+        ]}
+      />
+    </>
+  );
 }
 
 /**
@@ -35,9 +69,10 @@ function restOfTheMoney({ currentOffer, transfers }, own) {
  */
 export function Aftermath({ trade, own, onEditEmail }) {
   const isUnwound = isIn(trade, UNWOUND);
-  const cards = isUnwound && CARDS_AFTER_ENDING[own.custody];
+  // The reason for that ending says where the card is.
+  const isInAnotherBox = trade.endReason === 'card_at_hub' && own.atFault;
+  const cards = isUnwound && !isInAnotherBox && CARDS_AFTER_ENDING[own.custody];
   const money = isUnwound && trade.isWhole && restOfTheMoney(trade, own);
-  const fixEmail = { label: 'Check payout email', onPress: onEditEmail };
   return (
     <>
       {trade.endNote ? <Notice tone="warn" title="From the hub" text={trade.endNote} /> : null}
@@ -45,13 +80,7 @@ export function Aftermath({ trade, own, onEditEmail }) {
       {trade.transfers
         .filter(({ kind }) => kind !== 'capture')
         .map((transfer) => (
-          <Notice
-            key={transfer.id}
-            {...transferStory(transfer)}
-            action={
-              transfer.kind === 'payout' && transfer.state === 'failed' ? fixEmail : undefined
-            }
-          />
+          <TransferNotice key={transfer.id} {...{ trade, transfer, onEditEmail }} />
         ))}
       {money ? <Notice icon="card" text={money} /> : null}
     </>
@@ -64,13 +93,13 @@ export function Aftermath({ trade, own, onEditEmail }) {
  */
 export function Standing({ trade, viewerId }) {
   if (isIn(trade, NEVER_AGREED)) return null;
-  const { own, other } = viewpoint(trade, viewerId);
+  const { own, others } = viewpoint(trade, viewerId);
 
   if (trade.status === 'awaiting_payment') {
     return (
       <Section title="Payments">
         <Panel>
-          {[own, other].map(({ id, displayName, paid }) => (
+          {[own, ...others].map(({ id, displayName, paid }) => (
             <Fact
               key={id}
               label={id === viewerId ? 'You' : displayName}
@@ -90,7 +119,7 @@ export function Standing({ trade, viewerId }) {
   return (
     <Section title="Packages">
       <Panel>
-        {[own, other]
+        {[own, ...others]
           .filter(({ custody }) => custody !== 'none')
           .map(({ id, displayName, custody }) => (
             <Fact

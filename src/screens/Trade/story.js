@@ -1,11 +1,11 @@
 // A trade's state, and who is looking, decide the words at the top of the screen.
 import { formatMoney } from '../../../domain/money.js';
-import { amountsFor } from '../../../domain/trade/amounts.js';
+import { amountsFor, cardsSentTo } from '../../../domain/trade/amounts.js';
+import { CANCELLABLE, isIn } from '../../../domain/trade/statuses.js';
 import { viewpoint } from '../../../domain/trade/viewpoint.js';
-import { END_REASONS } from '../../components/wording/trades';
+import { END_REASONS, namesOf } from '../../components/wording/trades';
 
-/** @import { Custody, Party, Trade, TradeStatus, Transfer } from '../../../domain/types.js' */
-/** @import { NoticeProps } from '../../components/Notice' */
+/** @import { Custody, Party, Trade, TradeStatus } from '../../../domain/types.js' */
 
 /** @typedef {{title: string, text?: string}} Story */
 /** @typedef {(view: {trade: Trade, own: Party, them: string, isMyMove: boolean}) => Story} Teller */
@@ -81,9 +81,10 @@ const TELLERS = {
   }),
   completed: ({ trade, own, them }) => ({
     title: `You traded with ${them}`,
-    text: trade.currentOffer.cards.some(({ ownerId }) => ownerId !== own.id)
-      ? 'Your new cards are in My Cards.'
-      : 'Your cards are with their new owner.',
+    text:
+      cardsSentTo(trade.currentOffer, own.id).length > 0
+        ? 'Your new cards are in My Cards.'
+        : 'Your cards are with their new owner.',
   }),
   declined: ending('No deal'),
   withdrawn: ending('No deal'),
@@ -97,12 +98,12 @@ const TELLERS = {
  * @returns {Story}
  */
 export function storyOf(trade, viewerId) {
-  const { own, other, isParty } = viewpoint(trade, viewerId);
+  const { own, others, isParty } = viewpoint(trade, viewerId);
   if (!isParty) {
     const waitingFor = trade.parties.filter(({ id }) => trade.waitingOn.includes(id));
-    const waiting = waitingFor.map(({ displayName }) => displayName).join(' and ');
+    const waiting = namesOf(waitingFor);
     return {
-      title: `${own.displayName} and ${other.displayName}`,
+      title: namesOf(trade.parties),
       text: waiting
         ? `Waiting for ${waiting}.`
         : trade.endReason
@@ -110,8 +111,21 @@ export function storyOf(trade, viewerId) {
           : undefined,
     };
   }
+  const problems = trade.parties.map((party) => party.paymentProblem);
+  if (problems.includes('reversed') && isIn(trade, CANCELLABLE)) {
+    return {
+      title: 'The hub will cancel this trade',
+      text: 'Do not pay or ship. Cards at the hub go back to their owners.',
+    };
+  }
+  if (problems.includes('disputed') && trade.status === 'authenticating') {
+    return {
+      title: "PayPal's move",
+      text: 'The cards are safe at the hub. The trade goes on if the payment stands.',
+    };
+  }
   const isMyMove = trade.waitingOn.includes(viewerId);
-  return TELLERS[trade.status]({ trade, own, them: other.displayName, isMyMove });
+  return TELLERS[trade.status]({ trade, own, them: namesOf(others), isMyMove });
 }
 
 /**
@@ -121,6 +135,7 @@ export function storyOf(trade, viewerId) {
 export const CARDS_AFTER_ENDING = {
   none: null,
   forwarded: null,
+  unclaimed: null,
   with_sender: 'Your cards are unlocked. Do not ship them.',
   tracked:
     'Your cards are on their way to the hub, which will send them back. They stay locked until then.',
@@ -129,30 +144,3 @@ export const CARDS_AFTER_ENDING = {
   never_arrived:
     'Your package never reached the hub. Claim on its insurance with the carrier; Support can help.',
 };
-
-/**
- * @param {Transfer} transfer A refund or a payout.
- * @returns {NoticeProps}
- */
-export function transferStory({ kind, state, amountCents }) {
-  const yours = `Your ${kind} of ${formatMoney(amountCents)}`;
-  /** @type {NoticeProps} */
-  const underWay = { icon: 'time', text: `${yours} is on its way through PayPal.` };
-  const afterFailure =
-    kind === 'payout'
-      ? 'Check your payout email and save it, and we will send it again.'
-      : 'The hub has been told, and will put it right.';
-  /** @type {Record<Transfer['state'], NoticeProps>} */
-  const stories = {
-    open: underWay,
-    pending: underWay,
-    succeeded: { tone: 'good', text: `${yours} has been sent to your PayPal account.` },
-    settled_outside: { tone: 'good', text: `${yours} was settled outside the app.` },
-    unclaimed: {
-      tone: 'warn',
-      text: `${yours} is unclaimed. Sign in to PayPal with your payout email to claim it.`,
-    },
-    failed: { tone: 'warn', text: `${yours} failed, and is still owed to you. ${afterFailure}` },
-  };
-  return stories[state];
-}

@@ -1,0 +1,20 @@
+import { Type } from 'typebox';
+import { NOTIFICATION_KINDS } from '../notifications.js';
+import { choiceOf, Count, Flag, Id, noted, nullable, pageOf, Text, Time } from './basics.js';
+
+export const Notification = Type.Object({
+  id: Id,
+  kind: choiceOf(NOTIFICATION_KINDS),
+  tradeId: nullable(Id),
+  ticketId: nullable(Id),
+  subject: noted("The other traders' names, or the cert that was released", nullable(Text)),
+  dueAt: nullable(Time),
+  readAt: nullable(Time),
+  unread: noted('False once read, and for a muted group', Flag),
+  createdAt: Time,
+});
+
+export const NotificationPage = Type.Object({
+  ...pageOf(Notification).properties,
+  unreadCount: Count,
+});

@@ -1,0 +1,36 @@
+import { Type } from 'typebox';
+import { GRADERS } from '../cards.js';
+import { TOPICS } from '../tickets.js';
+import { choiceOf, Flag, Id, noted, nullable, Text, Time } from './basics.js';
+import { Card } from './cards.js';
+
+export const TicketMessage = Type.Object({
+  id: Id,
+  ticketId: Id,
+  authorId: Id,
+  fromStaff: Flag,
+  body: Text,
+  createdAt: Time,
+});
+
+export const TicketSummary = Type.Object({
+  id: Id,
+  userId: Id,
+  userName: Text,
+  tradeId: nullable(Id),
+  topic: choiceOf(TOPICS),
+  status: choiceOf(['open', 'answered', 'closed']),
+  grader: nullable(choiceOf(GRADERS)),
+  certNumber: nullable(Text),
+  preview: noted('The start of the latest message', Text),
+  createdAt: Time,
+  updatedAt: Time,
+});
+
+export const Ticket = Type.Object({
+  ...TicketSummary.properties,
+  messages: Type.Array(TicketMessage),
+  actions: Type.Array(choiceOf(['reply', 'close', 'release'])),
+  disputedCard: noted("For staff: the current registration of the ticket's cert", nullable(Card)),
+  releasedAt: noted('When staff released the cert on this ticket', nullable(Time)),
+});

@@ -1,0 +1,167 @@
+import { Type } from 'typebox';
+import { CARRIERS } from '../shipping.js';
+import { TRADE_TABS } from '../trade/statuses.js';
+import { MAX_SIDE_CARDS } from '../trade/terms.js';
+import { Address } from './accounts.js';
+import { Cents, choiceOf, Count, Flag, Id, noted, nullable, Text, Time } from './basics.js';
+import { CardSnapshot } from './cards.js';
+import { Payment, Transfer } from './money.js';
+
+// prettier-ignore
+export const TradeStatus = choiceOf([
+  'proposed', 'countered', 'accepted', 'awaiting_payment', 'awaiting_shipment', 'in_transit_to_hub',
+  'authenticating', 'shipping_out', 'completed', 'declined', 'withdrawn', 'cancelled', 'failed_auth',
+]);
+
+// prettier-ignore
+export const EventType = choiceOf([
+  'propose', 'counter', 'decline', 'withdraw', 'void', 'accept', 'expire', 'cancel', 'card_at_hub',
+  'request_payment', 'start_payment', 'paid', 'all_paid', 'dispute', 'uphold', 'reverse',
+  'track', 'all_shipped', 'receive', 'undo_receive', 'all_received', 'pass', 'fail', 'ship_out',
+  'complete', 'never_arrived', 'return', 'unclaimed', 'correct_tracking', 'recopy_address',
+]);
+
+// prettier-ignore
+export const EndReason = choiceOf([
+  'declined', 'offer_expired', 'withdrawn', 'card_locked', 'card_revalued', 'card_removed', 'party_left',
+  'payment_overdue', 'shipping_overdue', 'delivery_overdue', 'hub_cancelled', 'card_failed',
+  'card_at_hub', 'payment_reversed',
+]);
+
+// prettier-ignore
+export const TradeAction = choiceOf([
+  'accept', 'counter', 'decline', 'withdraw', 'pay', 'add_tracking', 'edit_tracking', 'send_again',
+  'receive', 'undo_receive', 'check', 'ship_out', 'complete', 'cancel', 'return', 'never_arrived',
+  'unclaimed', 'correct_tracking', 'recopy_address', 'settle',
+]);
+
+// prettier-ignore
+export const HubStep = choiceOf([
+  'settle', 'cancel', 'return', 'await_late_package', 'await_dispute', 'receive', 'check', 'ship_out',
+  'complete',
+]);
+
+// prettier-ignore
+export const Custody = noted(
+  "Where a party's own cards are. `none` is a cash-only side, `forwarded` has left the hub for the new owners, `returned` has left it for the sender, and `unclaimed` has no address to go back to",
+  choiceOf(['none', 'with_sender', 'tracked', 'at_hub', 'forwarded', 'returned', 'never_arrived', 'unclaimed']),
+);
+
+const CardIds = Type.Array(Id, { maxItems: MAX_SIDE_CARDS });
+
+/** An offer between two traders, as the specification words it. */
+export const TwoSidedTerms = Type.Object({
+  proposerCardIds: CardIds,
+  recipientCardIds: CardIds,
+  cashCents: Type.Integer({ default: 0 }),
+  cashPayerId: Type.Optional(nullable(Id)),
+  note: Type.Optional(nullable(Text)),
+});
+
+export const OfferedCard = Type.Object({
+  ...CardSnapshot.properties,
+  toId: noted('The party who gets it', Id),
+});
+
+export const Net = Type.Object({
+  partyId: Id,
+  netCents: noted('The cash that this party gets, or below zero pays. The sum is zero', Cents),
+});
+
+export const Offer = Type.Object({
+  id: Id,
+  tradeId: Id,
+  authorId: Id,
+  version: Count,
+  ...Type.Required(TwoSidedTerms).properties,
+  cards: Type.Array(OfferedCard),
+  nets: Type.Array(Net),
+  cashFeePercent: noted('The rate that the trade was proposed with', Type.Number()),
+  createdAt: Time,
+});
+
+export const Party = Type.Object({
+  id: Id,
+  displayName: Text,
+  accepted: noted('Agrees to the current offer', Flag),
+  insuredCents: noted('The declared value of the cards that this party sends', Cents),
+  underinsured: noted('Pays cash well above the value that their parcel is insured for', Flag),
+  paid: Flag,
+  paymentProblem: nullable(choiceOf(['disputed', 'reversed'])),
+  custody: Custody,
+  atFault: noted('The trade ended over a step that this party missed', Flag),
+  labelCents: noted("What return labels took from this party's fee", Cents),
+  packageCode: noted('For that party and operators, once shipping has begun', nullable(Text)),
+  shipAddress: noted(
+    'For that party, and for operators while a parcel to it is due',
+    nullable(Address),
+  ),
+  hubActions: noted(
+    'What an operator may do about this party; `ship_out` when that step needs a parcel to it',
+    Type.Array(TradeAction),
+  ),
+  ticketId: noted("For operators: this party's open ticket about the trade", nullable(Id)),
+});
+
+export const Shipment = Type.Object({
+  id: Id,
+  tradeId: Id,
+  direction: choiceOf(['inbound', 'outbound']),
+  partyId: noted('Sends an inbound shipment, and receives an outbound one', Id),
+  isReturn: Flag,
+  carrier: nullable(choiceOf(CARRIERS)),
+  tracking: nullable(Text),
+  insuredCents: Cents,
+  receivedAt: nullable(Time),
+});
+
+export const AuthCheck = Type.Object({
+  id: Id,
+  tradeId: Id,
+  cardId: Id,
+  result: choiceOf(['pass', 'fail']),
+  note: Text,
+  checkedAt: Time,
+});
+
+export const TimelineEntry = Type.Object({
+  event: EventType,
+  status: TradeStatus,
+  partyId: noted('Who took the step, or whose package or payment it concerns', nullable(Id)),
+  at: Time,
+});
+
+/** A trade as lists show it. */
+export const TradeSummary = Type.Object({
+  id: Id,
+  proposerId: Id,
+  recipientId: Id,
+  status: TradeStatus,
+  revision: Count,
+  currentOfferId: Id,
+  currentOffer: Offer,
+  dueAt: nullable(Time),
+  updatedAt: Time,
+  parties: noted('The proposer comes first', Type.Array(Party)),
+  actions: noted('What this viewer may do now', Type.Array(TradeAction)),
+  waitingOn: noted("Whose move it is; empty when it is nobody's or the hub's", Type.Array(Id)),
+  tab: noted('Null for staff', nullable(choiceOf(TRADE_TABS))),
+  hubStep: noted('For operators', nullable(HubStep)),
+  hubSince: noted('For operators: when the trade joined the queue', nullable(Time)),
+  endReason: nullable(EndReason),
+  endNote: noted("The hub's words on a cancel or a failed card", nullable(Text)),
+  labelCostCents: Cents,
+});
+
+/** Each list is oldest first. A party gets only its own payments, transfers and shipments. */
+export const TradeDetails = Type.Object({
+  offers: Type.Array(Offer),
+  timeline: Type.Array(TimelineEntry),
+  payments: Type.Array(Payment),
+  transfers: Type.Array(Transfer),
+  shipments: Type.Array(Shipment),
+  authChecks: Type.Array(AuthCheck),
+  hubAddress: noted('Once shipping has begun', nullable(Address)),
+});
+
+export const Trade = Type.Object({ ...TradeSummary.properties, ...TradeDetails.properties });

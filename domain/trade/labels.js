@@ -1,0 +1,37 @@
+// Who pays for sending back what the hub holds when a trade is called off.
+import { sumOf } from '../money.js';
+import { amountsFor } from './amounts.js';
+
+/** @import { Side, TradeState } from './types.js' */
+
+/**
+ * One label is due for each package at the hub. Those who never shipped share it, and otherwise its
+ * sender pays. It comes out of fees alone.
+ * @param {TradeState} trade
+ * @param {Side[]} noShows
+ * @returns {Side[]}
+ */
+export function chargeLabels({ sides, offer, labelCostCents }, noShows) {
+  const feesLeft = new Map(sides.map(({ userId }) => [userId, amountsFor(offer, userId).feeCents]));
+  return sides.map((side) => {
+    if (side.custody !== 'at_hub') return side;
+    const payers = noShows.length > 0 ? noShows : [side];
+    const labelPayers = payers.map(({ userId: partyId }, index) => {
+      const feeLeft = feesLeft.get(partyId) ?? 0;
+      const amountCents = Math.min(feeLeft, Math.floor((labelCostCents + index) / payers.length));
+      feesLeft.set(partyId, feeLeft - amountCents);
+      return { partyId, amountCents };
+    });
+    return { ...side, labelPayers: labelPayers.filter(({ amountCents }) => amountCents > 0) };
+  });
+}
+
+/**
+ * @param {Pick<TradeState, 'sides'>} trade
+ * @param {string} partyId
+ */
+export const labelCentsOf = ({ sides }, partyId) =>
+  sumOf(
+    sides.flatMap((side) => side.labelPayers).filter((share) => share.partyId === partyId),
+    (share) => share.amountCents,
+  );

@@ -1,0 +1,103 @@
+// Writes server/db/rows.js from the migrations. With --check, fails if that file is out of date.
+import { readFileSync, writeFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import { openEmbeddedDatabase } from '../demo/embeddedDatabase.js';
+import { migrate } from '../server/db/migrate.js';
+
+const FILE = fileURLToPath(new URL('../server/db/rows.js', import.meta.url));
+
+/**
+ * Text and JSON columns that hold less than their SQL type allows. A bare name is for every table.
+ * @type {Record<string, string>}
+ */
+const NARROWED = {
+  grader: 'Api.Grader',
+  carrier: 'Api.Carrier',
+  custody: 'Api.Custody',
+  custodyBefore: 'Api.Custody',
+  shipAddress: 'Api.Address',
+  'users.role': 'Api.Role',
+  'users.mutedGroups': 'Api.NotificationGroup[]',
+  'signInAttempts.client': "'app' | 'web'",
+  'certLookups.details': 'Api.CertDetails',
+  'trades.status': 'Api.TradeStatus',
+  'trades.endReason': 'Api.EndReason',
+  'trades.hubStep': 'Api.HubStep',
+  'tradeParties.tab': 'Api.TradeTab',
+  'tradeParties.labelPayers': 'Share[]',
+  'tradeEvents.event': 'Api.EventType',
+  'tradeEvents.status': 'Api.TradeStatus',
+  'offers.cards': 'Api.OfferedCard[]',
+  'offers.nets': 'Api.Net[]',
+  'shipments.direction': "Api.Shipment['direction']",
+  'authChecks.result': "Api.AuthCheck['result']",
+  'orders.state': 'Own.OrderState',
+  'orders.standing': 'Own.Standing',
+  'transfers.kind': "Api.Transfer['kind']",
+  'transfers.state': 'Own.TransferState',
+  'tickets.topic': 'Api.Topic',
+  'tickets.status': "Api.Ticket['status']",
+  'notifications.kind': "Api.Notification['kind']",
+};
+
+/** @type {Record<string, string>} */
+const TYPES = {
+  uuid: 'string',
+  _uuid: 'string[]',
+  text: 'string',
+  tsvector: 'string',
+  bool: 'boolean',
+  int2: 'number',
+  int4: 'number',
+  float8: 'number',
+  // Text from PostgreSQL, and a number from PGlite.
+  int8: 'string | number',
+  timestamptz: 'Date',
+};
+
+/** @param {string} name */
+const camel = (name) => name.replace(/_(.)/g, (_match, letter) => letter.toUpperCase());
+
+/**
+ * @param {string} table
+ * @param {import('kysely').ColumnMetadata} column
+ */
+function fieldOf(table, { name, dataType, isNullable, hasDefaultValue, isAutoIncrementing }) {
+  const field = camel(name);
+  const type = NARROWED[`${table}.${field}`] ?? NARROWED[field] ?? TYPES[dataType];
+  if (!type) throw new Error(`Give ${table}.${field} a type in scripts/rowTypes.js`);
+  const orNull = isNullable ? ' | null' : '';
+  const mayBeLeftOut = hasDefaultValue || isAutoIncrementing;
+  if (dataType !== 'jsonb') {
+    return `{${mayBeLeftOut ? `Generated<${type}${orNull}>` : type + orNull}} ${field}`;
+  }
+  // JSON is written as text, since the two drivers bind objects and arrays differently.
+  const written = `string${orNull}`;
+  return `{ColumnType<${type}${orNull}, ${written}${mayBeLeftOut ? ' | undefined' : ''}, ${written}>} ${field}`;
+}
+
+const db = openEmbeddedDatabase();
+await migrate(db);
+const tables = await db.withoutPlugins().introspection.getTables();
+await db.destroy();
+
+const names = tables.map((table) => camel(table.name));
+const typedefs = tables.map(({ columns }, index) => [
+  `@typedef {object} ${names[index]}`,
+  ...columns.map((column) => `@property ${fieldOf(names[index], column)}`),
+]);
+const all = ['@typedef {object} Tables', ...names.map((name) => `@property {${name}} ${name}`)];
+const source = `// Made from the migrations by \`npm run row-types\`. Do not edit.
+
+/** @import { ColumnType, Generated } from 'kysely' */
+/** @import { Share } from '../../domain/trade/types.js' */
+/** @import * as Api from '../../domain/types.js' */
+/** @import * as Own from './tables.js' */
+
+${[...typedefs, all].map((lines) => `/**\n * ${lines.join('\n * ')}\n */`).join('\n\n')}
+
+export {};
+`;
+
+if (!process.argv.includes('--check')) writeFileSync(FILE, source);
+else if (readFileSync(FILE, 'utf8') !== source) throw new Error('Run `npm run row-types`.');

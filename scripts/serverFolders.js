@@ -1,0 +1,98 @@
+// Which folder of the server may call which, and which tables each owns. ESLint holds both.
+
+/** @import { Rule } from 'eslint' */
+
+/**
+ * A folder may import, and read the tables of, the plumbing and those that it `uses`.
+ * @type {Record<string, {uses: string[], owns: string[]}>}
+ */
+export const SERVER_FOLDERS = {
+  db: { uses: [], owns: ['request_keys', 'live_database'] },
+  work: { uses: [], owns: ['jobs'] },
+  http: { uses: [], owns: [] },
+  providers: { uses: [], owns: [] },
+  users: { uses: [], owns: ['users'] },
+  notifications: { uses: ['users'], owns: ['notifications'] },
+  cards: { uses: ['users'], owns: ['cards', 'cert_lookups', 'kept_certs'] },
+  money: { uses: ['users'], owns: ['orders', 'transfers', 'dispute_reading'] },
+  trades: {
+    uses: ['users', 'notifications', 'cards', 'money'],
+    owns: [
+      'trades',
+      'trade_parties',
+      'offers',
+      'trade_cards',
+      'trade_events',
+      'shipments',
+      'auth_checks',
+    ],
+  },
+  collection: { uses: ['users', 'cards', 'trades'], owns: [] },
+  support: {
+    uses: ['users', 'notifications', 'cards', 'trades'],
+    owns: ['tickets', 'ticket_messages', 'staff_actions'],
+  },
+  accounts: {
+    uses: ['users', 'notifications', 'cards', 'money', 'trades', 'support'],
+    owns: ['sign_in_attempts', 'sessions', 'refresh_tokens'],
+  },
+};
+
+const PLUMBING = ['db', 'work', 'http', 'providers'];
+
+/** @param {string} folder */
+export const foldersOpenTo = (folder) => [
+  ...new Set([folder, ...PLUMBING, ...SERVER_FOLDERS[folder].uses]),
+];
+
+/** @param {string} table */
+export const ownerOf = (table) =>
+  Object.keys(SERVER_FOLDERS).find((folder) => SERVER_FOLDERS[folder].owns.includes(table));
+
+const BUILDER_WRITES = ['insertInto', 'updateTable', 'deleteFrom', 'mergeInto'];
+const BUILDER_READS = /^(selectFrom|from|using|\w+Join)$/;
+const TABLE_IN_SQL =
+  /\b(insert\s+into|merge\s+into|update|delete\s+from|truncate|from|join)\s+(\w+)/gi;
+
+/** @type {Rule.RuleModule} */
+export const tableOwners = {
+  create(context) {
+    // Files at the top wire the folders together, so they may read any table and write none.
+    const folder = /server\/(\w+)\//.exec(context.filename)?.[1];
+
+    /** @type {(node: Rule.Node, table: string, isWrite: boolean) => void} */
+    function check(node, table, isWrite) {
+      const owner = ownerOf(table);
+      if (!owner || owner === folder) return;
+      if (isWrite) context.report({ node, message: `Only server/${owner} writes ${table}.` });
+      else if (folder && !foldersOpenTo(folder).includes(owner)) {
+        context.report({
+          node,
+          message: `server/${folder} may not read ${table}, which is ${owner}'s.`,
+        });
+      }
+    }
+
+    /** @type {(node: Rule.Node, text: string) => void} */
+    function checkSql(node, text) {
+      for (const [, verb, table] of text.matchAll(TABLE_IN_SQL)) {
+        check(node, table, !/^(from|join)$/i.test(verb));
+      }
+    }
+
+    return {
+      Literal: (node) => checkSql(node, String(node.value)),
+      TemplateElement: (node) => checkSql(node, node.value.raw),
+      CallExpression(node) {
+        const { callee, arguments: given } = node;
+        if (callee.type !== 'MemberExpression' || callee.property.type !== 'Identifier') return;
+        const isWrite = BUILDER_WRITES.includes(callee.property.name);
+        if (!isWrite && !BUILDER_READS.test(callee.property.name)) return;
+        if (given[0]?.type === 'Literal') {
+          const [name] = String(given[0].value).split(' ');
+          check(node, name.replace(/[A-Z]/g, '_$&').toLowerCase(), isWrite);
+        } else if (isWrite) context.report({ node, message: 'Name the table that is written.' });
+      },
+    };
+  },
+};

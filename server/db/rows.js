@@ -1,0 +1,344 @@
+// Made from the migrations by `npm run row-types`. Do not edit.
+
+/** @import { ColumnType, Generated } from 'kysely' */
+/** @import { Share } from '../../domain/trade/types.js' */
+/** @import * as Api from '../../domain/types.js' */
+/** @import * as Own from './tables.js' */
+
+/**
+ * @typedef {object} authChecks
+ * @property {Generated<string>} id
+ * @property {Generated<string | number>} seq
+ * @property {string} tradeId
+ * @property {string} cardId
+ * @property {string} ownerId
+ * @property {Api.Grader} grader
+ * @property {string} certKey
+ * @property {Api.AuthCheck['result']} result
+ * @property {string} note
+ * @property {string} operatorId
+ * @property {Date} checkedAt
+ */
+
+/**
+ * @typedef {object} cards
+ * @property {string} id
+ * @property {Generated<string | number>} seq
+ * @property {string} ownerId
+ * @property {Api.Grader} grader
+ * @property {string} certNumber
+ * @property {string} certKey
+ * @property {string} player
+ * @property {number | null} year
+ * @property {string} setName
+ * @property {string | null} variety
+ * @property {string | null} cardNumber
+ * @property {string} grade
+ * @property {string | null} imageFront
+ * @property {string | null} imageBack
+ * @property {boolean} lookupVerified
+ * @property {Generated<boolean>} failedCheck
+ * @property {boolean} tradeOpen
+ * @property {number | null} declaredValueCents
+ * @property {string | null} lockedTradeId
+ * @property {string} words
+ * @property {Date} createdAt
+ */
+
+/**
+ * @typedef {object} certLookups
+ * @property {Api.Grader} grader
+ * @property {string} certKey
+ * @property {ColumnType<Api.CertDetails | null, string | null, string | null>} details
+ * @property {Date} fetchedAt
+ * @property {Date} expiresAt
+ */
+
+/**
+ * @typedef {object} disputeReading
+ * @property {Date | null} readUntil
+ */
+
+/**
+ * @typedef {object} jobs
+ * @property {string} kind
+ * @property {string} id
+ * @property {Date} dueAt
+ * @property {Generated<number>} attempts
+ * @property {Generated<string | number>} turn
+ */
+
+/**
+ * @typedef {object} keptCerts
+ * @property {Api.Grader} grader
+ * @property {string} certKey
+ * @property {string} userId
+ * @property {Date} expiresAt
+ */
+
+/**
+ * @typedef {object} liveDatabase
+ * @property {string} identity
+ */
+
+/**
+ * @typedef {object} notifications
+ * @property {Generated<string>} id
+ * @property {Generated<string | number>} seq
+ * @property {string} userId
+ * @property {Api.Notification['kind']} kind
+ * @property {string | null} tradeId
+ * @property {string | null} ticketId
+ * @property {string | null} cert
+ * @property {Date | null} dueAt
+ * @property {Date | null} readAt
+ * @property {Date} createdAt
+ * @property {Generated<string[]>} aboutIds
+ */
+
+/**
+ * @typedef {object} offers
+ * @property {string} id
+ * @property {string} tradeId
+ * @property {string} authorId
+ * @property {number} version
+ * @property {ColumnType<Api.OfferedCard[], string, string>} cards
+ * @property {string | null} note
+ * @property {Date} createdAt
+ * @property {ColumnType<Api.Net[], string, string>} nets
+ * @property {Generated<number>} cashFeePercent
+ */
+
+/**
+ * @typedef {object} orders
+ * @property {Generated<string>} id
+ * @property {string} tradeId
+ * @property {string} payerId
+ * @property {number} amountCents
+ * @property {Generated<Own.OrderState>} state
+ * @property {string | null} providerOrderId
+ * @property {string | null} providerCaptureId
+ * @property {Date} createdAt
+ * @property {Generated<number>} cashCents
+ * @property {Generated<string>} cashPaymentId
+ * @property {Generated<string>} feePaymentId
+ * @property {Generated<string | number>} seq
+ * @property {Generated<Own.Standing>} standing
+ * @property {Generated<boolean>} hasAddress
+ * @property {string | null} sellerProtection
+ */
+
+/**
+ * @typedef {object} refreshTokens
+ * @property {string} hash
+ * @property {string} sessionId
+ * @property {string | null} parentHash
+ * @property {Date} expiresAt
+ */
+
+/**
+ * @typedef {object} requestKeys
+ * @property {string} userId
+ * @property {string} hash
+ * @property {string} resultId
+ * @property {Date} expiresAt
+ */
+
+/**
+ * @typedef {object} sessions
+ * @property {Generated<string>} id
+ * @property {string} userId
+ * @property {string | null} deviceId
+ * @property {string | null} lastUsedHash
+ * @property {Date} expiresAt
+ */
+
+/**
+ * @typedef {object} shipments
+ * @property {Generated<string>} id
+ * @property {string} tradeId
+ * @property {Api.Shipment['direction']} direction
+ * @property {string} partyId
+ * @property {Generated<boolean>} isReturn
+ * @property {Api.Carrier | null} carrier
+ * @property {string | null} tracking
+ * @property {number} insuredCents
+ * @property {Date | null} receivedAt
+ * @property {Date | null} shippedAt
+ */
+
+/**
+ * @typedef {object} signInAttempts
+ * @property {string} state
+ * @property {string} nonce
+ * @property {string} codeVerifier
+ * @property {'app' | 'web'} client
+ * @property {string} secretHash
+ * @property {string | null} codeHash
+ * @property {string | null} userId
+ * @property {Date} expiresAt
+ */
+
+/**
+ * @typedef {object} staffActions
+ * @property {Generated<string | number>} seq
+ * @property {string} staffId
+ * @property {string} action
+ * @property {string} ticketId
+ * @property {string | null} cardId
+ * @property {string | null} holderId
+ * @property {Date} at
+ */
+
+/**
+ * @typedef {object} ticketMessages
+ * @property {Generated<string>} id
+ * @property {Generated<string | number>} seq
+ * @property {string} ticketId
+ * @property {string} authorId
+ * @property {string} body
+ * @property {Date} createdAt
+ */
+
+/**
+ * @typedef {object} tickets
+ * @property {string} id
+ * @property {string} userId
+ * @property {string | null} tradeId
+ * @property {Api.Topic} topic
+ * @property {Generated<Api.Ticket['status']>} status
+ * @property {Api.Grader | null} grader
+ * @property {string | null} certNumber
+ * @property {Generated<string | number>} position
+ * @property {Generated<string | number | null>} inboxPosition
+ * @property {Date} createdAt
+ * @property {Date} updatedAt
+ * @property {Date | null} releasedAt
+ */
+
+/**
+ * @typedef {object} tradeCards
+ * @property {string} tradeId
+ * @property {string} cardId
+ * @property {string} certKey
+ * @property {string} ownerId
+ * @property {Api.Grader} grader
+ */
+
+/**
+ * @typedef {object} tradeEvents
+ * @property {Generated<string | number>} seq
+ * @property {string} tradeId
+ * @property {Api.EventType} event
+ * @property {Api.TradeStatus} status
+ * @property {string | null} partyId
+ * @property {string | null} actorId
+ * @property {Date} at
+ */
+
+/**
+ * @typedef {object} tradeParties
+ * @property {string} tradeId
+ * @property {string} userId
+ * @property {Api.TradeTab | null} tab
+ * @property {Generated<string | number>} position
+ * @property {Generated<Api.Custody>} custody
+ * @property {string} packageCode
+ * @property {ColumnType<Api.Address | null, string | null, string | null>} shipAddress
+ * @property {Generated<number>} seat
+ * @property {Generated<boolean>} accepted
+ * @property {Generated<Api.Custody>} custodyBefore
+ * @property {Generated<boolean>} atFault
+ * @property {ColumnType<Share[], string | undefined, string>} labelPayers
+ * @property {string | null} ticketId
+ * @property {Generated<boolean>} askedSupport
+ */
+
+/**
+ * @typedef {object} trades
+ * @property {string} id
+ * @property {Api.TradeStatus | null} status
+ * @property {string} currentOfferId
+ * @property {Generated<number>} revision
+ * @property {Date | null} dueAt
+ * @property {number} labelCostCents
+ * @property {Api.EndReason | null} endReason
+ * @property {string | null} endNote
+ * @property {Api.HubStep | null} hubStep
+ * @property {Date | null} hubSince
+ * @property {string | number | null} hubPosition
+ * @property {Date} updatedAt
+ */
+
+/**
+ * @typedef {object} transfers
+ * @property {Generated<string>} id
+ * @property {Generated<string | number>} seq
+ * @property {Api.Transfer['kind']} kind
+ * @property {string} tradeId
+ * @property {string} partyId
+ * @property {string | null} orderId
+ * @property {number} amountCents
+ * @property {string | null} receiver
+ * @property {Generated<Own.TransferState>} state
+ * @property {Generated<boolean>} replaced
+ * @property {Generated<boolean>} needsOperator
+ * @property {string | null} providerId
+ * @property {string | null} problem
+ * @property {string | null} note
+ * @property {string | null} operatorId
+ * @property {Generated<number>} attempts
+ * @property {Date | null} firstTriedAt
+ * @property {Date} createdAt
+ * @property {Date} changedAt
+ * @property {Generated<boolean>} takenOver
+ * @property {Generated<boolean>} resendAsked
+ * @property {Generated<boolean>} fromOwnFunds
+ * @property {Generated<boolean>} acknowledged
+ */
+
+/**
+ * @typedef {object} users
+ * @property {Generated<string>} id
+ * @property {string | null} authIssuer
+ * @property {string | null} authSubject
+ * @property {string | null} displayName
+ * @property {Generated<Api.Role>} role
+ * @property {ColumnType<Api.Address | null, string | null, string | null>} shipAddress
+ * @property {string | null} payoutEmail
+ * @property {Date | null} termsAcceptedAt
+ * @property {Generated<Api.NotificationGroup[]>} mutedGroups
+ * @property {Date} createdAt
+ * @property {Date | null} deletionRequestedAt
+ * @property {Date | null} purgedAt
+ */
+
+/**
+ * @typedef {object} Tables
+ * @property {authChecks} authChecks
+ * @property {cards} cards
+ * @property {certLookups} certLookups
+ * @property {disputeReading} disputeReading
+ * @property {jobs} jobs
+ * @property {keptCerts} keptCerts
+ * @property {liveDatabase} liveDatabase
+ * @property {notifications} notifications
+ * @property {offers} offers
+ * @property {orders} orders
+ * @property {refreshTokens} refreshTokens
+ * @property {requestKeys} requestKeys
+ * @property {sessions} sessions
+ * @property {shipments} shipments
+ * @property {signInAttempts} signInAttempts
+ * @property {staffActions} staffActions
+ * @property {ticketMessages} ticketMessages
+ * @property {tickets} tickets
+ * @property {tradeCards} tradeCards
+ * @property {tradeEvents} tradeEvents
+ * @property {tradeParties} tradeParties
+ * @property {trades} trades
+ * @property {transfers} transfers
+ * @property {users} users
+ */
+
+export {};

@@ -1,0 +1,132 @@
+// One trade's money, open for change. Every write to an order or a transfer goes through here, so
+// none can miss the review, the worker's next look or the notice that should follow it.
+import { schedule } from '../work/jobs.js';
+import { nextLookAt } from './pace.js';
+import { review } from './review.js';
+import { causeOf } from './rules.js';
+
+/** @import { Insertable } from 'kysely' */
+/** @import { NotificationKind } from '../../domain/notifications.js' */
+/** @import { Context } from '../context.js' */
+/** @import { Tables } from '../db/tables.js' */
+/** @import { Order, Transfer } from './rules.js' */
+
+/** @typedef {Awaited<ReturnType<typeof openBooks>>} Books */
+
+/**
+ * What money needs from trades: to run `work` while the trade is locked, and then to follow it.
+ * @typedef {Context & {changeMoney: <T>(tradeId: string, work: (books: Books) => Promise<T>) => Promise<T>,
+ *   awaitsPayment: (tradeId: string, payerId: string) => Promise<boolean>}} Desk
+ */
+
+/** @type {Record<string, NotificationKind | undefined>} */
+const NOTICES = {
+  'refund succeeded': 'refund_sent',
+  'refund failed': 'refund_delayed',
+  'refund settled_outside': 'money_settled',
+  'payout succeeded': 'payout_sent',
+  'payout unclaimed': 'payout_unclaimed',
+  'payout failed': 'payout_delayed',
+  'payout withheld': 'payout_withheld',
+  'payout settled_outside': 'money_settled',
+};
+
+/**
+ * @param {Context} context
+ * @param {string} tradeId
+ */
+export const readOrders = ({ db }, tradeId) =>
+  db.selectFrom('orders').selectAll().where('tradeId', '=', tradeId).orderBy('seq').execute();
+
+/**
+ * @param {Context} tx The trade is locked.
+ * @param {string} tradeId
+ * @param {(payerId: string) => boolean} awaits Whether the trade still wants that party's payment.
+ */
+export async function openBooks(tx, tradeId, awaits) {
+  const { db } = tx;
+  const orders = await readOrders(tx, tradeId);
+  // The row locks keep a send from starting on a transfer that is about to be held.
+  const transfers = await db
+    .selectFrom('transfers')
+    .selectAll()
+    .where('tradeId', '=', tradeId)
+    .where('replaced', '=', false)
+    .orderBy('seq')
+    .forNoKeyUpdate()
+    .execute();
+  const statesBefore = new Map(transfers.map(({ id, state }) => [id, state]));
+  /** @type {Map<Transfer, Date | undefined>} Those whose next look may have moved. */
+  const touched = new Map();
+  /** @type {{partyId: string, kind: NotificationKind}[]} */
+  const notices = [];
+  let isChanged = false;
+
+  const books = {
+    ...{ tx, tradeId, awaits, orders, transfers, notices },
+
+    /** @param {Omit<Insertable<Tables['orders']>, 'tradeId' | 'createdAt'>} values */
+    async addOrder(values) {
+      const order = await db
+        .insertInto('orders')
+        .values({ ...values, tradeId, createdAt: tx.now() })
+        .returningAll()
+        .executeTakeFirstOrThrow();
+      orders.push(order);
+      isChanged = true;
+      return order;
+    },
+
+    /** @type {(order: Order, changes: Partial<Order>) => Promise<void>} */
+    async changeOrder(order, changes) {
+      await db.updateTable('orders').set(changes).where('id', '=', order.id).execute();
+      Object.assign(order, changes);
+      isChanged = true;
+    },
+
+    /** @param {Omit<Insertable<Tables['transfers']>, 'tradeId' | 'createdAt' | 'changedAt'>} values */
+    async addTransfer(values) {
+      const transfer = await db
+        .insertInto('transfers')
+        .values({ ...values, tradeId, createdAt: tx.now(), changedAt: tx.now() })
+        .returningAll()
+        .executeTakeFirstOrThrow();
+      transfers.push(transfer);
+      touched.set(transfer, undefined);
+      isChanged = true;
+      return transfer;
+    },
+
+    /** @type {(transfer: Transfer, changes: Partial<Transfer>) => Promise<void>} */
+    async changeTransfer(transfer, changes) {
+      const stamped = { ...changes, changedAt: tx.now() };
+      await db.updateTable('transfers').set(stamped).where('id', '=', transfer.id).execute();
+      Object.assign(transfer, stamped);
+      touched.set(transfer, touched.get(transfer));
+      isChanged = true;
+    },
+
+    /** @param {Transfer} transfer */
+    lookNow: (transfer) => void touched.set(transfer, tx.now()),
+
+    async close() {
+      await review(books);
+      const looks = [...touched].map(([transfer, dueAt]) => ({
+        id: transfer.id,
+        dueAt: dueAt ?? nextLookAt(transfer, books, tx.now()),
+      }));
+      await schedule(tx, 'transfer', looks);
+      const current = transfers.filter(({ replaced }) => !replaced);
+      for (const transfer of current.filter(({ id, state }) => statesBefore.get(id) !== state)) {
+        const isTheirsToMend =
+          transfer.state === 'failed' && causeOf(transfer, books) === 'receiver';
+        const kind = isTheirsToMend
+          ? 'payout_failed'
+          : NOTICES[`${transfer.kind} ${transfer.state}`];
+        if (kind) notices.push({ partyId: transfer.partyId, kind });
+      }
+      return { isChanged, notices, needsOperator: current.some((row) => row.needsOperator) };
+    },
+  };
+  return books;
+}

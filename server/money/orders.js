@@ -1,0 +1,107 @@
+// A payer's PayPal order, from Pay until its capture starts.
+import { invalid, Refusal } from '../../domain/refusal.js';
+import { after, HOUR } from '../../domain/time.js';
+import { orRefuse, orUnknown } from '../providers/unavailable.js';
+import { FIRST_WAIT, schedule } from '../work/jobs.js';
+import { readOrders } from './books.js';
+import { paypalUnreachable } from './payments.js';
+import { takeIn } from './takeIn.js';
+import { runNewCapture } from './transfers.js';
+
+/** @import { Address, Approval } from '../../domain/types.js' */
+/** @import { OrderState } from '../providers/types.js' */
+/** @import { Books, Desk } from './books.js' */
+/** @import { Order } from './rules.js' */
+
+/** An order lives at least three hours at PayPal, which leaves two to approve it. */
+const REUSE_ORDER_FOR = HOUR;
+
+/**
+ * Commits the order's row, whose id is the key of the call that follows.
+ * @param {Books} books
+ * @param {Pick<Order, 'payerId' | 'amountCents' | 'cashCents' | 'hasAddress'>} bill
+ * @param {{hasMoved: boolean}} payer An earlier order holds the address that they had then.
+ */
+export async function intendOrder(books, bill, { hasMoved }) {
+  const open = books.orders.find(
+    ({ payerId, state }) => payerId === bill.payerId && state === 'open',
+  );
+  const isFresh = open && after(open.createdAt, REUSE_ORDER_FOR) > books.tx.now();
+  if (isFresh && !hasMoved) return open;
+  if (open) await books.changeOrder(open, { state: 'abandoned' });
+  return books.addOrder(bill);
+}
+
+/**
+ * From here the worker watches the order, in case the payer approves it and closes the app.
+ * @param {Desk} desk
+ * @param {Order} order
+ * @param {Address | null} shipTo
+ * @returns {Promise<Approval>}
+ */
+export async function placeOrder(desk, { id, tradeId, amountCents, hasAddress }, shipTo) {
+  const [returnUrl, cancelUrl] = ['return', 'cancel'].map(
+    (outcome) => `${desk.settings.publicUrl}/app/?paypal=${outcome}&tradeId=${tradeId}`,
+  );
+  const description = `SlabTrade trade ${tradeId}`;
+  const request = { key: id, amountCents, description, returnUrl, cancelUrl };
+  const placed = await orRefuse(
+    desk.providers.paypal.createOrder({ ...request, shipTo: hasAddress ? shipTo : null }),
+    paypalUnreachable(),
+  );
+  if (placed === 'bad_address') {
+    throw invalid("PayPal doesn't accept your address. Check its city, state and ZIP code.");
+  }
+  const { providerOrderId, approvalUrl } = placed;
+  await desk.changeMoney(tradeId, async (books) => {
+    const order = books.orders.find((each) => each.id === id);
+    if (order?.state !== 'open') return;
+    await books.changeOrder(order, { providerOrderId });
+    await schedule(books.tx, 'order', [{ id, dueAt: after(desk.now(), FIRST_WAIT) }]);
+  });
+  // An order that is approved already needs only the way back.
+  return { providerOrderId, approvalUrl: approvalUrl ?? returnUrl, returnUrl, cancelUrl };
+}
+
+/**
+ * @param {Desk} desk
+ * @param {Order} asked
+ * @param {OrderState} said
+ */
+async function captureIfApproved(desk, asked, said) {
+  const capture = await takeIn(desk, asked.tradeId, [{ about: 'order', asked, said }]);
+  if (capture) await runNewCapture(desk, capture, asked);
+}
+
+/**
+ * The worker's look at an order that nobody has come back about.
+ * @param {Desk} desk
+ * @param {string} id
+ * @returns {Promise<import('../work/jobs.js').Next>}
+ */
+export async function watchOrder(desk, id) {
+  const order = await desk.db
+    .selectFrom('orders')
+    .selectAll()
+    .where((eb) => eb.and({ id, state: 'open' }))
+    .executeTakeFirst();
+  if (!order?.providerOrderId) return null;
+  const said = await orUnknown(desk.providers.paypal.readOrder(order.providerOrderId));
+  if (said) await captureIfApproved(desk, order, said);
+  return !said || said.state === 'waiting' ? 'again' : null;
+}
+
+/**
+ * The payer is back from PayPal, which proves nothing, and may come back twice.
+ * @param {Desk} desk
+ * @param {string} tradeId
+ * @param {string} payerId
+ */
+export async function captureOnReturn(desk, tradeId, payerId) {
+  const orders = (await readOrders(desk, tradeId)).filter((order) => order.payerId === payerId);
+  if (orders.length === 0) throw new Refusal('wrong_state', "You haven't started this payment.");
+  const open = orders.find(({ state }) => state === 'open');
+  if (!open?.providerOrderId) return;
+  const read = desk.providers.paypal.readOrder(open.providerOrderId);
+  await captureIfApproved(desk, open, await orRefuse(read, paypalUnreachable()));
+}

@@ -1,0 +1,69 @@
+// What people can do about money that has stopped.
+import { parseFields } from '../../domain/fields.js';
+import { notFound, Refusal } from '../../domain/refusal.js';
+import { parseReason } from '../../domain/trade/terms.js';
+import { replaceFailed } from './debts.js';
+import { holdOn, orderOf, remediesFor } from './rules.js';
+import { failOrder } from './takeIn.js';
+
+/** @import { Remedy } from '../../domain/types.js' */
+/** @import { Books } from './books.js' */
+/** @import { Transfer } from './rules.js' */
+
+/** @type {Record<Remedy, Partial<Transfer>>} */
+const CHANGES = {
+  retry: { takenOver: false },
+  take_over: { takenOver: true, resendAsked: false },
+  settled_outside: { state: 'settled_outside' },
+  send: { state: 'held' },
+  withhold: { state: 'withheld', acknowledged: false },
+  acknowledge: { acknowledged: true },
+};
+
+/** @type {Remedy[]} */
+const WITH_NOTE = ['settled_outside', 'withhold', 'acknowledge'];
+
+/**
+ * @param {Books} books
+ * @param {string} operatorId
+ * @param {{transferId: string, remedy: Remedy, note?: string | null}} request
+ */
+export async function applyRemedy(books, operatorId, { transferId, remedy, ...typed }) {
+  const transfer = books.transfers.find(({ id }) => id === transferId);
+  if (!transfer) {
+    await books.tx.db
+      .selectFrom('transfers')
+      .select('id')
+      .where((eb) => eb.and({ id: transferId, tradeId: books.tradeId }))
+      .executeTakeFirstOrThrow(() => notFound('transfer'));
+    throw new Refusal('wrong_state', 'This has been sent again. Pay nothing by hand.');
+  }
+  if (!remediesFor(transfer, books).includes(remedy)) {
+    throw new Refusal('wrong_state', "That can't be done to this transfer now.");
+  }
+  const noted = WITH_NOTE.includes(remedy) && parseFields({ note: () => parseReason(typed.note) });
+  const funded = remedy === 'send' && { fromOwnFunds: holdOn(transfer, books) === 'reversal' };
+  await books.changeTransfer(transfer, { ...CHANGES[remedy], ...noted, ...funded, operatorId });
+  if (remedy === 'retry' && transfer.state === 'failed') await replaceFailed(books, transfer);
+  if (remedy === 'settled_outside' && transfer.kind === 'capture') {
+    await failOrder(books, orderOf(transfer, books), { state: 'refused' });
+  }
+}
+
+/** @type {(transfer: Transfer, partyId: string) => boolean} */
+export const maySendAgain = (transfer, partyId) =>
+  transfer.kind === 'payout' &&
+  transfer.partyId === partyId &&
+  transfer.state === 'failed' &&
+  transfer.receiver !== null &&
+  !transfer.takenOver;
+
+/**
+ * @param {Books} books
+ * @param {string} partyId
+ */
+export async function sendAgain(books, partyId) {
+  const failed = books.transfers.find((transfer) => maySendAgain(transfer, partyId));
+  if (!failed) throw new Refusal('wrong_state', 'There is no failed payout to send again.');
+  await replaceFailed(books, failed);
+}

@@ -1,0 +1,193 @@
+// Commits what PayPal said, and all that follows from it, whoever or whatever prompted the asking.
+import { oweRefund } from './debts.js';
+import { hasHadItsTime } from './pace.js';
+import { isUnderWay, orderOf, PAID_AFTER_SETTLING, RESULT_UNKNOWN, standingOf } from './rules.js';
+
+/** @import { OrderState, Outcome, PaymentReport } from '../providers/types.js' */
+/** @import { Books, Desk } from './books.js' */
+/** @import { Order, Transfer } from './rules.js' */
+
+/**
+ * `asked` is the row as it was before the call. Two servers may ask about one row, and their answers
+ * may be committed in either order, so an answer counts only if the row has not moved on since.
+ * @typedef {{about: 'order', asked: Order, said: OrderState}
+ *   | {about: 'payment', asked: Order, said: PaymentReport}
+ *   | {about: 'transfer', asked: Transfer, said: Outcome | undefined}} News
+ */
+
+/**
+ * PayPal may refuse a call before it looks at the key, so the refusal of a repeat does not show that
+ * an earlier call did nothing.
+ * @param {Transfer} transfer
+ * @param {Outcome} outcome
+ */
+export const isRefusedRepeat = ({ attempts }, { state, providerId }) =>
+  state === 'failed' && !providerId && attempts > 1;
+
+/** @type {(books: Books, order: Order) => Transfer | undefined} */
+const captureOf = ({ transfers }, order) =>
+  transfers.find((row) => row.kind === 'capture' && row.orderId === order.id);
+
+/**
+ * Commits a capture's row if the order is approved and still wanted. PayPal has no call to cancel an
+ * order; one that we never capture moves no money and expires.
+ * @param {Books} books
+ * @param {Order} order
+ * @param {OrderState} said
+ */
+async function hearOfOrder(books, order, { state }) {
+  if (order.state !== 'open') return undefined;
+  const { id: orderId, payerId: partyId, amountCents } = order;
+  if (state === 'gone' || !books.awaits(partyId)) {
+    return void (await books.changeOrder(order, { state: 'abandoned' }));
+  }
+  if (state === 'waiting') return undefined;
+  await books.changeOrder(order, { state: 'capturing' });
+  const firstCall = { attempts: 1, firstTriedAt: books.tx.now() };
+  return books.addTransfer({ kind: 'capture', partyId, orderId, amountCents, ...firstCall });
+}
+
+/**
+ * Ends an order that did not pay, and tells its payer that it is their move again, if it is.
+ * @param {Books} books
+ * @param {Order} order
+ * @param {Partial<Order>} changes
+ */
+export async function failOrder(books, order, changes) {
+  if (order.state === 'capturing' && books.awaits(order.payerId)) {
+    books.notices.push({ partyId: order.payerId, kind: 'payment_failed' });
+  }
+  await books.changeOrder(order, changes);
+}
+
+/**
+ * A capture pays only if it is on time, the first, and for the exact amount. Any other goes back.
+ * @param {Books} books
+ * @param {Transfer} capture
+ * @param {Outcome} said
+ */
+async function finishCapture(books, capture, said) {
+  const order = orderOf(capture, books);
+  if (said.state === 'failed') return failOrder(books, order, { state: 'refused' });
+
+  if (said.isUndone) books.lookNow(capture);
+  const facts = { providerCaptureId: said.providerId, sellerProtection: said.sellerProtection };
+  const isExact = said.amountCents === order.amountCents;
+  if (isExact && order.state === 'capturing' && books.awaits(order.payerId)) {
+    return books.changeOrder(order, { state: 'paid', ...facts });
+  }
+  await failOrder(books, order, { state: isExact ? 'surplus' : 'mismatched', ...facts });
+  await oweRefund(books, order, capture.amountCents);
+}
+
+/**
+ * @param {Books} books
+ * @param {Transfer} transfer
+ * @param {Outcome} said
+ */
+async function hearOfSettled(books, transfer, said) {
+  const problem = said.state === 'succeeded' ? PAID_AFTER_SETTLING : transfer.problem;
+  if (problem !== transfer.problem) await books.changeTransfer(transfer, { problem });
+}
+
+/**
+ * @param {Books} books
+ * @param {Transfer} transfer
+ * @param {Outcome | undefined} said
+ */
+async function hearOfTransfer(books, transfer, said) {
+  const { kind } = transfer;
+  const giveUp = () => books.changeTransfer(transfer, { problem: RESULT_UNKNOWN });
+  if (said && transfer.state === 'settled_outside') return hearOfSettled(books, transfer, said);
+  if (said && isRefusedRepeat(transfer, said)) {
+    if (transfer.providerId) return undefined;
+    // The worker lets go, or it could send the money while an operator sends it by hand.
+    if (kind !== 'capture') return giveUp();
+  }
+  if (!said || !isNews(transfer, said)) {
+    return hasHadItsTime(transfer, books.tx.now()) ? giveUp() : undefined;
+  }
+
+  const { state, providerId = transfer.providerId, problem = null } = said;
+  // PayPal's answer to a payout says only that it has the batch. An unclaimed one may need recalling.
+  if (kind === 'payout' && (!transfer.providerId || state === 'unclaimed')) books.lookNow(transfer);
+  const amountCents = (kind === 'capture' && said.amountCents) || transfer.amountCents;
+  await books.changeTransfer(transfer, { state, providerId, problem, amountCents });
+  if (kind === 'capture' && !isUnderWay(said)) await finishCapture(books, transfer, said);
+  if (kind === 'refund' && state === 'failed') {
+    // What PayPal shows as given back may have been put down to this refund.
+    const capture = captureOf(books, orderOf(transfer, books));
+    if (capture) books.lookNow(capture);
+  }
+}
+
+/**
+ * @param {Transfer} transfer
+ * @param {Outcome} said
+ */
+const isNews = (transfer, { state, providerId = transfer.providerId ?? undefined, problem }) =>
+  state !== transfer.state ||
+  providerId !== (transfer.providerId ?? undefined) ||
+  (state === 'failed' && problem !== transfer.problem);
+
+/**
+ * @param {Books} books
+ * @param {Order} order
+ * @param {Extract<News, {about: 'payment'}>} news
+ */
+async function hearOfPayment(books, order, { asked, said }) {
+  const standing = standingOf(order, said, books);
+  const capture = captureOf(books, order);
+  if (!capture || standing === order.standing) return;
+  if (asked.standing !== order.standing) return books.lookNow(capture);
+  await books.changeOrder(order, { standing });
+  await books.changeTransfer(capture, { acknowledged: false });
+}
+
+/**
+ * @param {Books} books
+ * @param {News} news
+ * @returns {Promise<Transfer | void>}
+ */
+async function hear(books, news) {
+  if (news.about !== 'transfer') {
+    const order = /** @type {Order} */ (books.orders.find(({ id }) => id === news.asked.id));
+    return news.about === 'order'
+      ? hearOfOrder(books, order, news.said)
+      : hearOfPayment(books, order, news);
+  }
+  const { asked, said } = news;
+  const transfer = books.transfers.find(({ id }) => id === asked.id);
+  if (!transfer) return undefined;
+  if (transfer.state === asked.state) return hearOfTransfer(books, transfer, said);
+  if (!said?.providerId || !isNews(transfer, said)) return undefined;
+  await books.changeTransfer(transfer, { providerId: said.providerId });
+  return books.lookNow(transfer);
+}
+
+/**
+ * Most answers say what is already known, and need no lock.
+ * @param {News} news
+ * @param {Date} now
+ */
+function mayMatter({ about, asked, said }, now) {
+  if (about === 'order') return true;
+  if (about === 'transfer') return (said && isNews(asked, said)) || hasHadItsTime(asked, now);
+  const isUntouched = !said.isDisputed && said.lostCents === 0 && said.returned === 'none';
+  return !isUntouched || asked.standing !== 'good';
+}
+
+/**
+ * @param {Desk} desk
+ * @param {string} tradeId
+ * @param {News[]} news
+ * @returns {Promise<Transfer | undefined>} A capture whose first call the caller must now make.
+ */
+export async function takeIn(desk, tradeId, news) {
+  if (!news.some((item) => mayMatter(item, desk.now()))) return undefined;
+  return desk.changeMoney(tradeId, async (books) => {
+    let capture;
+    for (const item of news) capture = (await hear(books, item)) ?? capture;
+    return capture && { ...capture };
+  });
+}

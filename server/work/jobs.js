@@ -1,0 +1,105 @@
+// Work that comes due is a row here, written in the transaction that causes it.
+import { sql } from 'kysely';
+import { after, HOUR, SECOND } from '../../domain/time.js';
+import { nextPosition, recordsOf } from '../db/fragments.js';
+import { isLive } from '../db/live.js';
+
+/** @import { Context } from '../context.js' */
+
+/**
+ * What a run asks for: a time, another try after a longer wait, or nothing more.
+ * @typedef {Date | 'again' | null | void} Next
+ */
+
+/**
+ * A job may run early, twice, or on two servers, so `run` decides from the rows as they are.
+ * @typedef {object} JobKind
+ * @property {string} name
+ * @property {(context: Context, id: string) => Promise<Next>} run
+ * @property {number} concurrency How many may run at once in one process.
+ * @property {number} [longestWait] Between tries; an hour unless given.
+ * @property {boolean} [recurs] There is always one job of this kind.
+ */
+
+/** @typedef {{id: string, turn: string}} Claim */
+
+/** Longer than a run should take, so that a job in hand is not taken twice. */
+export const FIRST_WAIT = 30 * SECOND;
+const LONGEST_WAIT = HOUR;
+
+/**
+ * Sets when each job is next due, in one statement. A null time drops the job.
+ * @param {Context} tx
+ * @param {string} kind
+ * @param {{id: string, dueAt: Date | null}[]} jobs
+ */
+export async function schedule({ db }, kind, jobs) {
+  if (jobs.length === 0) return;
+  await sql`with given as ${recordsOf(jobs, { id: 'text', dueAt: 'timestamptz' })},
+    dropped as (delete from jobs where kind = ${kind} and id = any(array(select id from given where due_at is null)))
+    insert into jobs (kind, id, due_at) select ${kind}, id, due_at from given where due_at is not null
+    on conflict (kind, id) do update set due_at = excluded.due_at, attempts = 0, turn = excluded.turn`.execute(
+    db,
+  );
+}
+
+/**
+ * @param {Context} context
+ * @param {JobKind} kind
+ */
+export const startRecurring = (context, { name }) =>
+  context.db
+    .insertInto('jobs')
+    .values({ kind: name, id: '', dueAt: context.now() })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+
+/**
+ * Takes due jobs by putting off their due time, twice as far at each try. Whatever happens to this
+ * process next, they come due again.
+ * @param {Context} context
+ * @param {JobKind} kind
+ * @param {number} most
+ */
+export async function claim(context, { name, longestWait = LONGEST_WAIT }, most) {
+  const now = context.now();
+  /** @type {import('kysely').RawBuilder<Claim>} */
+  const claimed = sql`
+    update jobs set
+      attempts = attempts + 1,
+      turn = ${nextPosition},
+      due_at = ${now}::timestamptz + interval '1 millisecond'
+        * least(${sql.lit(FIRST_WAIT)} * 2 ^ least(attempts, 20), ${longestWait})
+    where kind = ${name} and id = any(array(
+      select id from jobs where kind = ${name} and due_at <= ${now} and ${isLive}
+      order by due_at limit ${most} for update skip locked))
+    returning id, turn`;
+  return (await claimed.execute(context.db)).rows;
+}
+
+/**
+ * Does nothing if the job was scheduled or claimed again while it ran.
+ * @param {Context} context
+ * @param {JobKind} kind
+ * @param {Claim} job
+ * @param {Next} next
+ */
+export async function release({ db }, { name }, { id, turn }, next) {
+  if (next === 'again') return;
+  const isThisTurn = sql`kind = ${name} and id = ${id} and turn = ${turn}`;
+  const change = next
+    ? sql`update jobs set due_at = ${next}, attempts = 0 where ${isThisTurn}`
+    : sql`delete from jobs where ${isThisTurn}`;
+  await change.execute(db);
+}
+
+/**
+ * Makes every job that is waiting between tries due now.
+ * @param {Context} context
+ */
+export async function endWaits(context) {
+  const now = context.now();
+  await sql`update jobs set due_at = ${now} where (kind, id) in (
+    select kind, id from jobs where due_at > ${now} and due_at <= ${after(now, LONGEST_WAIT)}
+    for update skip locked)`.execute(context.db);
+}

@@ -1,0 +1,78 @@
+import { SECOND } from '../../domain/time.js';
+import { claim, release, startRecurring } from './jobs.js';
+
+/** @import { Context } from '../context.js' */
+/** @import { Claim, JobKind } from './jobs.js' */
+/** @typedef {{error: (details: object, message: string) => void}} Log */
+
+const IDLE_PAUSE = SECOND;
+
+/**
+ * Runs one kind of job, each in a slot of its own, so that a slow or failing one holds up no other.
+ * @param {Context} context
+ * @param {JobKind} kind
+ * @param {Log} log
+ */
+export function createRunner(context, kind, log) {
+  /** @type {Set<Promise<void>>} */
+  const running = new Set();
+  let isStarted = !kind.recurs;
+  let hasNews = false;
+  let wake = () => {};
+
+  /** @type {(err: unknown, id?: string) => void} */
+  const report = (err, id) => log.error({ err, job: kind.name, id }, 'due work failed');
+
+  /** @param {Claim} job */
+  function start(job) {
+    const run = kind
+      .run(context, job.id)
+      .then((next) => release(context, kind, job, next))
+      .catch((err) => report(err, job.id))
+      .finally(() => {
+        running.delete(run);
+        hasNews = true;
+        wake();
+      });
+    running.add(run);
+  }
+
+  /** Fills the free slots, and says how many jobs that took. */
+  async function fill() {
+    hasNews = false;
+    if (!isStarted) await startRecurring(context, kind);
+    isStarted = true;
+    const free = kind.concurrency - running.size;
+    const jobs = free > 0 ? await claim(context, kind, free) : [];
+    jobs.forEach(start);
+    return jobs.length;
+  }
+
+  /** Until a job ends, or more may have come due. */
+  const pause = () =>
+    new Promise((resolve) => {
+      const timer = setTimeout(resolve, hasNews ? 0 : IDLE_PAUSE);
+      wake = () => resolve(clearTimeout(timer));
+    });
+
+  return {
+    /** Finishes all that is due, and says whether there was any. */
+    async drain() {
+      let taken = 0;
+      for (taken += await fill(); running.size > 0 || hasNews; taken += await fill()) {
+        if (running.size > 0) await pause();
+      }
+      return taken > 0;
+    },
+
+    /** @param {AbortSignal} signal */
+    async keepRunning(signal) {
+      signal.addEventListener('abort', () => wake());
+      while (!signal.aborted) {
+        await fill().catch(report);
+        if (!signal.aborted) await pause();
+      }
+      await Promise.all(running);
+    },
+  };
+}
