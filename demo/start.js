@@ -9,7 +9,8 @@ import { loadSamples } from './samples/load.js';
 import { PLAYABLE } from './samples/people.js';
 import { startStandIns } from './standIns/all.js';
 import { FIRST_KNOWN_CERT, LAST_KNOWN_CERT } from './standIns/knownCerts.js';
-import { inFolder, inMemory } from './storage.js';
+import { StartRefused } from './startRefused.js';
+import { inFolder, inMemory, requireRoom } from './storage.js';
 
 /** @import {Context} from '../server/context.js' */
 
@@ -108,7 +109,8 @@ export async function startDemo({ port, dataDir, samples = true, logger = false,
     closers.push(standIns.paypal.deliverWebhooksTo(`${url}/paypal/webhook`));
     return { url, context, standIns, close };
   } catch (error) {
-    await close();
+    await close().catch(() => {});
+    if (dataDir && !(error instanceof StartRefused)) await requireRoom(dataDir);
     throw error;
   }
 }

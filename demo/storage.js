@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, rm } from 'node:fs/promises';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { lock } from 'proper-lockfile';
 import { savedJson } from './savedJson.js';
@@ -41,6 +41,28 @@ export function inMemory() {
   return { state, save: (changes) => Object.assign(state, changes), release: async () => {} };
 }
 
+/** @type {(folder: string, cause: string) => string} */
+const cannotKeep = (folder, cause) =>
+  `The demo cannot keep its data in ${folder} (${cause}). Make room there, or set DATA_DIR to another folder.`;
+
+/** The size of one of the database's log files. */
+const ROOM_NEEDED = 16 * 1024 * 1024;
+
+/**
+ * The database reports a full disk in many ways, and none says so. Writing to the folder does.
+ * @param {string} dataDir
+ */
+export async function requireRoom(dataDir) {
+  const file = resolve(dataDir, `room-${process.pid}`);
+  try {
+    await writeFile(file, Buffer.alloc(ROOM_NEEDED));
+  } catch (error) {
+    throw new StartRefused(cannotKeep(resolve(dataDir), /** @type {Error} */ (error).message));
+  } finally {
+    await rm(file, { force: true });
+  }
+}
+
 /** @param {string} folder */
 async function lockFolder(folder) {
   try {
@@ -51,7 +73,7 @@ async function lockFolder(folder) {
     throw new StartRefused(
       code === 'ELOCKED'
         ? `Another SlabTrade demo is already using ${folder}. Stop it, or set DATA_DIR to another folder.`
-        : `The demo cannot keep its data in ${folder} (${message}). Set DATA_DIR to another folder.`,
+        : cannotKeep(folder, message),
     );
   }
 }

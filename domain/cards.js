@@ -1,5 +1,5 @@
 import {
-  cleanLine,
+  cleanCode,
   oneOf,
   optionalText,
   parseFields,
@@ -14,7 +14,10 @@ import { invalid } from './refusal.js';
 export const GRADERS = /** @type {const} */ (['PSA', 'BGS', 'SGC', 'CGC']);
 export const MIN_VALUE_CENTS = 100;
 export const MAX_VALUE_CENTS = 10_000_000_00;
+export const MAX_LENGTHS = { player: 1000, setName: 200, variety: 200, cardNumber: 40, grade: 60 };
 export const MAX_SEARCH_LENGTH = 200;
+/** The longer page is for reading again all that has been loaded. */
+export const CARD_PAGE_SIZES = /** @type {const} */ (['20', '100']);
 /** How long a released cert is kept for the trader who claimed it. */
 export const CERT_KEPT_DAYS = 7;
 
@@ -52,7 +55,7 @@ export const certKey = (certNumber) => certNumber.replace(/^0+(?=\d)/, '');
  * @param {string | number | null | undefined} text
  */
 export function parseYear(text) {
-  const typed = cleanLine(String(text ?? ''));
+  const typed = cleanCode(String(text ?? ''));
   if (!typed) return null;
   const year = /^(18[5-9]\d|19\d\d|20\d\d)( ?[-/\u2010-\u2015] ?(\d\d|\d{4}))?$/.exec(typed)?.[1];
   if (!year) throw invalid('Enter a four-digit year, such as 1989 or 1986-87.');
@@ -62,12 +65,13 @@ export function parseYear(text) {
 /** @param {{player?: string, year?: string | number | null, setName?: string, variety?: string | null, cardNumber?: string | null, grade?: string}} card */
 export const parseManualCard = (card) =>
   parseFields({
-    player: () => requiredText(card.player, 'the player', { max: 1000 }),
+    player: () => requiredText(card.player, 'the player', { max: MAX_LENGTHS.player }),
     year: () => parseYear(card.year),
-    setName: () => requiredText(card.setName, 'the set', { max: 200 }),
-    variety: () => optionalText(card.variety, { max: 200 }),
-    cardNumber: () => optionalText(card.cardNumber?.replace(/^\s*#/, ''), { max: 40 }),
-    grade: () => requiredText(card.grade, 'the grade', { max: 60 }),
+    setName: () => requiredText(card.setName, 'the set', { max: MAX_LENGTHS.setName }),
+    variety: () => optionalText(card.variety, { max: MAX_LENGTHS.variety }),
+    cardNumber: () =>
+      optionalText(card.cardNumber?.trimStart().replace(/^#/, ''), { max: MAX_LENGTHS.cardNumber }),
+    grade: () => requiredText(card.grade, 'the grade', { max: MAX_LENGTHS.grade }),
   });
 
 /** @param {{declaredValueCents: number | null}} card */

@@ -5,21 +5,35 @@ const UNPRINTABLE =
   // eslint-disable-next-line no-control-regex
   /[\u0000-\u0008\u000e-\u001f\u007f-\u009f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ud800-\udfff]/gu;
 
+// No script stacks more marks than this on a letter, and normalising a longer run takes quadratic time.
+const PILE_OF_MARKS = /(\p{M}{30})\p{M}+/gu;
+/** Longer than any number or choice, however it is spaced. */
+const MAX_CODE_LENGTH = 200;
+
 /** @param {string} text */
 export const cleanParagraphs = (text) =>
-  text.replace(UNPRINTABLE, '').replace(/\r\n?/g, '\n').normalize('NFC').trim();
+  text
+    .replace(UNPRINTABLE, '')
+    .replace(PILE_OF_MARKS, '$1')
+    .replace(/\r\n?/g, '\n')
+    .normalize('NFC')
+    .trim();
 
 /** @param {string} text */
 export const cleanLine = (text) => cleanParagraphs(text).replace(/\s+/g, ' ');
 
 /**
+ * For a number, code or choice. Text that is too long to be one is left for its rule to refuse.
+ * @param {string | null | undefined} text
+ */
+export const cleanCode = (text = '') =>
+  !text || text.length > MAX_CODE_LENGTH ? (text ?? '') : cleanLine(text).normalize('NFKC');
+
+/**
  * Keeps a number as typed, pasted or scanned, without its spaces and dashes.
  * @param {string} text
  */
-export const withoutSeparators = (text) =>
-  cleanLine(text)
-    .normalize('NFKC')
-    .replace(/[\s\u2010-\u2015\u2212-]/g, '');
+export const withoutSeparators = (text) => cleanCode(text).replace(/[\s\u2010-\u2015\u2212-]/g, '');
 
 /** @typedef {{max: number, paragraphs?: boolean}} TextRule */
 
@@ -28,6 +42,9 @@ export const withoutSeparators = (text) =>
  * @param {TextRule} rule
  */
 export function optionalText(text, { max, paragraphs }) {
+  // A character is at most a few code units, so this much is too long before any work is spent on it.
+  if ((text?.length ?? 0) > 4 * max + MAX_CODE_LENGTH)
+    throw invalid(`Use at most ${max} characters.`);
   const clean = (paragraphs ? cleanParagraphs : cleanLine)(text ?? '');
   const length = [...clean].length;
   if (length > max) throw invalid(`Use at most ${max} characters; this has ${length}.`);
@@ -51,7 +68,7 @@ export function requiredText(text, what, rule) {
  * @param {readonly T[]} choices
  */
 export function oneOf(text, choices) {
-  const typed = cleanLine(text ?? '').toLowerCase();
+  const typed = cleanCode(text).toLowerCase();
   const choice = choices.find((candidate) => candidate.toLowerCase() === typed);
   if (!choice) throw invalid(`Choose ${choices.slice(0, -1).join(', ')} or ${choices.at(-1)}.`);
   return choice;
@@ -76,6 +93,6 @@ export function parseFields(rules) {
     }
   }
   const [firstMessage] = Object.values(faults);
-  if (firstMessage) throw new Refusal('invalid', firstMessage, faults);
+  if (firstMessage) throw new Refusal('invalid', firstMessage, { fields: faults });
   return /** @type {{[Name in keyof Rules]: ReturnType<Rules[Name]>}} */ (values);
 }

@@ -1,4 +1,4 @@
-import { cleanLine } from './fields.js';
+import { cleanCode } from './fields.js';
 import { invalid } from './refusal.js';
 
 export const FEE_PERCENT = 3;
@@ -53,7 +53,7 @@ export const formatMoney = (cents) =>
  * @param {string} text
  */
 export function parseAmount(text) {
-  const typed = cleanLine(text).normalize('NFKC');
+  const typed = cleanCode(text);
   if (!typed) return null;
   const amount = typed.replace(/^(usd|us\$|\$) ?| ?(usd|\$)$/gi, '');
   if (/^(\d{1,12}|[1-9]\d{0,2}([, ]\d{3}){1,3}|(?=\.\d))(\.\d{0,2})?$/.test(amount)) {

@@ -38,6 +38,7 @@ export const GROUP_OF_KIND = /** @type {const} */ ({
   trade_failed: 'shipping',
   hub_work: 'shipping',
   ticket_answered: 'support',
+  ticket_closed: 'support',
   ticket_waiting: 'support',
   card_released: 'support',
   cert_released: 'support',

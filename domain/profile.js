@@ -1,4 +1,4 @@
-import { cleanLine, optionalText, parseFields, requiredText, withoutSeparators } from './fields.js';
+import { cleanCode, optionalText, parseFields, requiredText, withoutSeparators } from './fields.js';
 import { invalid } from './refusal.js';
 import { US_STATES } from './usStates.js';
 
@@ -9,10 +9,7 @@ export const DELETED_NAME = 'Deleted user';
 export const PURGE_AFTER_DAYS = 30;
 
 /** @param {string | null | undefined} text */
-const lettersOf = (text) =>
-  cleanLine(text ?? '')
-    .replace(/[. ]/g, '')
-    .toLowerCase();
+const lettersOf = (text) => cleanCode(text).replace(/[. ]/g, '').toLowerCase();
 
 /** @param {string} text */
 export function parseDisplayName(text) {
@@ -80,6 +77,7 @@ export const parseAddress = (address) =>
  * @property {string | null} [payoutEmail]
  * @property {boolean} [acceptTerms]
  * @property {import('./types.js').NotificationGroup[]} [mutedGroups]
+ * @property {Partial<Record<import('./types.js').NotificationGroup, boolean>>} [mute] Changes only the groups that it names.
  */
 
 /** @param {ProfileChanges} changes */

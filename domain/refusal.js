@@ -8,13 +8,18 @@ export const HTTP_STATUS = {
   card_locked: 409,
   offer_changed: 409,
   wrong_state: 409,
+  duplicate: 409,
+  limit_reached: 409,
+  cert_found: 409,
   too_large: 413,
+  app_too_old: 426,
   rate_limited: 429,
   internal: 500,
   lookup_unavailable: 503,
   payments_unavailable: 503,
   sign_in_unavailable: 503,
   paused: 503,
+  busy: 503,
 };
 
 /** @typedef {keyof typeof HTTP_STATUS} Code */
@@ -26,12 +31,13 @@ export class Refusal extends Error {
   /**
    * @param {Code} code
    * @param {string} message
-   * @param {Record<string, string>} [fields]
+   * @param {Omit<import('./types.js').ErrorReply, 'code' | 'message'>} [details]
    */
-  constructor(code, message, fields) {
+  constructor(code, message, details = {}) {
     super(message);
     this.code = code;
-    this.fields = fields;
+    this.fields = details.fields;
+    this.details = details;
   }
 }
 
@@ -40,7 +46,7 @@ export class Refusal extends Error {
  * @param {string} [field]
  */
 export const invalid = (message, field) =>
-  new Refusal('invalid', message, field ? { [field]: message } : undefined);
+  new Refusal('invalid', message, field ? { fields: { [field]: message } } : {});
 
 /** @param {string} what */
 export const notFound = (what) => new Refusal('not_found', `We can't find that ${what}.`);

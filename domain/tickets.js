@@ -2,6 +2,7 @@ import { parseCert } from './cards.js';
 import { oneOf, parseFields, requiredText } from './fields.js';
 
 export const TOPICS = /** @type {const} */ (['trade', 'shipping', 'payment', 'account', 'other']);
+export const MAX_OPEN_TICKETS = 5;
 export const MAX_MESSAGE_LENGTH = 2000;
 
 /** @param {string | undefined} text */

@@ -59,6 +59,8 @@
  * @typedef {Sent<typeof trades.Trade>} Trade
  * @typedef {Sent<typeof trades.TradeAction>} TradeAction
  * @typedef {Sent<typeof trades.TradeDetails>} TradeDetails
+ * @typedef {Sent<typeof trades.SeenValues>} SeenValues
+ * @typedef {Sent<typeof trades.TradePage>} TradePage
  * @typedef {Sent<typeof trades.TradeStatus>} TradeStatus
  * @typedef {Sent<typeof trades.TradeSummary>} TradeSummary
  * @typedef {Sent<typeof trades.TwoSidedTerms>} TwoSidedTerms

@@ -28,6 +28,8 @@ const NARROWED = {
   'tradeEvents.event': 'Api.EventType',
   'tradeEvents.status': 'Api.TradeStatus',
   'offers.cards': 'Api.OfferedCard[]',
+  'offers.glance': "import('../trades/offerSize.js').Glance",
+  'notifications.task': "NonNullable<Api.Notification['task']>",
   'offers.nets': 'Api.Net[]',
   'shipments.direction': "Api.Shipment['direction']",
   'authChecks.result': "Api.AuthCheck['result']",

@@ -7,12 +7,14 @@ import { Text } from '../domain/shapes/basics.js';
 import { guardRoutes } from './accounts/guard.js';
 import { profileRoutes, signInRoutes } from './accounts/routes.js';
 import { cardRoutes } from './collection/routes.js';
-import { serveBrowserApp } from './http/browserApp.js';
+import { refuseOldApps } from './http/appVersion.js';
+import { serveBrowserApp, vouchForPhoneApps } from './http/browserApp.js';
 import { sendError } from './http/errors.js';
 import { loggerOptions, logRequests } from './http/logging.js';
 import { describeApi } from './http/openApi.js';
 import { MAX_BODY_BYTES, parseRequests } from './http/requestParsing.js';
 import { setSafeHeaders } from './http/safeHeaders.js';
+import { takeTurns } from './http/turns.js';
 import { webhookRoutes } from './money/webhooks.js';
 import { notificationRoutes } from './notifications/routes.js';
 import { supportRoutes } from './support/routes.js';
@@ -85,9 +87,12 @@ export async function buildApp(context, { logger = false } = {}) {
   setSafeHeaders(app);
   parseRequests(app);
   logRequests(app);
+  refuseOldApps(app, context.settings.minAppVersion);
   await guardRoutes(app, context);
+  takeTurns(app, context.settings.rateLimitFactor);
   await describeApi(app);
   await serveBrowserApp(app);
+  vouchForPhoneApps(app, context.settings);
   for (const addRoutes of ROUTES) addRoutes(app, context);
   return app;
 }

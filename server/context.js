@@ -8,6 +8,9 @@
  * @property {number} cashFeePercent
  * @property {string} [paypalWebhookId] Without one, PayPal's webhooks are not taken.
  * @property {import('../domain/types.js').Config['demo']} demo
+ * @property {string} [minAppVersion]
+ * @property {string} [appleTeamId]
+ * @property {string} [androidCertSha256]
  * @property {number} [accessTokenSeconds]
  * @property {number} [rateLimitFactor] Multiplies every rate limit.
  * @property {string} [trustedProxies] Addresses whose X-Forwarded-For header is believed.

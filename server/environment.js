@@ -63,6 +63,16 @@ const percent = setting(
   (value) => /^\d{1,2}(\.\d{1,2})?$/.test(value) && Number(value) <= 20 && Number(value),
 );
 
+/** @type {(expected: string, pattern: RegExp) => ReturnType<typeof setting<string>>} */
+const matching = (expected, pattern) => setting(expected, (value) => pattern.test(value) && value);
+
+const version = matching('a version, such as 0.2.0', /^\d+\.\d+\.\d+$/);
+const teamId = matching('10 capitals and digits', /^[A-Z\d]{10}$/);
+const fingerprint = matching(
+  '32 pairs of hex digits with colons between',
+  /^[A-F\d]{2}(:[A-F\d]{2}){31}$/,
+);
+
 const factor = setting(
   'a number above 0, such as 1.5',
   (value) => /^\d*\.?\d+$/.test(value) && Number(value) > 0 && Number(value),
@@ -135,6 +145,9 @@ export const readEnvironment = () =>
       CERT_LOOKUP_URL: serviceUrl({ default: undefined }),
       LABEL_COST_CENTS: wholeCents({ default: 700 }),
       CASH_FEE_PERCENT: percent({ default: 0 }),
+      MIN_APP_VERSION: version({ default: undefined }),
+      APPLE_TEAM_ID: teamId({ default: undefined }),
+      ANDROID_CERT_SHA256: fingerprint({ default: undefined }),
       RATE_LIMIT_FACTOR: factor({ default: 1 }),
       TRUSTED_PROXIES: proxies({ default: 'loopback' }),
       HOST: str({ default: '127.0.0.1' }),

@@ -51,7 +51,7 @@ const signIn = createSignIn({
 
 /** @type {import('./context.js').Context} */
 const context = {
-  db: connectPostgres(env.DATABASE_URL),
+  db: connectPostgres(env.DATABASE_URL, { timesOut: true }),
   now: () => new Date(),
   providers: {
     paypal: logFailures(paypal),
@@ -66,6 +66,9 @@ const context = {
     labelCostCents: env.LABEL_COST_CENTS,
     cashFeePercent: env.CASH_FEE_PERCENT,
     paypalWebhookId: env.PAYPAL_WEBHOOK_ID,
+    minAppVersion: env.MIN_APP_VERSION,
+    appleTeamId: env.APPLE_TEAM_ID,
+    androidCertSha256: env.ANDROID_CERT_SHA256,
     rateLimitFactor: env.RATE_LIMIT_FACTOR,
     trustedProxies: env.TRUSTED_PROXIES,
     demo: null,
@@ -73,13 +76,16 @@ const context = {
 };
 
 const app = await buildApp(context, { logger: true });
-await migrate(context.db).catch(databaseUnusable);
+// A migration takes as long as it takes.
+const patientDb = connectPostgres(env.DATABASE_URL);
+await migrate(patientDb).catch(databaseUnusable);
+await patientDb.destroy();
 await app
   .listen({ host: env.HOST, port: env.PORT })
   .catch(exitWith("Can't listen at HOST and PORT"));
 
 // With connections of its own, a backlog of due work leaves requests theirs.
-const workerDb = connectPostgres(env.DATABASE_URL, { connections: 4 });
+const workerDb = connectPostgres(env.DATABASE_URL, { connections: 4, timesOut: true });
 const worker = startWorker({ ...context, db: workerDb }, app.log);
 
 if (!env.PAYPAL_WEBHOOK_ID) {

@@ -4,8 +4,10 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { Boundary } from './components/Boundary';
 import { colors, COLUMN_WIDTH } from './components/theme';
 import { Navigation } from './Navigation';
+import { reportError } from './redux/device/crashReports';
 import { createStore } from './redux/store';
 
 /** Each mounted App has a store of its own, and stops its work when unmounted. */
@@ -19,7 +21,9 @@ export default function App() {
           <KeyboardProvider>
             <StatusBar barStyle="light-content" />
             <SafeAreaView role="main" edges={['left', 'right']} style={styles.column}>
-              <Navigation />
+              <Boundary onError={reportError}>
+                <Navigation />
+              </Boundary>
             </SafeAreaView>
           </KeyboardProvider>
         </SafeAreaProvider>

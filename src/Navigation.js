@@ -11,16 +11,21 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useRef, useState } from 'react';
 import { Platform } from 'react-native';
+import { Boundary } from './components/Boundary';
 import { Header } from './components/Header';
 import { Stack } from './components/Layout';
 import { DiscardSheet } from './components/Sheet';
-import { Loading } from './components/States';
+import { Empty, Loading } from './components/States';
 import { colors } from './components/theme';
 import { LeaveGuardContext } from './components/unsavedWork';
-import { noteScreen } from './redux/device/crashReports';
-import { InViewContext, useSelect } from './redux/hooks';
+import { screenLinks } from './linking';
+import { KEPT_FRESH } from './redux/cache';
+import { noteScreen, reportError } from './redux/device/crashReports';
+import { useWaitingLink } from './redux/device/links';
+import { InViewContext, useRead, useSelect } from './redux/hooks';
+import { readList } from './redux/lists';
 import { AddCard } from './screens/AddCard/AddCard';
-import { Builder } from './screens/Builder/Builder';
+import { Counter, NewOffer } from './screens/Builder/Builder';
 import { CardDetail } from './screens/Card/CardDetail';
 import { DeleteData } from './screens/DeleteData';
 import { EditCard } from './screens/EditCard';
@@ -41,27 +46,28 @@ import { Welcome } from './screens/Welcome';
 /** @import { NativeStackNavigationOptions, NativeStackScreenProps } from '@react-navigation/native-stack' */
 /** @import { ReactNode } from 'react' */
 /** @import { ViewStyle } from 'react-native' */
-/** @import { Card, Grader, Offer } from '../domain/types.js' */
+/** @import { Grader } from '../domain/types.js' */
 /** @import { LeaveGuard } from './components/unsavedWork' */
 
 /**
  * @typedef {{
  *   SignIn: undefined,
  *   Welcome: undefined,
- *   Home: undefined,
+ *   Home: {tab?: string, cardId?: string} | undefined,
  *   Card: {cardId: string, tradeId?: string},
  *   AddCard: undefined,
- *   EditCard: {card: Card},
- *   Builder: {card: Card} | {offer: Offer},
+ *   EditCard: {cardId: string},
+ *   NewOffer: {cardId: string},
+ *   Counter: {tradeId: string},
  *   Trade: {tradeId: string, paypal?: 'return' | 'cancel'},
  *   Payment: {tradeId: string},
  *   Shipping: {tradeId: string},
  *   HubTrade: {tradeId: string},
  *   Notifications: undefined,
  *   Support: undefined,
- *   NewTicket: {tradeId?: string, cert?: {grader: Grader, certNumber: string}},
+ *   NewTicket: {tradeId?: string, grader?: Grader, certNumber?: string},
  *   Ticket: {ticketId: string},
- *   EditProfile: undefined,
+ *   EditProfile: {field?: 'payoutEmail'} | undefined,
  *   DeleteData: undefined,
  * }} Routes
  */
@@ -76,14 +82,6 @@ const { Navigator, Screen } = /** @type {typeof createNativeStackNavigator<Route
 )();
 
 const IS_WEB = Platform.OS === 'web';
-
-/** Gives each screen an entry in a browser's history, all at one address, so its Back button works. */
-const browserHistory = {
-  enabled: IS_WEB,
-  prefixes: [],
-  getPathFromState: () => '/app/',
-  getStateFromPath: () => undefined,
-};
 
 const theme = {
   ...DarkTheme,
@@ -138,7 +136,9 @@ function Scene({ title = '', children }) {
         <Header title={title} onBack={isFirst ? undefined : () => navigation.goBack()} />
       )}
       <InViewContext value={isInView}>
-        <LeaveGuardContext value={guard}>{children}</LeaveGuardContext>
+        <LeaveGuardContext value={guard}>
+          <Boundary onError={reportError}>{children}</Boundary>
+        </LeaveGuardContext>
       </InViewContext>
       {exit && (
         <DiscardSheet onDiscard={() => navigation.dispatch(exit)} onKeep={() => setExit(null)} />
@@ -147,51 +147,84 @@ function Scene({ title = '', children }) {
   );
 }
 
+/**
+ * A link to another card or trade opens over the one in view, and never takes over its form.
+ * @param {{params?: {cardId?: string, tradeId?: string, ticketId?: string}}} route
+ */
+const subjectOf = ({ params }) => params?.cardId ?? params?.tradeId ?? params?.ticketId;
+
 const signedInScreens = (
   <>
     <Screen name="Home" component={Home} options={{ title: 'SlabTrade' }} />
-    <Screen name="Card" component={CardDetail} options={{ title: 'Card' }} />
+    <Screen name="Card" getId={subjectOf} component={CardDetail} options={{ title: 'Card' }} />
     <Screen name="AddCard" component={AddCard} options={{ title: 'Add card' }} />
-    <Screen name="EditCard" component={EditCard} options={{ title: 'Edit card' }} />
     <Screen
-      name="Builder"
-      component={Builder}
-      options={({ route }) => ({ title: 'offer' in route.params ? 'Counter' : 'New offer' })}
+      name="EditCard"
+      getId={subjectOf}
+      component={EditCard}
+      options={{ title: 'Edit card' }}
     />
-    <Screen name="Trade" component={TradeDetail} options={{ title: 'Trade' }} />
-    <Screen name="Payment" component={Payment} options={{ title: 'Payment' }} />
-    <Screen name="Shipping" component={Shipping} options={{ title: 'Ship to the hub' }} />
-    <Screen name="HubTrade" component={HubTrade} options={{ title: 'Hub trade' }} />
+    <Screen
+      name="NewOffer"
+      getId={subjectOf}
+      component={NewOffer}
+      options={{ title: 'New offer' }}
+    />
+    <Screen name="Counter" getId={subjectOf} component={Counter} options={{ title: 'Counter' }} />
+    <Screen name="Trade" getId={subjectOf} component={TradeDetail} options={{ title: 'Trade' }} />
+    <Screen name="Payment" getId={subjectOf} component={Payment} options={{ title: 'Payment' }} />
+    <Screen
+      name="Shipping"
+      getId={subjectOf}
+      component={Shipping}
+      options={{ title: 'Ship to the hub' }}
+    />
     <Screen name="Notifications" component={Notifications} options={{ title: 'Notifications' }} />
     <Screen name="Support" component={Support} options={{ title: 'Support' }} />
     <Screen name="NewTicket" component={NewTicket} options={{ title: 'New ticket' }} />
-    <Screen name="Ticket" component={TicketThread} options={{ title: 'Ticket' }} />
+    <Screen
+      name="Ticket"
+      getId={subjectOf}
+      component={TicketThread}
+      options={{ title: 'Ticket' }}
+    />
     <Screen name="EditProfile" component={EditProfile} options={{ title: 'Edit profile' }} />
     <Screen name="DeleteData" component={DeleteData} options={{ title: 'Delete my data' }} />
   </>
 );
 
+/** @param {{source: import('./redux/lists').ListSource<unknown>, every: number}} props */
+function KeepFresh({ source, every }) {
+  useRead(readList(source), every);
+  return null;
+}
+
 export function Navigation() {
   /** @type {NavigationContainerRefWithCurrent<Routes>} */
   const container = useNavigationContainerRef();
-  const { hasLaunched, account, paypalReturn } = useSelect((state) => state.session);
+  const { hasLaunched, isTooOld, account } = useSelect((state) => state.session);
+  const isInside = hasLaunched && Boolean(account?.isOnboarded);
+  const getInitialURL = useWaitingLink(isInside);
   if (!hasLaunched) return <Loading />;
+  if (isTooOld) {
+    const text = `This version is too old to go on. ${IS_WEB ? 'Reload the page' : 'Get the new one from your app store'}, and your cards and trades will be there.`;
+    return <Empty icon="arrow-up-circle-outline" title="Update SlabTrade" text={text} />;
+  }
 
   const note = () => noteScreen(container.getCurrentRoute()?.name ?? '');
-  const afterPayPal = paypalReturn
-    ? { routes: [{ name: 'Home' }, { name: 'Trade', params: paypalReturn }] }
-    : undefined;
   return (
     // Another user, or another role, starts from a navigator of its own.
     <NavigationContainer
-      key={`${account?.id} ${account?.role}`}
+      key={`${account?.id} ${account?.role} ${isInside}`}
       ref={container}
       theme={theme}
-      linking={browserHistory}
-      initialState={afterPayPal}
+      linking={isInside ? { ...screenLinks(), getInitialURL } : undefined}
       onReady={note}
       onStateChange={note}
     >
+      {isInside &&
+        account?.role === 'trader' &&
+        KEPT_FRESH.map(([source, every]) => <KeepFresh key={source.name} {...{ source, every }} />)}
       <Navigator
         screenOptions={screenOptions}
         screenLayout={({ options, children }) => <Scene title={options.title}>{children}</Scene>}
@@ -200,7 +233,15 @@ export function Navigation() {
         {account?.isOnboarded === false && (
           <Screen name="Welcome" component={Welcome} options={{ title: 'Welcome' }} />
         )}
-        {account?.isOnboarded && signedInScreens}
+        {isInside && signedInScreens}
+        {isInside && account?.role === 'operator' && (
+          <Screen
+            name="HubTrade"
+            getId={subjectOf}
+            component={HubTrade}
+            options={{ title: 'Hub trade' }}
+          />
+        )}
       </Navigator>
     </NavigationContainer>
   );

@@ -20,9 +20,9 @@ after(async () => {
   rmSync(folder, { recursive: true });
 });
 
-function run(settings) {
+function run(settings, [program, ...args] = [process.execPath, MAIN]) {
   const env = { ...process.env, PORT: '0', DATA_DIR: folder, ...settings };
-  const child = spawn(process.execPath, [MAIN], { env });
+  const child = spawn(program, args, { env });
   const ended = Promise.all([once(child, 'exit'), text(child.stderr)]).then(([[code], stderr]) => ({
     code,
     stderr,
@@ -96,4 +96,23 @@ test('one folder, through kills and restarts', async (t) => {
     assert.equal((await demo.kill('SIGINT')).code, 0);
     assert.equal(existsSync(join(folder, 'demo.lock')), false);
   });
+});
+
+test('a disk with no room is one line with the cause', async () => {
+  // A limit on the size of files makes writes fail as a full disk does.
+  const survivesLimit = 'data:text/javascript,process.on("SIGXFSZ",()=>{})';
+  const limited = [
+    'sh',
+    '-c',
+    'ulimit -f 64; exec "$@"',
+    'sh',
+    process.execPath,
+    '--import',
+    survivesLimit,
+    MAIN,
+  ];
+  const { code, stderr } = await run({ DATA_DIR: join(folder, 'small') }, limited).ended;
+  assert.equal(code, 1);
+  assert.match(stderr, /(^|\n)The demo cannot keep its data in .*EFBIG.*\n$/);
+  assert.doesNotMatch(stderr, /\n\s+at /);
 });

@@ -29,7 +29,12 @@ export const User = Type.Object({
   purgeAt: noted('The earliest time at which the data goes', nullable(Time)),
 });
 
-export const SignedIn = Type.Object({ accessToken: Text, refreshToken: Text, user: User });
+export const SignedIn = Type.Object({
+  accessToken: Text,
+  refreshToken: Text,
+  sessionId: noted('Ends this sign-in, and can do nothing else', Id),
+  user: User,
+});
 
 export const Config = Type.Object({
   termsUrl: Text,

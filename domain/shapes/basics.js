@@ -63,6 +63,12 @@ export const ErrorReply = Type.Object(
         description: 'Maps a path in the request, such as `shipAddress.postal`, to its message',
       }),
     ),
+    existingId: Type.Optional(noted('Your own record that this request would repeat', Id)),
+    cards: Type.Optional(
+      Type.Array(Type.Object({ id: Id, declaredValueCents: nullable(Cents), isLocked: Flag }), {
+        description: 'The cards that stand in the way of an offer, as they are now',
+      }),
+    ),
   },
   { description: 'A refusal' },
 );

@@ -8,7 +8,12 @@ export const Notification = Type.Object({
   tradeId: nullable(Id),
   ticketId: nullable(Id),
   subject: noted("The other traders' names, or the cert that was released", nullable(Text)),
+  cards: noted('Which trade, as in "Mike Trout for cash"', nullable(Text)),
   dueAt: nullable(Time),
+  task: noted(
+    'What has become of the step that it asked for',
+    nullable(choiceOf(['due', 'done', 'lapsed'])),
+  ),
   readAt: nullable(Time),
   unread: noted('False once read, and for a muted group', Flag),
   createdAt: Time,

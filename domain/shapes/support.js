@@ -29,7 +29,8 @@ export const TicketSummary = Type.Object({
 
 export const Ticket = Type.Object({
   ...TicketSummary.properties,
-  messages: Type.Array(TicketMessage),
+  messages: noted('The latest, oldest first', Type.Array(TicketMessage)),
+  earlierPage: noted('Of `/tickets/{id}/messages`, when there are earlier ones', nullable(Text)),
   actions: Type.Array(choiceOf(['reply', 'close', 'release'])),
   disputedCard: noted("For staff: the current registration of the ticket's cert", nullable(Card)),
   releasedAt: noted('When staff released the cert on this ticket', nullable(Time)),

@@ -3,7 +3,7 @@ import { CARRIERS } from '../shipping.js';
 import { TRADE_TABS } from '../trade/statuses.js';
 import { MAX_SIDE_CARDS } from '../trade/terms.js';
 import { Address } from './accounts.js';
-import { Cents, choiceOf, Count, Flag, Id, noted, nullable, Text, Time } from './basics.js';
+import { Cents, choiceOf, Count, Flag, Id, noted, nullable, pageOf, Text, Time } from './basics.js';
 import { CardSnapshot } from './cards.js';
 import { Payment, Transfer } from './money.js';
 
@@ -58,6 +58,11 @@ export const TwoSidedTerms = Type.Object({
   note: Type.Optional(nullable(Text)),
 });
 
+export const SeenValues = Type.Array(Type.Object({ cardId: Id, declaredValueCents: Cents }), {
+  maxItems: 2 * MAX_SIDE_CARDS,
+  description: 'The values that the sender saw. The offer is refused if one has changed',
+});
+
 export const OfferedCard = Type.Object({
   ...CardSnapshot.properties,
   toId: noted('The party who gets it', Id),
@@ -74,8 +79,11 @@ export const Offer = Type.Object({
   authorId: Id,
   version: Count,
   ...Type.Required(TwoSidedTerms).properties,
-  cards: Type.Array(OfferedCard),
-  nets: Type.Array(Net),
+  cards: noted(
+    'In a list of trades, a large offer has only a few of them',
+    Type.Array(OfferedCard),
+  ),
+  nets: Type.Array(Type.Object({ ...Net.properties, cardsGiven: Count, cardsGotten: Count })),
   cashFeePercent: noted('The rate that the trade was proposed with', Type.Number()),
   createdAt: Time,
 });
@@ -149,14 +157,16 @@ export const TradeSummary = Type.Object({
   hubStep: noted('For operators', nullable(HubStep)),
   hubSince: noted('For operators: when the trade joined the queue', nullable(Time)),
   endReason: nullable(EndReason),
+  endCardIds: noted('The cards that the end reason is about', Type.Array(Id)),
   endNote: noted("The hub's words on a cancel or a failed card", nullable(Text)),
   labelCostCents: Cents,
 });
 
 /** Each list is oldest first. A party gets only its own payments, transfers and shipments. */
 export const TradeDetails = Type.Object({
-  offers: Type.Array(Offer),
-  timeline: Type.Array(TimelineEntry),
+  offers: noted('The latest', Type.Array(Offer)),
+  earlierPage: noted('Of `/trades/{id}/offers`, when there are earlier ones', nullable(Text)),
+  timeline: noted('The latest', Type.Array(TimelineEntry)),
   payments: Type.Array(Payment),
   transfers: Type.Array(Transfer),
   shipments: Type.Array(Shipment),
@@ -165,3 +175,11 @@ export const TradeDetails = Type.Object({
 });
 
 export const Trade = Type.Object({ ...TradeSummary.properties, ...TradeDetails.properties });
+
+export const TradePage = Type.Object({
+  ...pageOf(TradeSummary).properties,
+  movesDue: noted(
+    'How many of all your trades wait for you',
+    Type.Object({ incoming: Count, active: Count }),
+  ),
+});

@@ -1,16 +1,34 @@
 import { Refusal } from '../refusal.js';
-import { hasPayment } from './sides.js';
+import { endingInWords } from './endings.js';
+import { hasPaid, hasPayment } from './sides.js';
 import { CANCELLABLE, isIn } from './statuses.js';
 
-/** @import { TradeEvent, TradeState } from './types.js' */
+/** @import { Side, TradeEvent, TradeState } from './types.js' */
 
 export const notYourStep = () => new Refusal('forbidden', "That step isn't yours to take.");
+
+/**
+ * For a step that comes twice, as after a lost reply.
+ * @type {Partial<Record<TradeEvent['type'], (side: Side) => string | false>>}
+ */
+const ALREADY = {
+  start_payment: (side) =>
+    side.payment === 'paying'
+      ? 'PayPal is still confirming your payment.'
+      : hasPaid(side) && 'You have already paid.',
+  track: ({ custody }) => custody === 'at_hub' && 'The hub already has your package.',
+  receive: ({ custody }) => custody === 'at_hub' && 'This package has already been received.',
+  return: ({ custody }) => custody === 'returned' && 'This package has already been shipped back.',
+};
 
 /**
  * @param {TradeState} trade
  * @param {TradeEvent} event
  */
-function whyNot(trade, { type }) {
+function whyNot(trade, { type, actor, partyId = actor?.id }) {
+  const side = trade.sides.find(({ userId }) => userId === partyId);
+  const done = side && ALREADY[type]?.(side);
+  if (done) return done;
   if (isIn(trade, CANCELLABLE) && (type === 'ship_out' || type === 'start_payment')) {
     if (hasPayment(trade, 'reversed')) {
       return 'PayPal has reversed a payment, so the hub must cancel this trade.';
@@ -21,6 +39,16 @@ function whyNot(trade, { type }) {
   }
   if (type === 'undo_receive' && trade.passedCardIds.length > 0) {
     return 'A card has been checked, so the receipt can no longer be undone.';
+  }
+  if (trade.endReason) {
+    const atFault = trade.sides.filter((each) => each.atFault);
+    const who = atFault.some(({ userId }) => userId === actor?.id) ? 'You' : undefined;
+    return `This trade has ended. ${endingInWords(trade.endReason, { who })}`;
+  }
+  if (trade.status === 'completed') return 'This trade is already complete.';
+  if (trade.status === 'shipping_out') return 'The hub has already shipped this trade out.';
+  if (['accept', 'counter', 'decline', 'withdraw'].includes(type) && isIn(trade, CANCELLABLE)) {
+    return 'This offer has already been accepted.';
   }
   return "That step isn't possible at this point in the trade.";
 }

@@ -97,6 +97,8 @@ export function transition(before, event, now) {
     trade.dueAt = allowed ? after(now, allowed) : null;
     trade.endReason = row.reason ?? event.reason ?? null;
     trade.endNote = event.note ?? null;
+    const causes = event.cardIds ?? [event.cardId];
+    trade.endCardIds = trade.offer.cards.map(({ id }) => id).filter((id) => causes.includes(id));
   }
   Object.assign(trade, row.changes?.(trade, event));
 

@@ -44,7 +44,7 @@ export const dealBetween = (offer, pair) => ({
 });
 
 /**
- * @param {TwoSidedTerms} request
+ * @param {TwoSidedTerms & Pick<Terms, 'seenValues'>} request
  * @param {Pair} pair
  * @returns {Terms}
  */
@@ -69,6 +69,7 @@ export function termsBetween(request, pair) {
     ],
     nets: netsOf(request, pair),
     note,
+    seenValues: request.seenValues,
     fieldOf: (partyId) => (partyId === proposerId ? 'proposerCardIds' : 'recipientCardIds'),
   };
 }

@@ -26,7 +26,7 @@
 /**
  * What someone asks an offer to be. `fieldOf` names the request's field that holds a party's cards.
  * @typedef {{cardId: string, fromId: string, toId: string}} Leg
- * @typedef {{legs: Leg[], nets: Net[], note?: string | null, fieldOf?: (partyId: string) => string}} Terms
+ * @typedef {{legs: Leg[], nets: Net[], note?: string | null, seenValues?: import('../types.js').SeenValues, fieldOf?: (partyId: string) => string}} Terms
  */
 
 /**
@@ -40,6 +40,7 @@
  * @property {number} labelCostCents
  * @property {EndReason | null} endReason
  * @property {string | null} endNote
+ * @property {string[]} endCardIds
  */
 
 /**
@@ -50,6 +51,7 @@
  * @property {string} [offerId] The offer being answered.
  * @property {TradeState['offer']} [offer] A counter's new offer.
  * @property {string} [cardId]
+ * @property {string[]} [cardIds] The cards that end the trade, among any others.
  * @property {EndReason} [reason]
  * @property {string} [note]
  */

@@ -143,7 +143,7 @@ test('Acceptance check 6: accepting locks X and Y, and withdraws another offer f
   await ben.goTo('My Cards');
   await ben.sees('Locked in a trade');
   await ben.openTrade('Closed', c);
-  await ben.sees('Withdrawn', 'One of its cards went into another trade.');
+  await ben.sees('Withdrawn', 'Cal Ripken went into another trade.');
 });
 
 test('Acceptance check 7: A approves in PayPal after B has paid, and shipping begins', async () => {
@@ -184,7 +184,7 @@ test('Acceptance check 8: 72 hours without payment cancel the trade and unlock t
 
   await world.advance(72 * HOUR);
   await ana.openTrade('Closed', b);
-  await ana.sees('Cancelled', 'Payment was not made within 72 hours.', 'You were not charged.');
+  await ana.sees('Cancelled', 'did not pay within 72 hours.', 'You were not charged.');
   await ana.tap('Back');
   await ana.goTo('My Cards');
   await ana.sees('Open to trade');

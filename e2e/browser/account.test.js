@@ -30,7 +30,7 @@ test('After a cold start with no server, lists and a trade are readable and hold
 
   await ana.goOffline();
   await ana.page.clock.setFixedTime(Date.now() + 2 * DAY);
-  await ana.page.reload();
+  await ana.visit('/app/');
   await ana.sees('Roberto Clemente', "You're offline. Last updated 2 days ago.");
   await ana.goTo('My Cards');
   await ana.sees('Locked in a trade', 'Last updated 2 days ago');

@@ -75,7 +75,7 @@ test('A card that once failed shows only that it has passed', async () => {
   const slab = (await world.openAtHub({ operator, x })).group(`Cert ${y.certNumber}`);
   await slab.sees('Failed hub check');
   await slab.tap('Pass');
-  await slab.sees('Authenticated');
+  await slab.sees('Passed');
   await slab.seesNo('Failed hub check');
 });
 

@@ -32,13 +32,13 @@ test('A card goes for cash, and the seller is asked for a payout email before pa
   const ana = await world.phone(a);
   await ana.openRow('Sandy Koufax');
   await ana.tap('Propose trade');
-  await ana.confirm('Send offer', 'Send with $200 of cover');
+  await ana.tap('Send offer');
   await ana.group('You give').sees('A side with no cards must pay cash.');
   await ana.choose('I add');
   await ana.type('Cash amount', '$1,500');
   await ana.seesNo('A side with no cards');
   await ana.group('Costs').sees('$1,505');
-  await ana.tap('Send offer');
+  await ana.confirm('Send offer', 'Send with $200 of cover');
   await ana.sees(`Waiting for ${b.name}`);
 
   const ben = await world.phone(b);
@@ -139,10 +139,10 @@ test('A failed payout goes again once the receiver saves a payout email', async 
   await ben.sees('Your payout of $80 has been sent');
 });
 
-test('Timer: an offer with no answer for 7 days is declined', async () => {
+test('Timer: an offer with no answer for 7 days expires', async () => {
   const { ana } = await openAt('proposed');
   await world.advance(7 * DAY);
-  await ana.sees('Declined', 'The offer had no answer for 7 days.');
+  await ana.sees('Expired', 'did not answer the offer within 7 days.');
   await ana.offersNo('Withdraw');
 });
 
@@ -151,7 +151,7 @@ test('Timer: when only one side pays in 72 hours, it is refunded in full', async
   await pay(world, a, trade);
   await world.advance(72 * HOUR);
   await ana.sees(
-    'Payment was not made within 72 hours.',
+    /^Ben \d+ did not pay within 72 hours/,
     'Your refund of $86 has been sent',
     'Your cards are unlocked.',
   );
@@ -162,7 +162,7 @@ test('Timer: when one side does not ship in 7 days, the other gets its cards bac
   await receive(operator, trade, a);
   await world.advance(7 * DAY);
   await ana.sees(
-    'A package was not shipped within 7 days.',
+    /^Ben \d+ did not ship within 7 days/,
     'Your cards are safe at the hub',
     'Your refund of $86 has been sent',
   );
@@ -172,7 +172,7 @@ test('Timer: when a package does not arrive in 14 days, the trade is cancelled',
   const { ana } = await openAt('in_transit_to_hub');
   await world.advance(14 * DAY);
   await ana.sees(
-    'A package did not reach the hub within 14 days.',
+    'did not reach the hub within 14 days.',
     'Your refund of $86 has been sent',
     'They stay locked until then.',
   );

@@ -126,7 +126,8 @@ test('A trade that failed, and a phone with no signal', async () => {
   await phone.tap('Back');
   await phone.sees('Last updated');
   await inspect(phone, 'offline-list');
-  await phone.goTo('Outgoing');
+  await phone.goTo('Profile');
+  await phone.openRow('Support');
   await phone.sees('once you are connected');
   await inspect(phone, 'offline-empty');
 });

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { afterEach, test } from 'node:test';
+import { setTimeout } from 'node:timers/promises';
 import { approve, moneyOf, pay, tradeAt } from '../../testkit/trading.js';
 import { assertNoErrorsLogged, audit, MONEY } from './audit.js';
 import { useCluster } from '../../testkit/cluster.js';
@@ -74,14 +75,17 @@ test('a payment that is being committed as the deadline passes stands', async ()
   let margin = 100;
   await until('the payment came first', async () => {
     const deal = await lastPayment();
-    let capturing;
+    let capturing, reading;
     await whileHolding(cluster, 'trade_events', async () => {
       const nearlyDue = cluster.at('after', 'capture', () => deal.dueIn((margin *= 2)));
       capturing = deal.capture();
       await nearlyDue;
+      await setTimeout(margin);
+      // A read applies a deadline that has passed, as the worker does.
+      reading = deal.read(deal.b);
       await sessionsWait(cluster, 2);
     });
-    await capturing;
+    await Promise.all([capturing, reading]);
     return (await endingOf(deal)) === 'paid in time';
   });
 });

@@ -5,12 +5,13 @@ import { MONEY_FAULTS } from './weather.js';
 
 const OUTCOMES = [
   ...['invalid', 'forbidden', 'not_found', 'card_locked', 'offer_changed', 'wrong_state'],
-  ...['payments_unavailable', 'repeat', 'delete_account ok', 'settle ok'],
+  ...['payments_unavailable', 'duplicate', 'repeat', 'delete_account ok', 'settle ok'],
 ];
 
 const GOALS = [
   ...['chargeback', 'label above the fee', 'stale answer', 'expire for a no-show'],
   ...['unheard dispute', 'unheard reverse', 'unheard reverse quietly', 'undo after a label'],
+  ...['purge waits for a ticket'],
   ...['new email unclaimed', 'new email paid by hand', 'send again failed', 'payout comes back'],
   ...[
     'take_over payout',

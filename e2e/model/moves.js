@@ -67,10 +67,10 @@ function* marketMoves({ model, episode, dice, act }) {
   yield [0.1, 'promotion', () => episode.setRole(dice.pick(traders), 'operator')];
 }
 
-/** A trader leaves after a cancelled sale, and their box comes once they are gone. */
-function* unclaimedBoxMoves({ model, episode }) {
+/** A trader leaves after a sale that is then cancelled, with a box or a ticket outstanding. */
+function* leaverMoves({ model, episode }) {
   const buyer = model.traders.find(isOnMarket);
-  async function play() {
+  async function sellAndLeave() {
     await episode.addTrader();
     const seller = model.traders.at(-1);
     await episode.addCard(seller, 5000);
@@ -79,12 +79,23 @@ function* unclaimedBoxMoves({ model, episode }) {
     const trade = model.trades.at(-1);
     await episode.command({ type: 'accept', actor: seller, trade, offer: trade.offers[0] });
     await episode.command({ type: 'delete_account', actor: seller });
+    return { seller, trade };
+  }
+  async function waitWithTicket() {
+    const { seller, trade } = await sellAndLeave();
+    await episode.command({ type: 'open_ticket', actor: seller, about: trade });
+    await episode.runWorker(30 * DAY);
+  }
+  async function play() {
+    const { trade } = await sellAndLeave();
     await episode.runWorker(30 * DAY);
     for (const type of ['receive', 'return', 'unclaimed']) {
       await episode.command({ type, actor: model.operator, trade, side: trade.sides[1] });
     }
   }
-  if (buyer) yield [0.01, 'box of a purged user', play];
+  if (!buyer) return;
+  yield [0.01, 'box of a purged user', play];
+  yield [0.01, 'purge waits for a ticket', waitWithTicket];
 }
 
 /** Offers, revalues or removes a card that a trade has locked, or that a pending offer holds. */
@@ -245,7 +256,7 @@ export async function playMove(episode, dice, timesPlayed) {
     ...marketMoves(table),
     ...model.trades.flatMap((trade) => [...tradeMoves(table, trade)]),
     ...contestedCardMoves(table),
-    ...unclaimedBoxMoves(table),
+    ...leaverMoves(table),
     ...mischief(table),
     ...timeAndMoneyMoves(table),
   ];

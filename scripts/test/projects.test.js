@@ -5,10 +5,10 @@ import { existsSync, readFileSync } from 'node:fs';
 import { describe, test } from 'node:test';
 import { XMLParser } from 'fast-xml-parser';
 import plist from 'plist';
+import { APP_ID as ID, APP_ROOT } from '../../domain/paths.js';
 
-const ID = 'com.slabtrade.app';
 const read = (path) => readFileSync(path, 'utf8');
-const { name } = JSON.parse(read('app.json'));
+const { name, apiUrl, version: appVersion } = JSON.parse(read('app.json'));
 const { version } = JSON.parse(read('package.json'));
 
 const parser = new XMLParser({
@@ -20,6 +20,8 @@ const readXml = (path) => parser.parse(read(path), true);
 
 /** The distinct values that the first group of `pattern` takes in `text`. */
 const valuesOf = (text, pattern) => [...new Set([...text.matchAll(pattern)].map(([, v]) => v))];
+
+test('the app tells the server its true version', () => assert.equal(appVersion, version));
 
 describe('Android', () => {
   const main = 'android/app/src/main';
@@ -37,15 +39,31 @@ describe('Android', () => {
     assert.deepEqual(valuesOf(gradle, /versionName "(.*)"/g), [version]);
   });
 
-  test('hands the sign-in link to the running app', () => {
-    const filter = activity['intent-filter'].find(({ data }) => data);
-    assert.deepEqual(filter.data, { scheme: 'slabtrade', host: 'sign-in' });
-    assert.equal(filter.action.name, 'android.intent.action.VIEW');
+  test("hands its own links, and the server's links to screens, to the running app", () => {
+    const filters = activity['intent-filter'].filter(({ data }) => data);
     assert.deepEqual(
-      filter.category.map((category) => category.name),
-      ['android.intent.category.DEFAULT', 'android.intent.category.BROWSABLE'],
+      filters.map(({ data }) => data),
+      [
+        { scheme: 'slabtrade' },
+        { scheme: 'https', host: '${serverHost}', pathPattern: `${APP_ROOT}..*` },
+      ],
     );
+    assert.equal(filters[1].autoVerify, 'true');
+    assert.match(gradle, /\["serverHost"\] = new URI\(appJson\.apiUrl\)\.host/);
+    for (const filter of filters) {
+      assert.equal(filter.action.name, 'android.intent.action.VIEW');
+      assert.deepEqual(
+        filter.category.map((category) => category.name),
+        ['android.intent.category.DEFAULT', 'android.intent.category.BROWSABLE'],
+      );
+    }
     assert.equal(activity.launchMode, 'singleTask');
+  });
+
+  test('names a KSP of the same line as its Kotlin', () => {
+    const lines = valuesOf(read('android/build.gradle'), /(?:kotlin|ksp)Version = "(\d+\.\d+)\./g);
+    assert.match(read('android/build.gradle'), /kspVersion = /);
+    assert.equal(lines.length, 1);
   });
 
   test('asks only for the network, and backs nothing up', () => {
@@ -103,6 +121,14 @@ describe('iOS', () => {
     assert.deepEqual(info.CFBundleURLTypes[0].CFBundleURLSchemes, ['slabtrade']);
     assert.match(scene, /RCTLinkingManager\.scene\(scene, openURLContexts: URLContexts\)/);
     assert.match(scene, /connectionOptions: connectionOptions/);
+  });
+
+  test("opens the server's links to screens", () => {
+    assert.match(project, /CODE_SIGN_ENTITLEMENTS = SlabTrade\/SlabTrade\.entitlements;/);
+    assert.deepEqual(plist.parse(read('ios/SlabTrade/SlabTrade.entitlements')), {
+      'com.apple.developer.associated-domains': [`applinks:${new URL(apiUrl).hostname}`],
+    });
+    assert.match(scene, /RCTLinkingManager\.scene\(scene, continue: userActivity\)/);
   });
 
   test('asks for no permission, requires HTTPS, and backs no token up', () => {

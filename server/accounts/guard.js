@@ -57,8 +57,7 @@ export async function guardRoutes(app, context) {
 
   const count = await createRateLimiter(app, {
     factor: rateLimitFactor,
-    keyOf: (request) =>
-      /** @type {Claims | undefined} */ (request.getDecorator('claims'))?.sub ?? request.ip,
+    userIdOf: (request) => /** @type {Claims | undefined} */ (request.getDecorator('claims'))?.sub,
   });
 
   app.decorateRequest('claims', undefined);
@@ -67,7 +66,8 @@ export async function guardRoutes(app, context) {
     const access = /** @type {import('../http/caller.js').Access} */ (request.routeOptions.config);
     const claims = claimsOf(request);
     request.setDecorator('claims', claims);
-    if (access.rateLimit !== false) await count('general', request, reply);
+    if (access.rateLimit !== false && access.limit !== 'step')
+      await count('general', request, reply);
     if (access.limit) await count(access.limit, request, reply);
     if (access.public || request.is404) return;
 

@@ -1,6 +1,7 @@
 import { Type } from 'typebox';
+import { NOTIFICATION_GROUPS } from '../../domain/notifications.js';
 import { Address, SignedIn, User } from '../../domain/shapes/accounts.js';
-import { choiceOf, nullable, Text } from '../../domain/shapes/basics.js';
+import { choiceOf, Id, nullable, Text } from '../../domain/shapes/basics.js';
 import { callerOf } from '../http/caller.js';
 import { NoContent, OptionalText } from '../http/shapes.js';
 import { readUser } from '../users/rows.js';
@@ -68,10 +69,14 @@ export function signInRoutes(app, context) {
     '/auth/sign-out',
     {
       config,
-      schema: { summary: 'End this sign-in', body: RefreshToken, response: { 204: NoContent } },
+      schema: {
+        summary: 'End a sign-in, by either of these',
+        body: Type.Partial(Type.Object({ refreshToken: Secret, sessionId: Id })),
+        response: { 204: NoContent },
+      },
     },
     async ({ body }, reply) => {
-      await closeSession(context, body.refreshToken);
+      await closeSession(context, body);
       return reply.code(204).send(null);
     },
   );
@@ -98,6 +103,13 @@ export function profileRoutes(app, context) {
           payoutEmail: OptionalText,
           acceptTerms: Type.Optional(Type.Boolean()),
           mutedGroups: Type.Optional(User.properties.mutedGroups),
+          mute: Type.Optional(
+            Type.Object(
+              Object.fromEntries(
+                NOTIFICATION_GROUPS.map((group) => [group, Type.Optional(Type.Boolean())]),
+              ),
+            ),
+          ),
         }),
         response,
       },

@@ -1,5 +1,5 @@
 import { createSigner } from 'fast-jwt';
-import { Refusal } from '../../domain/refusal.js';
+import { invalid, Refusal } from '../../domain/refusal.js';
 import { after, DAY, SECOND } from '../../domain/time.js';
 import { inTransaction } from '../db/transaction.js';
 import { readUser } from '../users/rows.js';
@@ -38,6 +38,7 @@ async function issueTokens(tx, session, parentHash) {
   return {
     accessToken: sign({ sub: user.id, sid: session.id, role: user.role }),
     refreshToken,
+    sessionId: session.id,
     user,
   };
 }
@@ -58,14 +59,18 @@ export async function openSession(context, userId, deviceId) {
 
 /**
  * @param {Context} context
- * @param {string} refreshToken
+ * @param {{refreshToken?: string, sessionId?: string}} proof
  */
-export async function closeSession({ db }, refreshToken) {
-  const sessionId = db
+export async function closeSession({ db }, { refreshToken, sessionId }) {
+  if (refreshToken === undefined && !sessionId) throw invalid('This is required.', 'refreshToken');
+  const ofToken = db
     .selectFrom('refreshTokens')
     .select('sessionId')
-    .where('hash', '=', hashOf(refreshToken));
-  await db.deleteFrom('sessions').where('id', '=', sessionId).execute();
+    .where('hash', '=', hashOf(refreshToken ?? ''));
+  await db
+    .deleteFrom('sessions')
+    .where('id', '=', sessionId ?? ofToken)
+    .execute();
 }
 
 /**
@@ -95,7 +100,7 @@ export async function refreshSession(context, refreshToken) {
     return session && issueTokens(tx, session, hash);
   });
   if (tokens) return tokens;
-  await closeSession(context, refreshToken);
+  await closeSession(context, { refreshToken });
   throw signedOut();
 }
 

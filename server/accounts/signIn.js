@@ -1,4 +1,5 @@
 import { cleanLine } from '../../domain/fields.js';
+import { APP_ROOT } from '../../domain/paths.js';
 import { Refusal } from '../../domain/refusal.js';
 import { after, MINUTE } from '../../domain/time.js';
 import { orRefuse } from '../providers/unavailable.js';
@@ -43,7 +44,7 @@ export async function finishSignIn(context, query, log) {
     .selectAll()
     .where('state', '=', cleanLine(answer.get('state') ?? ''))
     .executeTakeFirst();
-  const back = attempt?.client === 'app' ? APP_LINK : `${context.settings.publicUrl}/app/`;
+  const back = attempt?.client === 'app' ? APP_LINK : `${context.settings.publicUrl}${APP_ROOT}`;
   if (!attempt || attempt.codeHash || attempt.expiresAt <= new Date())
     return `${back}?error=failed`;
   if (answer.get('error') === 'access_denied') return `${back}?error=cancelled`;

@@ -1,3 +1,4 @@
+import { NOTIFICATION_GROUPS } from '../../domain/notifications.js';
 import { parseProfile } from '../../domain/profile.js';
 import { inTransaction } from '../db/transaction.js';
 import { followPayoutEmail } from '../money/receivers.js';
@@ -12,11 +13,16 @@ import { lockUsers, readUser, updateUser } from '../users/rows.js';
  * @param {import('../../domain/profile.js').ProfileChanges} changes
  */
 export function updateProfile(context, userId, changes) {
+  const { mute } = changes;
   const { acceptTerms, shipAddress, ...fields } = parseProfile(changes);
   return inTransaction(context, async (tx) => {
     const [user] = await lockUsers(tx, [userId]);
+    const muted = fields.mutedGroups ?? user.mutedGroups;
     await updateUser(tx, userId, {
       ...fields,
+      mutedGroups: mute
+        ? NOTIFICATION_GROUPS.filter((group) => mute[group] ?? muted.includes(group))
+        : fields.mutedGroups,
       shipAddress: shipAddress && JSON.stringify(shipAddress),
       termsAcceptedAt: user.termsAcceptedAt ?? (acceptTerms ? tx.now() : null),
     });

@@ -6,7 +6,9 @@ import { after, DAY } from '../../domain/time.js';
 /** @import { Context } from '../context.js' */
 /** @typedef {{grader: import('../../domain/types.js').Grader, certNumber: string}} Cert */
 
-export const certTaken = () => new Refusal('cert_taken', 'Already registered');
+/** @param {string} [existingId] Only ever the asker's own card. */
+export const certTaken = (existingId) =>
+  new Refusal('cert_taken', 'Already registered', { existingId });
 
 /** @param {Cert} cert */
 export const keyOfCert = ({ grader, certNumber }) => ({ grader, certKey: certKey(certNumber) });

@@ -1,8 +1,9 @@
 // The busiest reads. PostgreSQL writes the page's JSON, which is several times quicker than
 // parsing its rows and serialising them again.
+import { CARD_PAGE_SIZES } from '../../domain/cards.js';
 import { fieldsOf } from '../../domain/shapes/basics.js';
 import { Card } from '../../domain/shapes/cards.js';
-import { NEWEST, PAGE_LIMIT, PAGE_SIZE } from '../db/paging.js';
+import { NEWEST } from '../db/paging.js';
 import { runSql } from '../db/plainSql.js';
 import { parseSearch } from './searchWords.js';
 
@@ -22,18 +23,34 @@ const CARD_FIELDS = fieldsOf(Card)
   )
   .join(', ');
 
-/** @param {string} conditionAndOrder */
-const selectPage = (conditionAndOrder) => `
-  select array_to_string((array_agg(json))[1 : ${PAGE_SIZE}], ',') as items,
-    case when count(*) > ${PAGE_SIZE} then (array_agg(seq))[${PAGE_SIZE}]::text end as next_page
+/**
+ * @param {number} size
+ * @param {string} conditionAndOrder
+ */
+const selectPage = (size, conditionAndOrder) => `
+  select array_to_string((array_agg(json))[1 : ${size}], ',') as items,
+    case when count(*) > ${size} then (array_agg(seq))[${size}]::text end as next_page
   from (select seq, (select to_json(card)::text from (select ${CARD_FIELDS}) card) as json
-  from cards where ${conditionAndOrder} limit ${PAGE_LIMIT}) page`;
+  from cards where ${conditionAndOrder} limit ${size + 1}) page`;
 
-const FEED = selectPage(`${LISTED} and owner_id <> $1 and seq < $2 order by seq desc`);
+/**
+ * A size is part of the statement, since a plan that does not know it is a poor one.
+ * @param {(size: number) => string} statementOf
+ * @returns {Record<string, string>}
+ */
+const bySize = (statementOf) =>
+  Object.fromEntries(CARD_PAGE_SIZES.map((size) => [size, statementOf(Number(size))]));
+
+const FEED = bySize((size) =>
+  selectPage(size, `${LISTED} and owner_id <> $1 and seq < $2 order by seq desc`),
+);
 
 // Reads the index one bucket of cards at a time, newest first, until it has a page. "offset 0"
 // keeps the planner from walking the whole feed in order instead.
-const FEED_SEARCH = selectPage(`seq = any(array(
+const FEED_SEARCH = bySize((size) =>
+  selectPage(
+    size,
+    `seq = any(array(
   select found.seq
   from generate_series(least((select max(seq) from cards), $2) / 8192, 0, -1)
     with ordinality as buckets (bucket, age),
@@ -43,13 +60,20 @@ const FEED_SEARCH = selectPage(`seq = any(array(
       where ${LISTED} and search_keys(words, seq) @@ replace($3, '#', bucket::text)::tsquery
       offset 0) in_bucket
     where owner_id <> $1 and seq < $2 and words @@ $4::tsquery
-    order by seq desc limit ${PAGE_LIMIT}) found
-  order by age limit ${PAGE_LIMIT})) order by seq desc`);
+    order by seq desc limit ${size + 1}) found
+  order by age limit ${size + 1})) order by seq desc`,
+  ),
+);
 
 // A row comparison fits only the owner's index, never a walk through everyone's cards.
-const COLLECTION = selectPage(`owner_id >= $1 and (owner_id, seq) < ($1, $2)
+const COLLECTION = bySize((size) =>
+  selectPage(
+    size,
+    `owner_id >= $1 and (owner_id, seq) < ($1, $2)
   and ($3 or ${LISTED}) and ($4::tsquery is null or words @@ $4::tsquery)
-  order by owner_id desc, seq desc`);
+  order by owner_id desc, seq desc`,
+  ),
+);
 
 /**
  * @param {Context} context
@@ -66,22 +90,26 @@ async function readPage(context, statement, values) {
 /**
  * @param {Context} context
  * @param {string} viewerId
- * @param {{q?: string, page?: string}} filter
+ * @param {{q?: string, page?: string, size?: string}} filter
  */
-export function listFeed(context, viewerId, { q = '', page = NEWEST }) {
+export function listFeed(context, viewerId, { q = '', page = NEWEST, size = CARD_PAGE_SIZES[0] }) {
   const search = q && parseSearch(q);
-  if (!search) return readPage(context, FEED, [viewerId, page]);
-  return readPage(context, FEED_SEARCH, [viewerId, page, search.keys, search.words]);
+  if (!search) return readPage(context, FEED[size], [viewerId, page]);
+  return readPage(context, FEED_SEARCH[size], [viewerId, page, search.keys, search.words]);
 }
 
 /**
  * All of your own cards, or those that another trader has on the market.
  * @param {Context} context
  * @param {string} viewerId
- * @param {{ownerId?: string, q?: string, page?: string}} filter
+ * @param {{ownerId?: string, q?: string, page?: string, size?: string}} filter
  */
-export const listCollection = (context, viewerId, { ownerId = viewerId, q = '', page = NEWEST }) =>
-  readPage(context, COLLECTION, [
+export const listCollection = (
+  context,
+  viewerId,
+  { ownerId = viewerId, q = '', page = NEWEST, size = CARD_PAGE_SIZES[0] },
+) =>
+  readPage(context, COLLECTION[size], [
     ownerId,
     page,
     ownerId === viewerId,

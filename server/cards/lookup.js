@@ -55,7 +55,8 @@ async function askGrader(context, { grader, certNumber }) {
  * @param {string} userId
  */
 export async function lookUpFreeCert(context, cert, userId) {
-  if (await findCardByCert(context, cert)) throw certTaken();
+  const card = await findCardByCert(context, cert);
+  if (card) throw certTaken(card.ownerId === userId ? card.id : undefined);
   await requireNotKeptFrom(context, cert, userId);
   const details = await askGrader(context, cert);
   if (details === null) {

@@ -52,7 +52,7 @@ export async function insertCard(tx, card) {
     .values({ ...card, ...keyOfCert(card), words: wordsOf(card), createdAt: tx.now() })
     .onConflict((conflict) => conflict.columns(['grader', 'certKey']).doNothing())
     .returning('id')
-    .executeTakeFirstOrThrow(certTaken);
+    .executeTakeFirstOrThrow(() => certTaken());
   // Only now, since the insert waits for a release that is under way.
   await takeCert(tx, card, card.ownerId);
 }

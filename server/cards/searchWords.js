@@ -1,9 +1,15 @@
 // Turns a card and a search into words that compare without case, accents or punctuation.
 import anyAscii from 'any-ascii';
 import { certKey } from '../../domain/cards.js';
+import { invalid } from '../../domain/refusal.js';
 
 /** The longest prefix that `search_keys` indexes. Longer words are checked against the card. */
 const KEY_LENGTH = 8;
+// One character can become several words, so these bound what real labels never reach.
+const MAX_WORD_LENGTH = 200;
+const MAX_JOINS = 12;
+const MAX_CARD_WORDS = 600;
+const MAX_SEARCH_WORDS = 40;
 /** A half grade such as 9.5 stays one word. */
 const WORD = /\d+\.\d(?!\d)|[a-z\d]+/g;
 
@@ -26,22 +32,19 @@ const runsOf = (text) =>
  */
 export function wordsOf({ player, year, setName, variety, cardNumber, grader, grade, certNumber }) {
   const fields = [
+    ...[grader, certNumber, certKey(certNumber), year, grade, cardNumber, setName, variety],
     player,
-    year,
-    setName,
-    variety,
-    cardNumber,
-    grader,
-    grade,
-    certNumber,
-    certKey(certNumber),
   ];
   const words = runsOf(fields.join(' ')).flatMap((run) => [
     ...run,
     // In "Shaq/O'Neal", "oneal" starts in the middle of the run.
-    ...run.slice(0, -1).map((_word, start) => run.slice(start).join('').slice(0, 200)),
+    ...run
+      .slice(0, Math.min(MAX_JOINS, run.length - 1))
+      .map((_word, start) => run.slice(start).join('')),
   ]);
-  return [...new Set(words)].map((word) => `'${word.slice(0, 200)}'`).join(' ');
+  return [...new Set(words.map((word) => `'${word.slice(0, MAX_WORD_LENGTH)}'`))]
+    .slice(0, MAX_CARD_WORDS)
+    .join(' ');
 }
 
 /**
@@ -65,6 +68,8 @@ function readingsOf(run) {
 export function parseSearch(text) {
   const runs = runsOf(text);
   if (runs.length === 0) return null;
+  if (runs.flat().length > MAX_SEARCH_WORDS)
+    throw invalid(`Search for at most ${MAX_SEARCH_WORDS} words.`, 'q');
   const digits = runs.flat().join('');
   const spacedCert = runs.length > 1 && /^\d{6,13}$/.test(digits) ? [[certKey(digits)]] : [];
   const terms = runs.map((run) => [...readingsOf(run), ...spacedCert]);
@@ -76,7 +81,7 @@ export function parseSearch(text) {
       .map((term) => `(${term})`)
       .join(' & ');
   return {
-    words: query((word) => `'${word}':*`),
+    words: query((word) => `'${word.slice(0, MAX_WORD_LENGTH)}':*`),
     keys: query((word) => `'#:${word.slice(0, KEY_LENGTH)}'`),
   };
 }

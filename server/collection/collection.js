@@ -44,10 +44,16 @@ export const readCard = ({ db }, viewerId, cardId) =>
  * @param {Context} context
  * @param {ReturnType<typeof parseCert>} cert
  * @param {string} ownerId
- * @param {ManualCard | undefined} typed
+ * @param {{manual?: ManualCard, manualOnly?: boolean}} request `manualOnly` has not seen the grader's record.
  */
-async function describeCard(context, cert, ownerId, typed) {
+async function describeCard(context, cert, ownerId, { manual: typed, manualOnly }) {
   const found = await lookUpFreeCert(context, cert, ownerId);
+  if (found && manualOnly) {
+    throw new Refusal(
+      'cert_found',
+      `${cert.grader}'s record of this cert can be read now. Check it first.`,
+    );
+  }
   if (found) return { ...cert, ...found, lookupVerified: true };
   if (!typed) throw lookupUnavailable();
   const { manual } = parseFields({ manual: () => parseManualCard(typed) });
@@ -57,7 +63,7 @@ async function describeCard(context, cert, ownerId, typed) {
 /**
  * @param {Context} context
  * @param {import('../db/createOnce.js').Creator} owner
- * @param {Listing & {grader: string, certNumber: string, manual?: ManualCard}} request
+ * @param {Listing & {grader: string, certNumber: string, manual?: ManualCard, manualOnly?: boolean}} request
  * @returns {Promise<string>} The card's id.
  */
 export async function addCard(context, owner, request) {
@@ -66,7 +72,7 @@ export async function addCard(context, owner, request) {
   checkListing({ declaredValueCents, tradeOpen });
   let details;
   try {
-    details = await describeCard(context, cert, owner.id, request.manual);
+    details = await describeCard(context, cert, owner.id, request);
   } catch (error) {
     // The cert may be taken by an earlier copy of this very request.
     const repeatId = await findRepeat(context, owner);

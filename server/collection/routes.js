@@ -1,6 +1,6 @@
 import { Type } from 'typebox';
-import { parseCert } from '../../domain/cards.js';
-import { Cents, Id, nullable, pageOf, Text } from '../../domain/shapes/basics.js';
+import { CARD_PAGE_SIZES, parseCert } from '../../domain/cards.js';
+import { Cents, choiceOf, Id, nullable, pageOf, Text } from '../../domain/shapes/basics.js';
 import { Card, CertPreview } from '../../domain/shapes/cards.js';
 import { listCollection, listFeed } from '../cards/lists.js';
 import { lookUpFreeCert, lookupUnavailable } from '../cards/lookup.js';
@@ -16,6 +16,7 @@ import {
 import { addCard, editCard, readCard, removeCard } from './collection.js';
 
 const CERT = { grader: Text, certNumber: Text };
+const LIST = { q: SearchText, page: PageToken, size: Type.Optional(choiceOf(CARD_PAGE_SIZES)) };
 const LISTING = {
   declaredValueCents: Type.Optional(nullable(Cents)),
   tradeOpen: Type.Optional(Type.Boolean()),
@@ -67,7 +68,12 @@ export function cardRoutes(app, context) {
       schema: {
         summary: 'Add a card by its cert',
         headers: CreateHeaders,
-        body: Type.Object({ ...CERT, ...LISTING, manual: Type.Optional(ManualCard) }),
+        body: Type.Object({
+          ...CERT,
+          ...LISTING,
+          manual: Type.Optional(ManualCard),
+          manualOnly: Type.Optional(Type.Boolean()),
+        }),
         response: { 200: Card },
       },
     },
@@ -82,7 +88,7 @@ export function cardRoutes(app, context) {
     {
       schema: {
         summary: "Other traders' open cards, newest first",
-        querystring: Type.Object({ q: SearchText, page: PageToken }),
+        querystring: Type.Object({ ...LIST }),
         response: { 200: pageOf(Card) },
       },
     },
@@ -94,7 +100,7 @@ export function cardRoutes(app, context) {
     {
       schema: {
         summary: "Your cards, or another trader's open ones",
-        querystring: Type.Object({ ownerId: Type.Optional(Id), q: SearchText, page: PageToken }),
+        querystring: Type.Object({ ownerId: Type.Optional(Id), ...LIST }),
         response: { 200: pageOf(Card) },
       },
     },

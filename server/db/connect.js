@@ -16,6 +16,9 @@ export const SESSION_OPTIONS = [
   '-c timezone=UTC',
 ].join(' ');
 
+/** Both end before the app gives up, at 10 seconds. */
+const TIME_LIMITS = '-c lock_timeout=4s -c statement_timeout=8s';
+
 /** @type {Map<string, string>} */
 const statementNames = new Map();
 
@@ -34,17 +37,21 @@ function prepared(text, values) {
 
 /**
  * @param {string} url
- * @param {{connections?: number}} [options]
+ * @param {{connections?: number, timesOut?: boolean}} [options]
  */
-export function connectPostgres(url, { connections = 10 } = {}) {
+export function connectPostgres(url, { connections = 10, timesOut = false } = {}) {
+  // The driver would let options in the address replace ours. The last of each name wins.
+  const address = new URL(url);
+  const options = [address.searchParams.get('options'), SESSION_OPTIONS, timesOut && TIME_LIMITS];
+  address.searchParams.delete('options');
   const pool = new pg.Pool({
-    connectionString: url,
+    connectionString: address.href,
     max: connections,
     connectionTimeoutMillis: 5000,
     // A database host that vanishes sends no reset, and a worker would wait on its query for ever.
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
-    options: SESSION_OPTIONS,
+    options: options.filter(Boolean).join(' '),
   });
   // A lost connection also fails the query that needs it, and the pool then opens another.
   const ignore = () => {};

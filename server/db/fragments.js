@@ -31,8 +31,7 @@ export function recordsOf(rows, types) {
 /**
  * A query's rows as one JSON array, for use as a column.
  * @template Item
- * @param {string} query
+ * @param {import('kysely').RawBuilder<unknown>} query
  * @returns {import('kysely').RawBuilder<Item[]>}
  */
-export const rowsOf = (query) =>
-  sql.raw(`(select coalesce(json_agg(item), '[]') from (${query}) item)`);
+export const rowsOf = (query) => sql`(select coalesce(json_agg(item), '[]') from (${query}) item)`;

@@ -1,9 +1,14 @@
 import { Migrator } from 'kysely/migration';
 import * as initial from './migrations/0001-initial.js';
 import * as sidesMoneyJobs from './migrations/0002-sides-money-jobs.js';
+import * as limits from './migrations/0003-limits.js';
 
 // A released migration never changes. Add the next number instead.
-const MIGRATIONS = { '0001-initial': initial, '0002-sides-money-jobs': sidesMoneyJobs };
+const MIGRATIONS = {
+  '0001-initial': initial,
+  '0002-sides-money-jobs': sidesMoneyJobs,
+  '0003-limits': limits,
+};
 
 /**
  * Safe to run from several servers at once.

@@ -9,7 +9,8 @@ import { createHash } from 'node:crypto';
  * @property {boolean} [public]
  * @property {boolean} [beforeOnboarding]
  * @property {readonly import('../../domain/types.js').Role[]} [roles]
- * @property {'signIn' | 'lookup' | 'message'} [limit] A rate limit on top of the general one.
+ * @property {'signIn' | 'lookup' | 'message' | 'step'} [limit] A rate limit on top of the general one,
+ *   or for `step` in its place.
  * @property {false} [rateLimit] Lifts the general one.
  */
 
@@ -25,16 +26,19 @@ export const OPERATORS = { roles: ['operator'] };
 export const callerOf = (request) => request.getDecorator('caller');
 
 /**
- * A repeat has the same key, address and body.
+ * A repeat has the same key and address.
  * @param {FastifyRequest} request
  * @returns {import('../db/createOnce.js').Creator}
  */
 export function creatorOf(request) {
   const key = request.headers['idempotency-key'];
   if (!key) return callerOf(request);
-  const sent = JSON.stringify([key, request.url, request.body]);
-  return {
-    ...callerOf(request),
-    requestHash: createHash('sha256').update(sent).digest('base64url'),
+  /** @param {unknown[]} parts */
+  const hashOf = (...parts) =>
+    createHash('sha256').update(JSON.stringify(parts)).digest('base64url');
+  const hashes = {
+    keyHash: hashOf(key, request.url),
+    hash: hashOf(key, request.url, request.body),
   };
+  return { ...callerOf(request), request: hashes };
 }

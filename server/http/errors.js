@@ -2,6 +2,9 @@ import { HTTP_STATUS, invalid, notFound, Refusal } from '../../domain/refusal.js
 
 /** @import { FastifyError, FastifyReply, FastifyRequest } from 'fastify' */
 
+/** PostgreSQL's codes for a lock and a statement that ran out of time. */
+const TIMED_OUT = ['55P03', '57014'];
+
 /** @param {NonNullable<FastifyError['validation']>[number]} fault */
 function describeShapeFault({ instancePath, keyword, params, message }) {
   const path = [...instancePath.split('/'), params.missingProperty].filter(Boolean).join('.');
@@ -21,6 +24,8 @@ function toRefusal(error) {
   if (error instanceof Refusal) return error;
   if (error.validationContext === 'params' || error.statusCode === 404) return notFound('record');
   if (error.validation) return describeShapeFault(error.validation[0]);
+  if (TIMED_OUT.includes(error.code))
+    return new Refusal('busy', 'This is taking too long. Try again shortly.');
   if (error.statusCode === 413) return new Refusal('too_large', 'That request is too large.');
   if ((error.statusCode ?? 500) < 500) return invalid("That request can't be read.");
   return undefined;
@@ -33,8 +38,8 @@ function toRefusal(error) {
  */
 export function sendError(error, request, reply) {
   const refusal = toRefusal(error);
-  if (!refusal) request.log.error({ err: error }, 'request failed');
-  const { code, message, fields } =
+  if (!refusal || refusal.code === 'busy') request.log.error({ err: error }, 'request failed');
+  const { code, message, details } =
     refusal ?? new Refusal('internal', 'Something went wrong on our side. Please try again.');
-  reply.code(HTTP_STATUS[code]).send({ code, message, fields });
+  reply.code(HTTP_STATUS[code]).send({ code, message, ...details });
 }

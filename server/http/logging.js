@@ -1,13 +1,17 @@
 /**
- * Database errors carry whole rows in their other properties, so those stay out of the log.
- * @param {Error & {code?: string}} error
+ * A database error quotes values in its message and whole rows in its other properties, so it is
+ * known by its code and by the routine or constraint that raised it.
+ * @param {Error & {code?: string, severity?: string, routine?: string, constraint?: string}} error
  */
-const describeError = ({ name, code, message, stack = '' }) => ({
-  type: name,
-  code,
-  message,
-  stack,
-});
+function describeError({ name, code, message, stack = '', severity, routine, constraint }) {
+  if (!severity) return { type: name, code, message, stack };
+  return {
+    type: name,
+    code,
+    message: constraint ?? routine ?? '',
+    stack: stack.replace(message, ''),
+  };
+}
 
 /**
  * @param {boolean | object} logger Pino options, or whether to log.

@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import rateLimit from '@fastify/rate-limit';
 import { Refusal } from '../../domain/refusal.js';
 import { HOUR, MINUTE } from '../../domain/time.js';
@@ -10,18 +11,34 @@ export const RATE_LIMITS = {
   signIn: { max: 300, timeWindow: MINUTE },
   lookup: { max: 1500, timeWindow: HOUR },
   message: { max: 600, timeWindow: HOUR },
+  /** Each step that has a deadline counts by itself, so nothing else can use up its allowance. */
+  step: { max: 600, timeWindow: HOUR },
 };
 
 /**
- * @param {FastifyInstance} app
- * @param {{factor: number, keyOf: (request: FastifyRequest) => string}} options
+ * One subscriber has a whole IPv6 /64, and some proxies add the client's port.
+ * @param {FastifyRequest} request
  */
-export async function createRateLimiter(app, { factor, keyOf }) {
-  await app.register(rateLimit, { global: false, keyGenerator: keyOf });
+function networkOf({ ip }) {
+  const address = isIP(ip) ? ip : ip.replace(/:\d+$/, '').replace(/^\[|\]$/g, '');
+  return isIP(address) ? rateLimit.normalizeIP(address) : 'unknown';
+}
+
+/**
+ * @param {FastifyInstance} app
+ * @param {{factor: number, userIdOf: (request: FastifyRequest) => string | undefined}} options
+ */
+export async function createRateLimiter(app, { factor, userIdOf }) {
+  await app.register(rateLimit, { global: false });
   const counters = Object.fromEntries(
     Object.entries(RATE_LIMITS).map(([name, { max, timeWindow }]) => [
       name,
-      app.createRateLimit({ max: Math.ceil(max * factor), timeWindow }),
+      app.createRateLimit({
+        max: Math.ceil(max * factor),
+        timeWindow,
+        keyGenerator: (request) =>
+          `${userIdOf(request) ?? networkOf(request)} ${name === 'step' ? request.routeOptions.url : ''}`,
+      }),
     ]),
   );
 

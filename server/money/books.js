@@ -36,7 +36,13 @@ const NOTICES = {
  * @param {string} tradeId
  */
 export const readOrders = ({ db }, tradeId) =>
-  db.selectFrom('orders').selectAll().where('tradeId', '=', tradeId).orderBy('seq').execute();
+  db
+    .selectFrom('orders')
+    .selectAll()
+    .where('tradeId', '=', tradeId)
+    .where('state', '<>', 'abandoned')
+    .orderBy('seq')
+    .execute();
 
 /**
  * @param {Context} tx The trade is locked.

@@ -1,9 +1,9 @@
 // A payer's PayPal order, from Pay until its capture starts.
+import { pathTo } from '../../domain/paths.js';
 import { invalid, Refusal } from '../../domain/refusal.js';
 import { after, HOUR } from '../../domain/time.js';
 import { orRefuse, orUnknown } from '../providers/unavailable.js';
 import { FIRST_WAIT, schedule } from '../work/jobs.js';
-import { readOrders } from './books.js';
 import { paypalUnreachable } from './payments.js';
 import { takeIn } from './takeIn.js';
 import { runNewCapture } from './transfers.js';
@@ -41,7 +41,7 @@ export async function intendOrder(books, bill, { hasMoved }) {
  */
 export async function placeOrder(desk, { id, tradeId, amountCents, hasAddress }, shipTo) {
   const [returnUrl, cancelUrl] = ['return', 'cancel'].map(
-    (outcome) => `${desk.settings.publicUrl}/app/?paypal=${outcome}&tradeId=${tradeId}`,
+    (outcome) => `${desk.settings.publicUrl}${pathTo('Trade', { tradeId })}?paypal=${outcome}`,
   );
   const description = `SlabTrade trade ${tradeId}`;
   const request = { key: id, amountCents, description, returnUrl, cancelUrl };
@@ -98,10 +98,14 @@ export async function watchOrder(desk, id) {
  * @param {string} payerId
  */
 export async function captureOnReturn(desk, tradeId, payerId) {
-  const orders = (await readOrders(desk, tradeId)).filter((order) => order.payerId === payerId);
-  if (orders.length === 0) throw new Refusal('wrong_state', "You haven't started this payment.");
-  const open = orders.find(({ state }) => state === 'open');
-  if (!open?.providerOrderId) return;
-  const read = desk.providers.paypal.readOrder(open.providerOrderId);
-  await captureIfApproved(desk, open, await orRefuse(read, paypalUnreachable()));
+  const last = await desk.db
+    .selectFrom('orders')
+    .selectAll()
+    .where((eb) => eb.and({ tradeId, payerId }))
+    .orderBy('seq', 'desc')
+    .limit(1)
+    .executeTakeFirstOrThrow(() => new Refusal('wrong_state', "You haven't started this payment."));
+  if (last.state !== 'open' || !last.providerOrderId) return;
+  const read = desk.providers.paypal.readOrder(last.providerOrderId);
+  await captureIfApproved(desk, last, await orRefuse(read, paypalUnreachable()));
 }

@@ -151,7 +151,8 @@ async function hearOfPayment(books, order, { asked, said }) {
  */
 async function hear(books, news) {
   if (news.about !== 'transfer') {
-    const order = /** @type {Order} */ (books.orders.find(({ id }) => id === news.asked.id));
+    const order = books.orders.find(({ id }) => id === news.asked.id);
+    if (!order) return undefined;
     return news.about === 'order'
       ? hearOfOrder(books, order, news.said)
       : hearOfPayment(books, order, news);

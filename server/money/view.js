@@ -35,8 +35,8 @@ export const needsOperator = (tradeId) =>
  */
 export const moneyOf = (tradeId) =>
   sql`json_build_object(
-    'orders', ${rowsOf(`select * from orders where trade_id = ${tradeId} order by seq`)},
-    'transfers', ${rowsOf(`select * from transfers where trade_id = ${tradeId} and not replaced order by seq`)})`;
+    'orders', ${rowsOf(sql`select * from orders where trade_id = ${sql.ref(tradeId)} and state <> 'abandoned' order by seq`)},
+    'transfers', ${rowsOf(sql`select * from transfers where trade_id = ${sql.ref(tradeId)} and not replaced order by seq`)})`;
 
 /** @type {Partial<Record<Order['state'], Api.Payment['status']>>} */
 const STATUS_UNLESS_CAPTURED = {
@@ -55,7 +55,7 @@ const STATUS_UNLESS_CAPTURED = {
  */
 function paymentsIn(order, rows) {
   const { tradeId, payerId, providerOrderId, cashCents } = order;
-  if (!providerOrderId || order.state === 'abandoned') return [];
+  if (!providerOrderId) return [];
   const refundedCents = sumOf(
     refundsOf(order, rows).filter(({ state }) => ['succeeded', 'settled_outside'].includes(state)),
     (refund) => refund.amountCents,

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { recordsOf } from '../db/fragments.js';
 
 /** @import { Context } from '../context.js' */
-/** @typedef {Pick<import('../db/tables.js').Row<'notifications'>, 'kind'> & {tradeId?: string, aboutIds?: string[], ticketId?: string, cert?: string, dueAt?: Date | null}} Notice */
+/** @typedef {Pick<import('../db/tables.js').Row<'notifications'>, 'kind'> & {tradeId?: string, aboutIds?: string[], cards?: string, ticketId?: string, cert?: string, dueAt?: Date | null}} Notice */
 
 /**
  * @param {Context} tx
@@ -19,11 +19,26 @@ export async function notify(tx, notices) {
     cert: 'text',
     dueAt: 'timestamptz',
     aboutIds: 'text',
+    cards: 'text',
   });
-  await sql`insert into notifications (user_id, kind, trade_id, ticket_id, cert, due_at, about_ids, created_at)
-    select user_id, kind, trade_id, ticket_id, cert, due_at, about_ids::uuid[], ${tx.now()}::timestamptz from ${rows} as notice`.execute(
+  await sql`insert into notifications (user_id, kind, trade_id, ticket_id, cert, due_at, about_ids, cards, task, created_at)
+    select user_id, kind, trade_id, ticket_id, cert, due_at, about_ids::uuid[], cards,
+      case when due_at is not null then 'due' end, ${tx.now()}::timestamptz from ${rows} as notice`.execute(
     tx.db,
   );
+}
+
+/**
+ * Says what has become of the steps that these users were asked to take.
+ * @param {Context} tx
+ * @param {{tradeId: string, userId: string, task: 'done' | 'lapsed'}[]} ended
+ */
+export async function endTasks(tx, ended) {
+  if (ended.length === 0) return;
+  await sql`update notifications set task = ended.task
+    from ${recordsOf(ended, { tradeId: 'uuid', userId: 'uuid', task: 'text' })} as ended
+    where notifications.task = 'due' and notifications.trade_id = ended.trade_id
+      and notifications.user_id = ended.user_id`.execute(tx.db);
 }
 
 /**

@@ -1,4 +1,4 @@
-import { parseYear } from '../../domain/cards.js';
+import { MAX_LENGTHS, parseYear } from '../../domain/cards.js';
 import { cleanLine } from '../../domain/fields.js';
 import { attempt } from '../../domain/refusal.js';
 import { addressAt, fetchJson } from './fetchJson.js';
@@ -10,14 +10,16 @@ import { ProviderUnavailable } from './unavailable.js';
 /** @typedef {{baseUrl: string, token: string}} PsaSettings */
 /** @typedef {Partial<Record<keyof CertDetails, unknown>>} UncheckedDetails */
 
-const LONGEST_TEXT = 1000;
-const LONGEST_IMAGE_URL = 2000;
+const LONGEST_IMAGE_URL = 1000;
 const IMAGES_TIMEOUT_MS = 2000;
 
-/** @param {unknown} value */
-function textOf(value) {
+/**
+ * @param {unknown} value
+ * @param {number} [max]
+ */
+function textOf(value, max = Infinity) {
   if (typeof value !== 'string' && typeof value !== 'number') return null;
-  return [...cleanLine(String(value))].slice(0, LONGEST_TEXT).join('') || null;
+  return [...cleanLine(String(value))].slice(0, max).join('') || null;
 }
 
 /** @param {unknown} value */
@@ -33,15 +35,15 @@ function imageOf(value) {
  * @returns {CertDetails}
  */
 function checked(grader, found) {
-  const player = textOf(found.player);
-  const grade = textOf(found.grade);
+  const player = textOf(found.player, MAX_LENGTHS.player);
+  const grade = textOf(found.grade, MAX_LENGTHS.grade);
   if (!player || !grade) throw new ProviderUnavailable(`${grader} gave no player or no grade`);
   return {
     player,
     year: attempt(() => parseYear(textOf(found.year))).value ?? null,
-    setName: textOf(found.setName) ?? '',
-    variety: textOf(found.variety),
-    cardNumber: textOf(found.cardNumber),
+    setName: textOf(found.setName, MAX_LENGTHS.setName) ?? '',
+    variety: textOf(found.variety, MAX_LENGTHS.variety),
+    cardNumber: textOf(found.cardNumber, MAX_LENGTHS.cardNumber),
     grade,
     imageFront: imageOf(found.imageFront),
     imageBack: imageOf(found.imageBack),

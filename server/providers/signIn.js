@@ -10,6 +10,16 @@ const TIMEOUT_SECONDS = 8;
 const reasonOf = (error) => (error instanceof Error ? error.message : 'no reason given');
 
 /**
+ * Without a prompt, the issuer's own session would sign the last user straight back in. Google has
+ * no `login` prompt, and wants a second scope.
+ * @param {string} issuer
+ */
+export const requestFor = (issuer) =>
+  new URL(issuer).hostname === 'accounts.google.com'
+    ? { scope: 'openid email', prompt: 'select_account' }
+    : { scope: 'openid', prompt: 'login' };
+
+/**
  * @param {{issuer: string, clientId: string, clientSecret: string, redirectUri: string, allowHttp?: boolean}} settings
  * @returns {import('./types.js').SignInService}
  */
@@ -39,9 +49,7 @@ export function createSignIn({ issuer, clientId, clientSecret, redirectUri, allo
       };
       const url = oidc.buildAuthorizationUrl(await discover(), {
         redirect_uri: redirectUri,
-        scope: 'openid',
-        // Otherwise the issuer's own session would sign the last user straight back in.
-        prompt: 'login',
+        ...requestFor(issuer),
         state: checks.state,
         nonce: checks.nonce,
         code_challenge: await oidc.calculatePKCECodeChallenge(checks.codeVerifier),

@@ -1,10 +1,10 @@
 import { Type } from 'typebox';
 import { Id, nullable, pageOf, Text } from '../../domain/shapes/basics.js';
-import { Ticket, TicketSummary } from '../../domain/shapes/support.js';
+import { Ticket, TicketMessage, TicketSummary } from '../../domain/shapes/support.js';
 import { callerOf, creatorOf } from '../http/caller.js';
 import { CreateHeaders, IdParams, OptionalText, PageToken } from '../http/shapes.js';
 import { closeTicket, openTicket, releaseCert, reply } from './tickets.js';
-import { listTickets, viewTicket } from './view.js';
+import { listMessages, listTickets, viewTicket } from './view.js';
 
 /** @type {import('../http/shapes.js').Routes} */
 export function supportRoutes(app, context) {
@@ -32,8 +32,21 @@ export function supportRoutes(app, context) {
 
   app.get(
     '/tickets/:id',
-    { schema: { summary: 'One ticket, with its messages', ...onTicket } },
+    { schema: { summary: 'One ticket, with its latest messages', ...onTicket } },
     (request) => view(request, request.params.id),
+  );
+
+  app.get(
+    '/tickets/:id/messages',
+    {
+      schema: {
+        summary: "A ticket's messages, newest first",
+        params: IdParams,
+        querystring: Type.Object({ page: PageToken }),
+        response: { 200: pageOf(TicketMessage) },
+      },
+    },
+    (request) => listMessages(context, callerOf(request), request.params.id, request.query.page),
   );
 
   app.post(

@@ -1,6 +1,6 @@
 import { CERT_KEPT_DAYS } from '../../domain/cards.js';
 import { notFound, Refusal, wrongRole } from '../../domain/refusal.js';
-import { parseMessage, parseTicket } from '../../domain/tickets.js';
+import { MAX_OPEN_TICKETS, parseMessage, parseTicket } from '../../domain/tickets.js';
 import { keepCertFor } from '../cards/keptCerts.js';
 import { requireUnlocked } from '../cards/rows.js';
 import { createOnce } from '../db/createOnce.js';
@@ -83,6 +83,17 @@ export function openTicket(context, author, { tradeId, ...typed }) {
   return createOnce(context, author, async (tx, id) => {
     const [user] = await lockUsers(tx, [author.id]);
     if (user.purgedAt) throw notFound('account');
+    const open = await tx.db
+      .selectFrom('tickets')
+      .select('id')
+      .where((eb) => eb.and({ userId: author.id, status: 'open' }))
+      .execute();
+    if (open.length >= MAX_OPEN_TICKETS) {
+      throw new Refusal(
+        'limit_reached',
+        `You have ${MAX_OPEN_TICKETS} tickets waiting for an answer. Add to one of them, or close one.`,
+      );
+    }
     if (tradeId) await saveOpenTicket(tx, { tradeId, userId: author.id, ticketId: id });
     const createdAt = tx.now();
     await tx.db
@@ -131,6 +142,7 @@ export const closeTicket = (context, actor, ticketId) =>
     await setStatus(tx, ticket, 'closed');
     await tellTrade(tx, ticket);
     if (actor.id === ticket.userId) return;
+    await notify(tx, [{ userId: ticket.userId, kind: 'ticket_closed', ticketId }]);
     await tx.db
       .insertInto('staffActions')
       .values({ staffId: actor.id, action: 'close_ticket', ticketId, at: tx.now() })

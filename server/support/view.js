@@ -78,22 +78,38 @@ export async function findTicket(context, viewer, ticketId) {
 
 /**
  * @param {Context} context
+ * @param {{id: string, userId: string}} ticket
+ * @param {string} page
+ */
+async function readMessages({ db }, ticket, page) {
+  const rows = await db
+    .selectFrom('ticketMessages')
+    .selectAll()
+    .where('ticketId', '=', ticket.id)
+    .where('seq', '<', page)
+    .orderBy('seq', 'desc')
+    .limit(sql.lit(PAGE_LIMIT))
+    .execute();
+  const messages = rows.map((row) => ({ ...row, fromStaff: row.authorId !== ticket.userId }));
+  return toPage(messages, ({ seq }) => seq);
+}
+
+/**
+ * @param {Context} context
+ * @param {Caller} viewer
+ * @param {string} ticketId
+ * @param {string} [page]
+ */
+export const listMessages = async (context, viewer, ticketId, page = NEWEST) =>
+  readMessages(context, await findTicket(context, viewer, ticketId), page);
+
+/**
+ * @param {Context} context
  * @param {Caller} viewer
  * @param {string} ticketId
  */
 export async function viewTicket(context, viewer, ticketId) {
   const ticket = await findTicket(context, viewer, ticketId);
-  const messages = await context.db
-    .selectFrom('ticketMessages')
-    .selectAll()
-    .where('ticketId', '=', ticketId)
-    .orderBy('seq')
-    .execute();
-  return {
-    ...ticket,
-    messages: messages.map((message) => ({
-      ...message,
-      fromStaff: message.authorId !== ticket.userId,
-    })),
-  };
+  const { items, nextPage } = await readMessages(context, ticket, NEWEST);
+  return { ...ticket, messages: items.reverse(), earlierPage: nextPage };
 }

@@ -157,9 +157,12 @@ test('joining the staff takes a trader off the market', async () => {
 });
 
 test('the tabs page through every trade, latest first', async () => {
-  const [a, b] = [await world.user(), await world.user()];
+  const b = await world.user();
   const y = await addCard(world, b);
   const ids = [];
-  for (let count = 0; count < 23; count++) ids.unshift((await propose(a, b, [], [y], 100, a)).id);
+  while (ids.length < 23) {
+    const a = await world.user();
+    ids.unshift((await propose(a, b, [], [y], 100, a)).id);
+  }
   assert.deepEqual(await tabOf(b, 'incoming'), ids);
 });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { startSignInService } from '../../demo/standIns/signIn.js';
-import { createSignIn } from '../providers/signIn.js';
+import { createSignIn, requestFor } from '../providers/signIn.js';
 import { ProviderUnavailable } from '../providers/unavailable.js';
 import { loginBrowser } from '../../testkit/loginBrowser.js';
 import { startScripted } from '../../testkit/scriptedService.js';
@@ -36,6 +36,19 @@ test('the request forces a login and uses PKCE', async () => {
   const { searchParams } = new URL((await signIn.start()).url);
   assert.equal(searchParams.get('prompt'), 'login');
   assert.equal(searchParams.get('code_challenge_method'), 'S256');
+});
+
+test('Google is asked only for what it documents, and other issuers as the standard says', () => {
+  assert.deepEqual(requestFor('https://accounts.google.com'), {
+    scope: 'openid email',
+    prompt: 'select_account',
+  });
+  for (const issuer of [
+    'https://tenant.auth0.com/',
+    'https://id.example/realms/trade',
+    'https://cognito-idp.us-east-1.amazonaws.com/pool',
+  ])
+    assert.deepEqual(requestFor(issuer), { scope: 'openid', prompt: 'login' });
 });
 
 for (const check of ['state', 'nonce', 'codeVerifier']) {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { MAX_OPEN_TICKETS } from '../../domain/tickets.js';
 import {
   addCard,
   answer,
@@ -38,17 +39,18 @@ async function countsWith(rows) {
     return reply;
   }
 
-  const [a, b, rival] = await times(3, world.user);
+  const [a, b] = await times(2, world.user);
   const [operator] = await times(rows, () => world.user({ role: 'operator' }));
   const [agent] = await times(rows, () => world.user({ role: 'support' }));
   const [gives, gets] = [
     await times(rows, () => addCard(world, a)),
     await times(rows, () => addCard(world, b)),
   ];
-  const withRivals = async (card) => (
-    await times(rows, () => propose(rival, b, [], [card], 500, rival)),
-    card
-  );
+  async function withRivals(card) {
+    for (const rival of await times(rows, world.user))
+      await propose(rival, b, [], [card], 500, rival);
+    return card;
+  }
 
   const first = await counted('propose', () => propose(a, b, gives, gets));
   const counter = {
@@ -71,7 +73,7 @@ async function countsWith(rows) {
   const [revalued, removed] = await times(3, async () => withRivals(await addCard(world, b)));
   await counted('revalue', () => b.patch(`/cards/${revalued.id}`, { declaredValueCents: 900 }));
   await counted('remove', () => b.delete(`/cards/${removed.id}`));
-  const [ticket] = await times(rows, () =>
+  const [ticket] = await times(Math.min(rows, MAX_OPEN_TICKETS), () =>
     counted('ticket', () => b.post('/tickets', { topic: 'other', body: 'Hi' })),
   );
   await times(rows, () =>
@@ -89,6 +91,8 @@ async function countsWith(rows) {
   }
   await counted('trade', () => b.get(`/trades/${trade.id}`));
   await counted('thread', () => b.get(`/tickets/${ticket.id}`));
+  await counted('offers', () => b.get(`/trades/${trade.id}/offers`));
+  await counted('messages', () => b.get(`/tickets/${ticket.id}/messages`));
   await counted('read', () => b.post('/notifications/read'));
   await counted('delete', () => b.delete('/me'));
   context.db = plain;

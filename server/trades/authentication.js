@@ -18,13 +18,15 @@ export function checkCard(context, actor, { tradeId, cardId, result, ...typed })
     note: () => (failed ? parseReason : parseNote)(typed.note) ?? '',
   });
   return command(context, tradeId, { type: result, actor, cardId, note }, async (tx, trade) => {
-    const card = trade.offer.cards.find(({ id }) => id === cardId);
-    if (!card) throw invalid('That card is not in this trade.', 'cardId');
+    const card = await tx.db
+      .selectFrom('tradeCards')
+      .selectAll()
+      .where((eb) => eb.and({ tradeId, cardId }))
+      .executeTakeFirstOrThrow(() => invalid('That card is not in this trade.', 'cardId'));
     if (!failed && trade.passedCardIds.includes(cardId)) return false;
-    const checked = { tradeId, cardId, ownerId: card.ownerId, ...keyOfCert(card) };
     await tx.db
       .insertInto('authChecks')
-      .values({ ...checked, result, note, operatorId: actor.id, checkedAt: tx.now() })
+      .values({ ...card, result, note, operatorId: actor.id, checkedAt: tx.now() })
       .execute();
     return updateCard(tx, cardId, { failedCheck: failed });
   });

@@ -18,7 +18,7 @@ import { owe } from '../money/debts.js';
 import { lockUsers } from '../users/rows.js';
 import { findStrayCards } from './boxes.js';
 import { announce } from './notices.js';
-import { loadTrade, selectTrades, visibleTo } from './records.js';
+import { loadTrade, loadTrades, visibleTo } from './records.js';
 import { saveSides, saveSteps, saveTrades } from './writes.js';
 
 /** @import { Effect, TradeEvent } from '../../domain/trade/types.js' */
@@ -46,7 +46,7 @@ async function moveCards(tx, trade, effect) {
   if (effect.type === 'lock_cards') {
     const cardIds = trade.offer.cards.map((card) => card.id);
     await lockCards(tx, trade.id, cardIds);
-    await voidTrades(tx, tradesHolding(tx, cardIds), { reason: 'card_locked' });
+    await voidTrades(tx, tradesHolding(tx, cardIds), { reason: 'card_locked', cardIds });
   }
 }
 
@@ -115,9 +115,10 @@ async function endTrades(tx, which, event) {
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();
-  if (locked.length === 0) return;
-  const ids = locked.map(({ id }) => id);
-  const trades = await selectTrades(tx.db).where('id', '=', anyOf(ids)).execute();
+  const trades = await loadTrades(
+    tx,
+    locked.map(({ id }) => id),
+  );
   /** @type {TradeEvent} */
   const expire = { type: 'expire' };
   const changes = trades
@@ -130,7 +131,7 @@ async function endTrades(tx, which, event) {
  * Withdraws those of the trades that are pending.
  * @param {Context} tx
  * @param {import('kysely').Expression<{tradeId: string}>} tradeIds
- * @param {Pick<TradeEvent, 'reason' | 'partyId'>} cause
+ * @param {Pick<TradeEvent, 'reason' | 'partyId' | 'cardIds'>} cause
  */
 export const voidTrades = (tx, tradeIds, cause) =>
   endTrades(tx, sql`id in ${tradeIds} and status = ${anyOf(PENDING)}`, { type: 'void', ...cause });
@@ -143,11 +144,15 @@ export const voidTrades = (tx, tradeIds, cause) =>
 export async function lockWhatTheHubHolds(tx, ownerId) {
   const strays = await findStrayCards(tx, ownerId);
   if (strays.length === 0) return;
-  const rivalIds = strays.flatMap((card) => card.lockedTradeId ?? []);
-  await endTrades(tx, sql`id = ${anyOf(rivalIds)}`, { type: 'card_at_hub', partyId: ownerId });
-  await seizeCards(tx, strays);
   const cardIds = strays.map(({ id }) => id);
-  await voidTrades(tx, tradesHolding(tx, cardIds), { reason: 'card_at_hub' });
+  const rivalIds = strays.flatMap((card) => card.lockedTradeId ?? []);
+  await endTrades(tx, sql`id = ${anyOf(rivalIds)}`, {
+    type: 'card_at_hub',
+    partyId: ownerId,
+    cardIds,
+  });
+  await seizeCards(tx, strays);
+  await voidTrades(tx, tradesHolding(tx, cardIds), { reason: 'card_at_hub', cardIds });
 }
 
 /**

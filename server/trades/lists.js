@@ -3,18 +3,35 @@ import { certKey } from '../../domain/cards.js';
 import { withoutSeparators } from '../../domain/fields.js';
 import { NEVER_AGREED } from '../../domain/trade/statuses.js';
 import { NEWEST, PAGE_LIMIT, toPage } from '../db/paging.js';
-import { selectTrades } from './records.js';
+import { selectTrades, toRecord } from './records.js';
 import { viewSummary } from './view.js';
 
 /** @import { Caller, Context } from '../context.js' */
 
 /**
- * @param {(import('./records.js').TradeRecord & {position: string | number | null})[]} trades
+ * @param {(Awaited<ReturnType<ReturnType<typeof selectTrades>['executeTakeFirstOrThrow']>> & {position: string | number | null})[]} trades
  * @param {Caller} viewer
  */
 function viewPage(trades, viewer) {
   const { items, nextPage } = toPage(trades, (trade) => trade.position);
-  return { items: items.map((trade) => viewSummary(trade, viewer)), nextPage };
+  return { items: items.map((trade) => viewSummary(toRecord(trade), viewer)), nextPage };
+}
+
+/**
+ * @param {Context['db']} db
+ * @param {Caller} viewer
+ */
+async function countMovesDue(db, viewer) {
+  const counts = await db
+    .selectFrom('tradeParties')
+    .select((eb) => ['tab', eb.fn.countAll().as('count')])
+    .where('userId', '=', viewer.id)
+    .where(sql`has_move`.$castTo())
+    .groupBy('tab')
+    .execute();
+  const countIn = (/** @type {string} */ name) =>
+    Number(counts.find(({ tab }) => tab === name)?.count ?? 0);
+  return { incoming: countIn('incoming'), active: countIn('active') };
 }
 
 /**
@@ -37,7 +54,7 @@ export async function listTrades({ db }, viewer, { tab, page = NEWEST }) {
     .select('mine.position')
     .orderBy('mine.position', 'desc')
     .execute();
-  return viewPage(trades, viewer);
+  return { ...viewPage(trades, viewer), movesDue: await countMovesDue(db, viewer) };
 }
 
 /**

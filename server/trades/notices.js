@@ -1,5 +1,8 @@
 import { waitingOn } from '../../domain/trade/moves.js';
-import { notify, notifyStaff } from '../notifications/notify.js';
+import { hasPayment } from '../../domain/trade/sides.js';
+import { CLOSED, isIn } from '../../domain/trade/statuses.js';
+import { endTasks, notify, notifyStaff } from '../notifications/notify.js';
+import { shortened } from './offerSize.js';
 import { hubStepOf } from './writes.js';
 
 /** @import { Effect } from '../../domain/trade/types.js' */
@@ -8,12 +11,43 @@ import { hubStepOf } from './writes.js';
 const STEPS_THAT_CALL_AN_OPERATOR = ['check', 'return', 'settle', 'cancel'];
 
 /**
+ * @param {TradeRecord} trade
+ * @param {string} partyId
+ */
+function cardsInWords({ offer }, partyId) {
+  const given = offer.shown.find(({ ownerId }) => ownerId === partyId);
+  const gotten = offer.shown.find(({ toId }) => toId === partyId);
+  return [given, gotten].map((card) => (card ? shortened(card.player, 40) : 'cash')).join(' for ');
+}
+
+/**
+ * The steps that were due before a change, and are not after it.
+ * @param {{before: TradeRecord, trade: TradeRecord}} change
+ * @param {string} [actorId]
+ */
+function tasksEnded({ before, trade }, actorId) {
+  const stillDue = before.dueAt === trade.dueAt ? waitingOn(trade) : [];
+  const isOff = isIn(trade, CLOSED) || hasPayment(trade, 'reversed');
+  return before.sides
+    .filter(({ userId, hasMove }) => hasMove && !stillDue.includes(userId))
+    .map(({ userId }) => ({
+      tradeId: trade.id,
+      userId,
+      task: /** @type {'done' | 'lapsed'} */ (isOff && userId !== actorId ? 'lapsed' : 'done'),
+    }));
+}
+
+/**
  * Tells the parties what a change's effects name, and the hub of new work.
  * @param {import('../context.js').Context} tx
  * @param {{before: TradeRecord, trade: TradeRecord, effects: Effect[]}[]} changes
  * @param {string} [actorId] An operator needs no notice of the work that they caused.
  */
 export async function announce(tx, changes, actorId) {
+  await endTasks(
+    tx,
+    changes.flatMap((change) => tasksEnded(change, actorId)),
+  );
   const notices = [];
   for (const { before, trade, effects } of changes) {
     const partyIds = trade.sides.map(({ userId }) => userId);
@@ -22,12 +56,23 @@ export async function announce(tx, changes, actorId) {
       const { partyId, kind } = effect;
       const aboutIds = partyIds.filter((id) => id !== partyId);
       const dueAt = waitingOn(trade).includes(partyId) ? trade.dueAt : null;
-      notices.push({ userId: partyId, kind, tradeId: trade.id, aboutIds, dueAt });
+      notices.push({
+        userId: partyId,
+        kind,
+        tradeId: trade.id,
+        aboutIds,
+        dueAt,
+        cards: cardsInWords(trade, partyId),
+      });
     }
     const step = hubStepOf(trade);
     const isNewWork = step !== before.hubStep && STEPS_THAT_CALL_AN_OPERATOR.includes(step ?? '');
     if (isNewWork || effects.some(({ type }) => type === 'call_hub')) {
-      const work = /** @type {const} */ ({ kind: 'hub_work', tradeId: trade.id });
+      const work = /** @type {const} */ ({
+        kind: 'hub_work',
+        tradeId: trade.id,
+        cards: cardsInWords(trade, partyIds[0]),
+      });
       await notifyStaff(tx, 'operator', work, [actorId, ...partyIds]);
     }
   }

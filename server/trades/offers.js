@@ -10,6 +10,8 @@ import { createOnce } from '../db/createOnce.js';
 import { anyOf, recordsOf } from '../db/fragments.js';
 import { isOnMarket, lockUsers } from '../users/rows.js';
 import { applyEvent, command, lockTrade } from './change.js';
+import { requireRoomForOffer } from './limits.js';
+import { fitted, glanceOf, MAX_OFFER_BYTES } from './offerSize.js';
 import { newPackageCode } from './packageCode.js';
 import { loadTrade } from './records.js';
 
@@ -41,22 +43,29 @@ async function checkTerms({ db }, terms, authorId, current) {
 /**
  * @param {Context} tx
  * @param {{id: string, tradeId: string, authorId: string}} identity
- * @param {Terms} terms
+ * @param {Awaited<ReturnType<typeof checkTerms>>} deal
  * @param {OfferRecord} [current]
  * @returns {Promise<OfferRecord>}
  */
-async function insertOffer(tx, identity, terms, current) {
-  const { tradeId, authorId } = identity;
+async function insertOffer(tx, identity, deal, current) {
+  const { tradeId } = identity;
   const offer = {
     ...identity,
-    ...(await checkTerms(tx, terms, authorId, current)),
+    ...deal,
+    cards: fitted(deal.cards, MAX_OFFER_BYTES),
     version: (current?.version ?? 0) + 1,
     cashFeePercent: current?.cashFeePercent ?? tx.settings.cashFeePercent,
     createdAt: tx.now(),
   };
+  const glance = glanceOf(offer);
   await tx.db
     .insertInto('offers')
-    .values({ ...offer, cards: JSON.stringify(offer.cards), nets: JSON.stringify(offer.nets) })
+    .values({
+      ...offer,
+      cards: JSON.stringify(offer.cards),
+      nets: JSON.stringify(offer.nets),
+      glance: glance && JSON.stringify(glance),
+    })
     .execute();
   if (current) await tx.db.deleteFrom('tradeCards').where('tradeId', '=', tradeId).execute();
   const rows = recordsOf(
@@ -66,7 +75,7 @@ async function insertOffer(tx, identity, terms, current) {
   await sql`insert into trade_cards (trade_id, card_id, owner_id, grader, cert_key) ${rows}`.execute(
     tx.db,
   );
-  return offer;
+  return { ...offer, shown: glance?.cards ?? offer.cards };
 }
 
 /**
@@ -89,13 +98,16 @@ export const propose = (context, actor, terms) =>
     }
     if (!partyIds.every((partyId) => traders.includes(partyId))) throw notFound('trader');
 
+    const deal = await checkTerms(tx, terms, actor.id);
+    await requireRoomForOffer(tx, actor.id, deal);
+
     const currentOfferId = randomUUID();
     const { labelCostCents } = tx.settings;
     await tx.db
       .insertInto('trades')
       .values({ id, currentOfferId, labelCostCents, updatedAt: tx.now() })
       .execute();
-    await insertOffer(tx, { id: currentOfferId, tradeId: id, authorId: actor.id }, terms);
+    await insertOffer(tx, { id: currentOfferId, tradeId: id, authorId: actor.id }, deal);
     await tx.db
       .insertInto('tradeParties')
       .values(
@@ -122,7 +134,8 @@ export async function counter(context, actor, { tradeId, replacesOfferId }, term
     const event = /** @type {const} */ ({ type: 'counter', actor, offerId: replacesOfferId });
     requireAllowed(trade, event);
     const identity = { id, tradeId, authorId: actor.id };
-    const offer = await insertOffer(tx, identity, termsAfter(trade.offer), trade.offer);
+    const deal = await checkTerms(tx, termsAfter(trade.offer), actor.id, trade.offer);
+    const offer = await insertOffer(tx, identity, deal, trade.offer);
     await applyEvent(tx, trade, { ...event, offer });
   });
   return tradeId;

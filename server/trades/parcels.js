@@ -7,6 +7,7 @@ import { orUnknown } from '../providers/unavailable.js';
 import { schedule } from '../work/jobs.js';
 import { copyAddress } from './addresses.js';
 import { command } from './change.js';
+import { requireOwnTracking } from './limits.js';
 import { deskOf } from './paying.js';
 import { loadTrade } from './records.js';
 
@@ -55,8 +56,9 @@ function saveInbound({ db }, trade, partyId, facts) {
  * @param {Context} tx
  * @param {TradeRecord} trade
  * @param {(ReturnType<typeof parseParcel> & {partyId: string})[]} parcels
+ * @param {(index: number) => string} fieldOf
  */
-async function saveOutbound(tx, { id: tradeId, offer, endReason }, parcels) {
+async function saveOutbound(tx, { id: tradeId, offer, endReason }, parcels, fieldOf) {
   const isReturn = endReason !== null;
   const shared = /** @type {const} */ ({
     tradeId,
@@ -66,6 +68,9 @@ async function saveOutbound(tx, { id: tradeId, offer, endReason }, parcels) {
   });
   const cardsFor = (/** @type {string} */ id) =>
     isReturn ? cardsSentBy(offer, id) : cardsSentTo(offer, id);
+  for (const [index, parcel] of parcels.entries()) {
+    await requireOwnTracking(tx, { ...shared, ...parcel }, fieldOf(index));
+  }
   const saved = await tx.db
     .insertInto('shipments')
     .values(
@@ -98,9 +103,15 @@ async function saveOutbound(tx, { id: tradeId, offer, endReason }, parcels) {
  * @param {Parcel & {tradeId: string}} shipment
  */
 export const enterTracking = (context, actor, { tradeId, ...parcel }) =>
-  command(context, tradeId, { type: 'track', actor }, (tx, trade) =>
-    saveInbound(tx, trade, actor.id, parseParcel(parcel)),
-  );
+  command(context, tradeId, { type: 'track', actor }, async (tx, trade) => {
+    const facts = parseParcel(parcel);
+    await requireOwnTracking(
+      tx,
+      { tradeId, direction: 'inbound', partyId: actor.id, ...facts },
+      'tracking',
+    );
+    await saveInbound(tx, trade, actor.id, facts);
+  });
 
 /**
  * @param {Context} context
@@ -145,7 +156,7 @@ export async function shipOut(context, actor, tradeId, packages) {
     if (parcels.length !== receivers.size || !parcels.every((to) => receivers.delete(to.partyId))) {
       throw invalid('Enter one parcel for each party who receives cards.', 'packages');
     }
-    await saveOutbound(tx, trade, parcels);
+    await saveOutbound(tx, trade, parcels, (index) => `packages.${index}.tracking`);
   });
 }
 
@@ -158,5 +169,5 @@ export async function shipOut(context, actor, tradeId, packages) {
  */
 export const shipOne = (context, actor, tradeId, type, { partyId, ...parcel }) =>
   command(context, tradeId, { type, actor, partyId }, (tx, trade) =>
-    saveOutbound(tx, trade, [{ partyId, ...parseParcel(parcel) }]),
+    saveOutbound(tx, trade, [{ partyId, ...parseParcel(parcel) }], () => 'tracking'),
   );

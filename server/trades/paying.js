@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { invalid } from '../../domain/refusal.js';
 import { MINUTE } from '../../domain/time.js';
 import { amountsFor, cardsSentTo } from '../../domain/trade/amounts.js';
+import { waitingOn } from '../../domain/trade/moves.js';
 import { notYourStep } from '../../domain/trade/refusals.js';
 import { hasPaid } from '../../domain/trade/sides.js';
 import {
@@ -23,7 +24,7 @@ import { copyAddress } from './addresses.js';
 import { applyEvent, lockTrade } from './change.js';
 import { announce } from './notices.js';
 import { loadTrade } from './records.js';
-import { saveTrades } from './writes.js';
+import { saveSides, saveTrades } from './writes.js';
 
 /** @import { Effect, Side, TradeEvent } from '../../domain/trade/types.js' */
 /** @import { Caller, Context } from '../context.js' */
@@ -60,9 +61,13 @@ async function followMoney(tx, before, notices, actorId) {
   for (const [seat, type] of events.entries()) {
     if (type) trade = await applyEvent(tx, trade, { type, partyId: now.sides[seat].userId });
   }
-  if (!events.some(Boolean)) await saveTrades(tx, [{ before: trade, trade }]);
+  if (!events.some(Boolean)) {
+    await saveTrades(tx, [{ before: trade, trade }]);
+    // Starting or failing a payment changes whose move it is.
+    if (`${waitingOn(before)}` !== `${waitingOn(trade)}`) await saveSides(tx, [trade]);
+  }
   const effects = notices.map((notice) => /** @type {Effect} */ ({ type: 'notify', ...notice }));
-  await announce(tx, [{ before: trade, trade, effects }], actorId);
+  await announce(tx, [{ before: events.some(Boolean) ? trade : before, trade, effects }], actorId);
 }
 
 /**

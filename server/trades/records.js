@@ -4,22 +4,34 @@ import { NEVER_AGREED } from '../../domain/trade/statuses.js';
 import { anyOf } from '../db/fragments.js';
 import { isLive } from '../db/live.js';
 import { needsOperator, paymentOf } from '../money/view.js';
+import { cardsOfLegs } from './offerSize.js';
 
 /** @import { RawBuilder } from 'kysely' */
-/** @import { Side } from '../../domain/trade/types.js' */
+/** @import { DealCard, Side } from '../../domain/trade/types.js' */
+/** @import { OfferedCard } from '../../domain/types.js' */
 /** @import { Caller, Context } from '../context.js' */
 /** @import { Row } from '../db/tables.js' */
 
 /** @typedef {Side & Row<'tradeParties'> & {displayName: string}} SideRecord */
-/** @typedef {Omit<Row<'offers'>, 'createdAt'> & {createdAt: Date | string}} OfferRecord */
+/** @typedef {Omit<Row<'offers'>, 'cards' | 'glance' | 'size' | 'createdAt'> & {createdAt: Date | string}} OfferFacts */
+
+/**
+ * `cards` has the bare facts of every card, and `shown` those that a list shows.
+ * @typedef {OfferFacts & {cards: DealCard[], shown: OfferedCard[]}} OfferRecord
+ */
 
 /**
  * A trade with all that a decision about it needs.
  * @typedef {Row<'trades'> & {offer: OfferRecord, sides: SideRecord[], passedCardIds: string[], needsOperator: boolean, isLive: boolean}} TradeRecord
  */
 
-/** @type {RawBuilder<OfferRecord>} */
-const offer = sql`(select to_json(offers) from offers where offers.id = trades.current_offer_id)`;
+/** @typedef {OfferFacts & {shown: OfferedCard[], legs: import('./offerSize.js').Glance['legs'] | null}} OfferRow */
+
+/** @type {RawBuilder<OfferRow>} */
+const offer = sql`(select to_json(offer) from (
+  select id, trade_id, author_id, version, nets, cash_fee_percent, note, created_at,
+    coalesce(glance->'cards', cards) as shown, glance->'legs' as legs
+  from offers where offers.id = trades.current_offer_id) offer)`;
 
 /** @type {RawBuilder<SideRecord[]>} */
 const sides = sql`(
@@ -44,6 +56,24 @@ const COLUMNS = [
 export const selectTrades = (db) => db.selectFrom('trades').selectAll('trades').select(COLUMNS);
 
 /**
+ * @template {{offer: OfferRow}} Selected
+ * @param {Selected} row One of `selectTrades`.
+ */
+export function toRecord({ offer: { legs, ...offer }, ...row }) {
+  return { ...row, offer: { ...offer, cards: legs ? cardsOfLegs(legs, offer.nets) : offer.shown } };
+}
+
+/**
+ * @param {Context} context
+ * @param {string[]} tradeIds
+ * @returns {Promise<TradeRecord[]>}
+ */
+export const loadTrades = async ({ db }, tradeIds) =>
+  tradeIds.length === 0
+    ? []
+    : (await selectTrades(db).where('id', '=', anyOf(tradeIds)).execute()).map(toRecord);
+
+/**
  * Parties see their trade, operators every agreed one, and support one that a ticket is about.
  * @param {Caller} [caller] Absent for the system, which sees all.
  * @returns {RawBuilder<boolean>}
@@ -66,4 +96,5 @@ export const loadTrade = ({ db }, tradeId, caller) =>
   selectTrades(db)
     .where('trades.id', '=', tradeId)
     .where(visibleTo(caller))
-    .executeTakeFirstOrThrow(() => notFound('trade'));
+    .executeTakeFirstOrThrow(() => notFound('trade'))
+    .then(toRecord);

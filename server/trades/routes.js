@@ -1,19 +1,23 @@
 import { Type } from 'typebox';
 import { choiceOf, Id, pageOf } from '../../domain/shapes/basics.js';
 import { Approval } from '../../domain/shapes/money.js';
-import { Trade, TradeSummary, TwoSidedTerms } from '../../domain/shapes/trades.js';
+import { Offer, SeenValues, Trade, TradePage, TwoSidedTerms } from '../../domain/shapes/trades.js';
 import { TRADE_TABS } from '../../domain/trade/statuses.js';
 import { pairOf, termsBetween } from '../../domain/trade/twoSides.js';
 import { callerOf, TRADERS } from '../http/caller.js';
 import { IdParams, PageToken, PARCEL } from '../http/shapes.js';
 import { commandRoutes } from './commandRoute.js';
+import { listOffers } from './history.js';
 import { listTrades } from './lists.js';
 import { answer, counter, propose } from './offers.js';
 import { enterTracking } from './parcels.js';
 import { capturePayment, sendPayoutAgain, startPayment } from './paying.js';
 import { viewTrade } from './view.js';
 
-const TERMS = TwoSidedTerms.properties;
+const TERMS = { ...TwoSidedTerms.properties, seenValues: Type.Optional(SeenValues) };
+
+/** @type {import('../http/caller.js').Access} */
+const HAS_DEADLINE = { limit: 'step' };
 
 /** @type {import('../http/shapes.js').Routes} */
 export function tradeRoutes(app, context) {
@@ -23,7 +27,7 @@ export function tradeRoutes(app, context) {
       schema: {
         summary: 'Your trades, latest activity first',
         querystring: Type.Object({ tab: Type.Optional(choiceOf(TRADE_TABS)), page: PageToken }),
-        response: { 200: pageOf(TradeSummary) },
+        response: { 200: TradePage },
       },
     },
     (request) => listTrades(context, callerOf(request), request.query),
@@ -33,7 +37,7 @@ export function tradeRoutes(app, context) {
     '/trades/:id',
     {
       schema: {
-        summary: 'One trade, with its history',
+        summary: 'One trade, with its latest offers',
         params: IdParams,
         response: { 200: Trade },
       },
@@ -41,14 +45,29 @@ export function tradeRoutes(app, context) {
     (request) => viewTrade(context, callerOf(request), request.params.id),
   );
 
+  app.get(
+    '/trades/:id/offers',
+    {
+      schema: {
+        summary: "A trade's offers, newest first",
+        params: IdParams,
+        querystring: Type.Object({ page: PageToken }),
+        response: { 200: pageOf(Offer) },
+      },
+    },
+    (request) => listOffers(context, callerOf(request), request.params.id, request.query.page),
+  );
+
   const post = commandRoutes(app, context);
-  const offering = {
-    access: { ...TRADERS, limit: /** @type {const} */ ('message') },
-    creates: true,
-  };
+  const answering = { ...TRADERS, ...HAS_DEADLINE };
   post(
     '/trades',
-    { summary: 'Propose a trade', ...offering, body: { recipientId: Id, ...TERMS } },
+    {
+      summary: 'Propose a trade',
+      access: { ...TRADERS, limit: 'message' },
+      creates: true,
+      body: { recipientId: Id, ...TERMS },
+    },
     (actor, { recipientId, ...terms }) =>
       propose(context, actor, termsBetween(terms, { proposerId: actor.id, recipientId })),
   );
@@ -56,7 +75,8 @@ export function tradeRoutes(app, context) {
     '/offers',
     {
       summary: 'Counter the current offer',
-      ...offering,
+      access: answering,
+      creates: true,
       body: { tradeId: Id, replacesOfferId: Id, ...TERMS },
     },
     (actor, body) => counter(context, actor, body, (offer) => termsBetween(body, pairOf(offer))),
@@ -64,7 +84,7 @@ export function tradeRoutes(app, context) {
   for (const type of /** @type {const} */ (['accept', 'decline', 'withdraw'])) {
     post(
       `/offers/:id/${type}`,
-      { summary: `Answer this offer: ${type}`, access: TRADERS },
+      { summary: `Answer this offer: ${type}`, access: answering },
       (actor, _body, id) => answer(context, actor, id, type),
     );
   }
@@ -72,7 +92,7 @@ export function tradeRoutes(app, context) {
   app.post(
     '/trades/:id/pay',
     {
-      config: { limit: 'message' },
+      config: HAS_DEADLINE,
       schema: {
         summary: 'Make a PayPal order for your cash and fee',
         params: IdParams,
@@ -83,7 +103,7 @@ export function tradeRoutes(app, context) {
   );
   post(
     '/trades/:id/capture',
-    { summary: 'Capture your order, if you approved it', access: { limit: 'message' } },
+    { summary: 'Capture your order, if you approved it', access: HAS_DEADLINE },
     (actor, _body, id) => capturePayment(context, actor, id),
   );
   post(
@@ -93,7 +113,11 @@ export function tradeRoutes(app, context) {
   );
   post(
     '/shipments',
-    { summary: 'Enter or correct your tracking', body: { tradeId: Id, ...PARCEL } },
+    {
+      summary: 'Enter or correct your tracking',
+      access: HAS_DEADLINE,
+      body: { tradeId: Id, ...PARCEL },
+    },
     (actor, body) => enterTracking(context, actor, body),
   );
 }

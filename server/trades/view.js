@@ -1,21 +1,24 @@
 // What one viewer may see of a trade.
+import { sql } from 'kysely';
 import { notFound } from '../../domain/refusal.js';
 import { amountsFor, isUnderinsured } from '../../domain/trade/amounts.js';
 import { labelCentsOf } from '../../domain/trade/labels.js';
 import { actionsFor, hubActionsFor, waitingOn } from '../../domain/trade/moves.js';
 import { hasPaid } from '../../domain/trade/sides.js';
 import { isOverdue, operates, sideOf } from '../../domain/trade/transition.js';
-import { pairOf, twoSidedFields } from '../../domain/trade/twoSides.js';
+import { pairOf } from '../../domain/trade/twoSides.js';
 import { rowsOf } from '../db/fragments.js';
 import { moneyOf, viewMoney } from '../money/view.js';
 import { applyDeadline } from './deadlines.js';
+import { latestOffers, pageBefore, viewOffer, viewWholeOffer } from './history.js';
+import { fittedToRow } from './offerSize.js';
 import { formatPackageCode } from './packageCode.js';
-import { selectTrades, visibleTo } from './records.js';
+import { selectTrades, toRecord, visibleTo } from './records.js';
 
 /** @import { RawBuilder } from 'kysely' */
 /** @import * as Api from '../../domain/types.js' */
 /** @import { Caller, Context } from '../context.js' */
-/** @import { OfferRecord, SideRecord, TradeRecord } from './records.js' */
+/** @import { SideRecord, TradeRecord } from './records.js' */
 
 /** Steps that say something of one party's address or parcel. */
 const PRIVATE_STEPS = ['recopy_address', 'correct_tracking'];
@@ -53,25 +56,22 @@ function viewParty(trade, side, viewer) {
   };
 }
 
-/** @param {OfferRecord} offer */
-const viewOffer = (offer) => ({ ...offer, ...twoSidedFields(offer) });
-
 /**
  * A card that once failed and has now passed shows its latest result.
  * @param {TradeRecord} trade
+ * @param {Api.OfferedCard[]} cards
  */
-function viewCurrentOffer({ offer, passedCardIds }) {
-  const cards = offer.cards.map((card) =>
+const withLatestChecks = ({ passedCardIds }, cards) =>
+  cards.map((card) =>
     card.failedCheck && passedCardIds.includes(card.id) ? { ...card, failedCheck: false } : card,
   );
-  return viewOffer({ ...offer, cards });
-}
 
 /**
  * @param {TradeRecord} trade
  * @param {Caller} viewer
+ * @param {Api.OfferedCard[]} [cards] The current offer's, when all are to be shown.
  */
-export function viewSummary(trade, viewer) {
+export function viewSummary(trade, viewer, cards = fittedToRow(trade.offer.shown)) {
   const { id, revision, currentOfferId, dueAt, updatedAt, endReason, endNote } = trade;
   const isOperator = operates(trade, viewer);
   const parties = trade.sides.map((side) => viewParty(trade, side, viewer));
@@ -81,7 +81,8 @@ export function viewSummary(trade, viewer) {
     ...{ id, revision, currentOfferId, dueAt, updatedAt, endReason, endNote, parties },
     ...pairOf(trade.offer),
     status: /** @type {Api.TradeStatus} */ (trade.status),
-    currentOffer: viewCurrentOffer(trade),
+    currentOffer: viewOffer(trade.offer, withLatestChecks(trade, cards)),
+    endCardIds: trade.endCardIds,
     actions: [...actions],
     waitingOn: waitingOn(trade),
     tab: sideOf(trade, viewer.id)?.tab ?? null,
@@ -91,25 +92,24 @@ export function viewSummary(trade, viewer) {
   };
 }
 
-/** @type {RawBuilder<OfferRecord[]>} */
-const offers = rowsOf('select * from offers where trade_id = trades.id order by version');
+/** Enough for every card's check, and all the steps before and after. */
+const MAX_TIMELINE = 300;
 
 /** @type {RawBuilder<Api.TimelineEntry[]>} */
-const timeline = rowsOf(
-  'select event, status, party_id, at from trade_events where trade_id = trades.id order by seq',
-);
+const timeline = rowsOf(sql`select event, status, party_id, at from (select * from trade_events
+  where trade_id = trades.id order by seq desc limit ${sql.lit(MAX_TIMELINE)}) latest order by seq`);
 
 /** @type {RawBuilder<Api.Shipment[]>} */
-const shipments = rowsOf(`select * from shipments where trade_id = trades.id
+const shipments = rowsOf(sql`select * from shipments where trade_id = trades.id
   and (direction = 'outbound' or carrier is not null or received_at is not null) order by direction, party_id`);
 
 /** @type {RawBuilder<Api.AuthCheck[]>} */
-const authChecks = rowsOf(`
+const authChecks = rowsOf(sql`
   select distinct on (card_id) id, trade_id, card_id, result, note, checked_at
   from auth_checks where trade_id = trades.id order by card_id, seq desc`);
 
 const HISTORY = [
-  offers.as('offers'),
+  latestOffers(sql`trade_id = trades.id`).as('offers'),
   timeline.as('timeline'),
   authChecks.as('authChecks'),
   shipments.as('shipments'),
@@ -127,7 +127,8 @@ const loadWithHistory = ({ db }, viewer, tradeId) =>
     .select(HISTORY)
     .where('id', '=', tradeId)
     .where(visibleTo(viewer))
-    .executeTakeFirstOrThrow(() => notFound('trade'));
+    .executeTakeFirstOrThrow(() => notFound('trade'))
+    .then(toRecord);
 
 /**
  * @param {Context} context
@@ -144,12 +145,14 @@ export async function viewTrade(context, viewer, tradeId) {
   const maySee = (/** @type {string | null} */ partyId) => !isParty || partyId === viewer.id;
   const isOperator = operates(trade, viewer);
   const { maySendAgain, ...money } = viewMoney(trade.money, { id: viewer.id, isParty, isOperator });
-  const summary = viewSummary(trade, viewer);
+  const offers = trade.offers.map(viewWholeOffer);
+  const summary = viewSummary(trade, viewer, offers[0].cards);
   if (maySendAgain) summary.actions.push('send_again');
   return {
     ...summary,
     ...money,
-    offers: trade.offers.map(viewOffer),
+    earlierPage: pageBefore(offers),
+    offers: offers.reverse(),
     timeline: trade.timeline.filter(
       ({ event, partyId }) => !PRIVATE_STEPS.includes(event) || maySee(partyId),
     ),

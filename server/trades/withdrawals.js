@@ -11,7 +11,11 @@ import { tradesHolding, voidTrades } from './change.js';
  * @param {{id: string, ownerId: string}} card
  */
 export const withdrawOffersOnRevalued = (tx, card) =>
-  voidTrades(tx, tradesHolding(tx, [card.id]), { reason: 'card_revalued', partyId: card.ownerId });
+  voidTrades(tx, tradesHolding(tx, [card.id]), {
+    reason: 'card_revalued',
+    partyId: card.ownerId,
+    cardIds: [card.id],
+  });
 
 /**
  * Frees the card's cert. Earlier offers keep their snapshots.
@@ -24,6 +28,7 @@ export async function removeFromMarket(tx, card, removedBy) {
   await voidTrades(tx, tradesHolding(tx, [card.id]), {
     reason: 'card_removed',
     partyId: removedBy,
+    cardIds: [card.id],
   });
   await deleteCard(tx, card.id);
 }

@@ -2,7 +2,7 @@
 // hundred rival offers costs as many statements as withdrawing one.
 import { sql } from 'kysely';
 import { notFound } from '../../domain/refusal.js';
-import { hubStepFor, tabFor } from '../../domain/trade/moves.js';
+import { hubStepFor, tabFor, waitingOn } from '../../domain/trade/moves.js';
 import { nextPosition, recordsOf } from '../db/fragments.js';
 import { schedule } from '../work/jobs.js';
 
@@ -25,7 +25,8 @@ export async function saveTrades(tx, changes) {
     currentOfferId: trade.offer.id,
     hubStep: hubStepOf(trade),
   }));
-  const next = recordsOf(rows, {
+  const flat = rows.map((row) => ({ ...row, endCardIds: `{${row.endCardIds}}` }));
+  const next = recordsOf(flat, {
     id: 'uuid',
     status: 'text',
     currentOfferId: 'uuid',
@@ -33,10 +34,12 @@ export async function saveTrades(tx, changes) {
     endReason: 'text',
     endNote: 'text',
     hubStep: 'text',
+    endCardIds: 'text',
   });
   await sql`update trades set
       (status, current_offer_id, due_at, end_reason, end_note, hub_step) =
         (next.status, next.current_offer_id, next.due_at, next.end_reason, next.end_note, next.hub_step),
+      end_card_ids = next.end_card_ids::uuid[],
       revision = revision + 1,
       updated_at = ${now},
       hub_since = case when next.hub_step is not null then coalesce(hub_since, ${now}) end,
@@ -56,18 +59,21 @@ export async function saveTrades(tx, changes) {
  * @param {TradeRecord[]} trades
  */
 export function saveSides({ db }, trades) {
-  const rows = trades.flatMap((trade) =>
-    trade.sides.map((side) => ({
+  const rows = trades.flatMap((trade) => {
+    const waiting = waitingOn(trade);
+    return trade.sides.map((side) => ({
       ...side,
       tab: tabFor(trade, side.userId),
+      hasMove: waiting.includes(side.userId),
       labelPayers: JSON.stringify(side.labelPayers),
-    })),
-  );
+    }));
+  });
   const sides = recordsOf(rows, {
     tradeId: 'uuid',
     userId: 'uuid',
     tab: 'text',
     accepted: 'boolean',
+    hasMove: 'boolean',
     custody: 'text',
     custodyBefore: 'text',
     atFault: 'boolean',
@@ -76,6 +82,7 @@ export function saveSides({ db }, trades) {
   return sql`update trade_parties party set
       (tab, accepted, custody, custody_before, at_fault, label_payers) =
         (side.tab, side.accepted, side.custody, side.custody_before, side.at_fault, side.label_payers::jsonb),
+      has_move = side.has_move,
       position = ${nextPosition}
     from ${sides} as side where party.trade_id = side.trade_id and party.user_id = side.user_id`.execute(
     db,

@@ -15,6 +15,9 @@ import { ApprovalWebViewLoading } from './ApprovalWebViewLoading';
  * @property {() => void} onError The page could not be shown.
  */
 
+// iOS also asks about frames, and PayPal's page has some with no address of their own.
+const ORIGINS = ['http://*', 'https://*', 'about:blank', 'about:srcdoc'];
+
 /**
  * Whether `url` is `target`, given that PayPal adds parameters of its own.
  * @param {string} url
@@ -80,6 +83,7 @@ export function ApprovalWebView({
         testID="approval-page"
         source={{ uri: approvalUrl }}
         incognito
+        originWhitelist={ORIGINS}
         startInLoadingState
         renderLoading={() => <ApprovalWebViewLoading />}
         onShouldStartLoadWithRequest={({ url }) => !finishAt(url)}

@@ -2,8 +2,7 @@ import { useEffect } from 'react';
 import { ApprovalWebViewLoading } from './ApprovalWebViewLoading';
 
 /**
- * PayPal refuses to be framed, so the whole page goes there. The result arrives in the next page's
- * launch parameters.
+ * PayPal refuses to be framed, so the whole page goes there. It comes back to the trade's address.
  * @param {import('./ApprovalWebView').ApprovalProps} props
  */
 export function ApprovalWebView({ approvalUrl, onCancel }) {

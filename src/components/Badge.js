@@ -13,7 +13,7 @@ export function Badge({ label, icon, tone }) {
   return (
     <View style={[styles.badge, { backgroundColor: tint(tone) }]}>
       <Icon name={icon} tone={tone} size={13} />
-      <Text variant="caption" tone={tone}>
+      <Text variant="caption" tone={tone} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -56,6 +56,7 @@ const styles = StyleSheet.create({
     paddingVertical: 3,
     borderRadius: radius.badge,
   },
+  label: { flexShrink: 1 },
   count: {
     minWidth: 16,
     paddingHorizontal: 1,

@@ -9,7 +9,7 @@ import { gradeLine, setLine } from './wording/cards';
 /** @import { ReactNode } from 'react' */
 /** @import { Card, CertPreview } from '../../domain/types.js' */
 
-/** @typedef {Partial<Card> & {passed?: boolean}} CardMarks */
+/** @typedef {Partial<Card> & {passed?: boolean, flag?: string}} CardMarks `flag` singles out the card at issue. */
 /** @typedef {CertPreview & CardMarks} AnyCard */
 
 /**
@@ -18,9 +18,11 @@ import { gradeLine, setLine } from './wording/cards';
  */
 export function CardBadges({ card }) {
   const isUnverified = card.lookupVerified === false;
-  if (!isUnverified && !card.failedCheck && !card.lockedTradeId && !card.passed) return null;
+  if (![isUnverified, card.failedCheck, card.lockedTradeId, card.passed, card.flag].some(Boolean))
+    return null;
   return (
     <Row wrap gap="xs">
+      {card.flag ? <Badge label={card.flag} icon="warning" tone="warn" /> : null}
       {card.lockedTradeId ? (
         <Badge label="Locked in a trade" icon="lock-closed" tone="info" />
       ) : null}

@@ -3,7 +3,7 @@ import { Icon } from './Icon';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
 import { deadline, timeLeft } from './wording/time';
-import { TRADE_STATUSES } from './wording/trades';
+import { statusOf } from './wording/trades';
 
 /** @import { TradeSummary } from '../../domain/types.js' */
 
@@ -15,7 +15,7 @@ export function Headline({ trade, title, text, urgent }) {
   const tone = urgent ? 'warn' : 'muted';
   return (
     <Stack gap="sm" aria-live="polite">
-      <Badge {...TRADE_STATUSES[trade.status]} />
+      <Badge {...statusOf(trade)} />
       <Text variant="title" role="heading" aria-level={2}>
         {title}
       </Text>

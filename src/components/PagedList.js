@@ -2,7 +2,7 @@ import { ActivityIndicator, FlatList, RefreshControl, StyleSheet, View } from 'r
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
 import { Divider, Stack } from './Layout';
-import { FailureNotice } from './Notice';
+import { FailureNotice, Notice } from './Notice';
 import { Empty, Pending, StaleBanner, useRefresh } from './States';
 import { colors, space } from './theme';
 import { useAction } from './useAction';
@@ -14,7 +14,7 @@ import { useAction } from './useAction';
 /**
  * A new `identity`, as after a search, starts the list from its top.
  * @template Item
- * @typedef {Read & {items: Item[] | null, identity: string, loadedAt?: number, loadMore: (() => Promise<Result<unknown>>) | null}} List
+ * @typedef {Read & {items: Item[] | null, identity: string, loadedAt?: number, isCut?: boolean, loadMore: (() => Promise<Result<unknown>>) | null}} List
  */
 
 /**
@@ -41,6 +41,15 @@ export function PagedList({ list, renderItem, empty, toolbar }) {
     </Stack>
   );
 
+  const cut = items && list.isCut && (
+    <Stack style={styles.end}>
+      <Notice
+        icon="cloud-offline"
+        text="Only these are saved on this device. Any others load once you are connected."
+      />
+    </Stack>
+  );
+
   return (
     <View style={styles.fill}>
       {toolbar ? <Stack style={styles.toolbar}>{toolbar}</Stack> : null}
@@ -52,7 +61,7 @@ export function PagedList({ list, renderItem, empty, toolbar }) {
         renderItem={({ item }) => renderItem(item)}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={items ? <Empty {...empty} /> : <Pending read={list} />}
-        ListFooterComponent={end ?? undefined}
+        ListFooterComponent={end || cut || undefined}
         onEndReached={() => void (loadMore && !more.busy && more.run())}
         onEndReachedThreshold={1}
         initialNumToRender={12}

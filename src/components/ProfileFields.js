@@ -86,7 +86,7 @@ export function ProfileFields({ control, withAddress }) {
 
 /**
  * @template {FieldValues} Values
- * @param {{control: Control<Values>, name: Path<Values>, optional?: boolean}} props
+ * @param {{control: Control<Values>, name: Path<Values>, optional?: boolean, autoFocus?: boolean}} props
  */
 export function PayoutEmailField(props) {
   return (

@@ -5,10 +5,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
 import { Stack } from './Layout';
 import { FailureNotice } from './Notice';
+import { RevealContext } from './Revealable';
 import { colors, space } from './theme';
 
 /** @import { ReactNode } from 'react' */
 /** @import { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller' */
+/** @import { Box } from './Revealable' */
 /** @import { Submission } from './useRuledForm' */
 
 /**
@@ -30,6 +32,11 @@ export function Screen({ banner, footer, followEnd, children }) {
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const scroller = useRef(/** @type {KeyboardAwareScrollViewRef | null} */ (null));
+  const content = useRef(/** @type {Box | null} */ (null));
+  /** @param {Box} box */
+  const reveal = (box) =>
+    content.current &&
+    box.measureLayout(content.current, (_x, y) => scroller.current?.scrollTo({ y: y - space.xxl }));
   return (
     <View style={styles.screen}>
       {banner}
@@ -41,9 +48,13 @@ export function Screen({ banner, footer, followEnd, children }) {
         onContentSizeChange={() => followEnd && scroller.current?.scrollToEnd({ animated: false })}
         contentContainerStyle={styles.scrolled}
       >
-        <Stack gap="xl" style={[styles.content, !footer && { paddingBottom: bottom + space.xl }]}>
-          {children}
-        </Stack>
+        <View
+          ref={content}
+          collapsable={false}
+          style={[styles.content, !footer && { paddingBottom: bottom + space.xl }]}
+        >
+          <RevealContext value={reveal}>{children}</RevealContext>
+        </View>
       </KeyboardAwareScrollView>
       {footer ? (
         <KeyboardStickyView offset={{ opened: Math.max(0, bottom - space.md) }}>
@@ -72,7 +83,13 @@ export function Submit({ form, ...button }) {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   scrolled: { flexGrow: 1 },
-  content: { flexGrow: 1, padding: space.lg, paddingTop: space.sm, paddingBottom: space.xl },
+  content: {
+    flexGrow: 1,
+    gap: space.xl,
+    padding: space.lg,
+    paddingTop: space.sm,
+    paddingBottom: space.xl,
+  },
   footer: {
     paddingHorizontal: space.lg,
     paddingTop: space.md,

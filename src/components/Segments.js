@@ -2,6 +2,7 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Count } from './Badge';
 import { Icon } from './Icon';
+import { Revealable } from './Revealable';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { Labelled } from './TextField';
@@ -61,32 +62,34 @@ export function Segments({ label: groupLabel, segments, value: chosen, onChange 
 export function ChoiceField({ control, name, label: groupLabel, choices }) {
   const { field, fieldState } = useController({ control, name });
   return (
-    <Labelled label={groupLabel} error={fieldState.error?.message}>
-      <View role="radiogroup" aria-label={groupLabel} style={[styles.row, styles.choices]}>
-        {choices.map((choice) => {
-          const { value, label } =
-            typeof choice === 'string' ? { value: choice, label: choice } : choice;
-          const isChosen = value === field.value;
-          return (
-            <Tappable
-              key={value}
-              role="radio"
-              aria-checked={isChosen}
-              onPress={() => field.onChange(value)}
-              style={[
-                styles.choice,
-                choices.length > 4 && styles.third,
-                isChosen && styles.chosenChoice,
-              ]}
-            >
-              <Text variant="label" tone={isChosen ? 'onAccent' : 'text'} center>
-                {label}
-              </Text>
-            </Tappable>
-          );
-        })}
-      </View>
-    </Labelled>
+    <Revealable fieldRef={field.ref}>
+      <Labelled label={groupLabel} error={fieldState.error?.message}>
+        <View role="radiogroup" aria-label={groupLabel} style={[styles.row, styles.choices]}>
+          {choices.map((choice) => {
+            const { value, label } =
+              typeof choice === 'string' ? { value: choice, label: choice } : choice;
+            const isChosen = value === field.value;
+            return (
+              <Tappable
+                key={value}
+                role="radio"
+                aria-checked={isChosen}
+                onPress={() => field.onChange(value)}
+                style={[
+                  styles.choice,
+                  choices.length > 4 && styles.third,
+                  isChosen && styles.chosenChoice,
+                ]}
+              >
+                <Text variant="label" tone={isChosen ? 'onAccent' : 'text'} center>
+                  {label}
+                </Text>
+              </Tappable>
+            );
+          })}
+        </View>
+      </Labelled>
+    </Revealable>
   );
 }
 

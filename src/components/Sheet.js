@@ -99,6 +99,23 @@ export function DiscardSheet({ onDiscard, onKeep }) {
 }
 
 /**
+ * Stands in the way of a second try, once the first is known to have gone through.
+ * @param {{form: Submission, title: string, confirmLabel: string}} props
+ */
+export function RepeatSheet({ form: { repeat }, ...words }) {
+  if (!repeat) return null;
+  return (
+    <ConfirmSheet
+      {...words}
+      text={repeat.message}
+      cancelLabel="Stay here"
+      onConfirm={repeat.open}
+      onClose={repeat.dismiss}
+    />
+  );
+}
+
+/**
  * A short form, which asks before its text is thrown away.
  * @param {SheetProps & {form: Submission, submitLabel: string, danger?: boolean}} props
  */

@@ -10,12 +10,12 @@ import { colors, TARGET } from './theme';
 
 /**
  * The platform's switch. Its label can be tapped too. While `onChange` saves, it shows the new value.
- * @param {{label: string, spokenLabel?: string, hint?: string, value: boolean, onChange: (value: boolean) => unknown, disabled?: boolean}} props
+ * @param {{label: string, spokenLabel?: string, hint?: string, value: boolean, onChange: (value: boolean) => unknown}} props
  */
-export function Toggle({ label, spokenLabel = label, hint, value, onChange, disabled }) {
+export function Toggle({ label, spokenLabel = label, hint, value, onChange }) {
   const [saving, setSaving] = useState(/** @type {boolean | null} */ (null));
   async function flip() {
-    if (disabled || saving !== null) return;
+    if (saving !== null) return;
     setSaving(!value);
     await onChange(!value);
     setSaving(null);

@@ -9,7 +9,7 @@ import { ListRow } from './ListRow';
 import { Slab } from './Slab';
 import { Text } from './Text';
 import { timeAgo, timeLeft } from './wording/time';
-import { givenBy, gottenBy, lotInWords, namesOf, TRADE_STATUSES } from './wording/trades';
+import { givenBy, gottenBy, lotInWords, namesOf, statusOf } from './wording/trades';
 
 /** @import { Offer, TradeSummary } from '../../domain/types.js' */
 /** @import { Lot } from './wording/trades' */
@@ -79,7 +79,7 @@ export function TradeRow({ trade, viewerId, onPress }) {
         />
         <Row wrap gap="xs">
           {isMyMove && <Badge label="Your move" icon="hand-right" tone="warn" />}
-          <Badge {...TRADE_STATUSES[trade.status]} />
+          <Badge {...statusOf(trade)} />
           {problem && (
             <Badge
               label={`Payment ${problem}`}

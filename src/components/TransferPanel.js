@@ -3,16 +3,21 @@ import { viewpoint } from '../../domain/trade/viewpoint.js';
 import { Badge } from './Badge';
 import { Fact, Panel } from './Layout';
 import { Text } from './Text';
+import { orElse, plainly, plainStatus } from './wording/unknown';
 
 /** @import { ReactNode } from 'react' */
 /** @import { Trade, Transfer } from '../../domain/types.js' */
 /** @import { Status } from './Badge' */
 
 /** @type {Record<Transfer['kind'], string>} */
-const KINDS = { capture: 'Payment from', refund: 'Refund to', payout: 'Payout to' };
+const KINDS = orElse(plainly, {
+  capture: 'Payment from',
+  refund: 'Refund to',
+  payout: 'Payout to',
+});
 
 /** @type {Record<Transfer['state'], Status>} */
-const STATES = {
+const STATES = orElse(plainStatus, {
   open: { label: 'No result yet', icon: 'time', tone: 'info' },
   held: { label: 'On hold', icon: 'pause-circle', tone: 'warn' },
   pending: { label: 'Pending', icon: 'time', tone: 'info' },
@@ -23,7 +28,7 @@ const STATES = {
   withheld: { label: 'Withheld', icon: 'ban', tone: 'bad' },
   disputed: { label: 'Disputed', icon: 'warning', tone: 'warn' },
   reversed: { label: 'Reversed', icon: 'arrow-undo', tone: 'bad' },
-};
+});
 
 /**
  * What to search for at PayPal when it never gave this transfer an id.

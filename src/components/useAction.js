@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-/** @typedef {{code?: string, message: string, fields?: Record<string, string>}} Problem */
+/** @typedef {{code?: string, message: string, fields?: Record<string, string>, existingId?: string}} Problem */
 
 /**
  * How a request ended. Null means that there is nothing more to do.

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { get, set, useForm } from 'react-hook-form';
 import { attempt } from '../../domain/refusal.js';
 import { useUnsavedWork } from './unsavedWork';
@@ -6,13 +6,17 @@ import { useUnsavedWork } from './unsavedWork';
 /** @import { DefaultValues, FieldErrors, FieldValues, Path, Resolver, UseFormReturn } from 'react-hook-form' */
 /** @import { Problem, Result } from './useAction' */
 
-/** @typedef {{submit: () => Promise<void>, busy: boolean, isDirty: boolean, failure: Problem | null}} Submission */
+/** @typedef {{submit: () => Promise<void>, busy: boolean, isDirty: boolean, failure: Problem | null, repeat?: Repeat}} Submission */
+/** @typedef {{message: string, open: () => void, dismiss: () => void}} Repeat What the form would make is there already. */
 
 /**
  * The field at fault may be off the screen.
  * @type {Problem}
  */
 const SEE_FIELDS = { message: 'Check what is marked above.' };
+
+/** @type {(dirt: unknown) => boolean} */
+const hasDirt = (dirt) => dirt === true || Object.values(dirt ?? {}).some(hasDirt);
 
 /**
  * A form whose rules are a `parse` function from domain/. Fields are named as in the request, so
@@ -22,12 +26,16 @@ const SEE_FIELDS = { message: 'Check what is marked above.' };
  * @template Reply
  * @param {object} options
  * @param {Values} options.defaultValues
+ * @param {boolean} [options.isEdit] `defaultValues` are a record's, and untouched fields follow it.
  * @param {(values: Values) => Parsed} options.parse
- * @param {(parsed: Parsed) => Promise<Result<Reply>>} options.send
+ * @param {(parsed: Parsed, changes: Partial<Parsed>) => Promise<Result<Reply>>} options.send
  * @param {(reply: Reply) => void} [options.onSaved]
+ * @param {(id: string) => void} [options.onOpenExisting]
  * @returns {UseFormReturn<Values> & Submission}
  */
-export function useRuledForm({ defaultValues, parse, send, onSaved }) {
+export function useRuledForm({ defaultValues, isEdit, parse, send, onSaved, onOpenExisting }) {
+  // A save that seemed to fail may have gone through, so a field that it held stays changed.
+  const changedFields = useRef(/** @type {Set<string>} */ (new Set()));
   const [failure, setFailure] = useState(/** @type {Problem | null} */ (null));
 
   /** @type {Resolver<Values>} */
@@ -44,10 +52,11 @@ export function useRuledForm({ defaultValues, parse, send, onSaved }) {
 
   const form = useForm({
     defaultValues: /** @type {DefaultValues<Values>} */ (defaultValues),
+    ...(isEdit && { values: defaultValues, resetOptions: { keepDirtyValues: true } }),
     resolver,
   });
   const { subscribe, trigger } = form;
-  const { isDirty, isSubmitting, errors } = form.formState;
+  const { isDirty, dirtyFields, isSubmitting, errors } = form.formState;
   const hasFaults = Object.keys(errors).length > 0;
   const bypassGuard = useUnsavedWork(isDirty);
 
@@ -74,17 +83,38 @@ export function useRuledForm({ defaultValues, parse, send, onSaved }) {
   async function submit() {
     setFailure(null);
     await form.handleSubmit(async (values) => {
-      const result = await send(parse(values));
+      for (const name of Object.keys(dirtyFields)) {
+        if (hasDirt(get(dirtyFields, name))) changedFields.current.add(name);
+      }
+      const parsed = parse(values);
+      const changes = Object.entries(parsed ?? {}).filter(([name]) =>
+        changedFields.current.has(name),
+      );
+      const result = await send(
+        parsed,
+        /** @type {Partial<Parsed>} */ (Object.fromEntries(changes)),
+      );
       if (result?.failure) show(result.failure);
       else if (result) bypassGuard(() => onSaved?.(result.reply));
     })();
   }
 
+  const existingId = onOpenExisting && failure?.existingId;
   return {
     ...form,
     submit,
     isDirty,
     busy: isSubmitting,
-    failure: failure ?? (hasFaults ? SEE_FIELDS : null),
+    failure: existingId ? null : (failure ?? (hasFaults ? SEE_FIELDS : null)),
+    repeat: existingId
+      ? {
+          message: failure.message,
+          open() {
+            setFailure(null);
+            bypassGuard(() => onOpenExisting(existingId));
+          },
+          dismiss: () => setFailure(null),
+        }
+      : undefined,
   };
 }

@@ -1,5 +1,5 @@
 import { SECOND } from '../../domain/time.js';
-import { apiUrl } from './device/settings';
+import { apiUrl, appVersion } from './device/settings';
 
 /** @import { ErrorReply } from '../../domain/types.js' */
 
@@ -32,19 +32,30 @@ const TIMED_OUT = {
   message: "You're offline, or the connection is too slow. It is safe to try again.",
 };
 
+/** @param {string} text */
+function objectIn(text) {
+  try {
+    const json = JSON.parse(text);
+    return typeof json === 'object' ? json : null;
+  } catch {
+    return null;
+  }
+}
+
 /**
+ * The server answers with an object, or a write with 204. A proxy or a Wi-Fi sign-in page that
+ * answers in its place does neither.
+ * @param {Call} call
  * @param {number} status
  * @param {string} text
  * @returns {Outcome<unknown>}
  */
-function outcomeOf(status, text) {
-  try {
-    const json = text ? JSON.parse(text) : null;
-    if (status < 300) return { reply: json };
-    if (json.code && json.message) return { failure: { ...json, status } };
-  } catch {
-    // A proxy or a Wi-Fi sign-in page answered in the server's place.
+function outcomeOf({ method = 'GET' }, status, text) {
+  const json = objectIn(text);
+  if (status < 300) {
+    return json || (status === 204 && method !== 'GET') ? { reply: json } : { failure: OFFLINE };
   }
+  if (json?.code && json.message) return { failure: { ...json, status } };
   const message = "SlabTrade isn't answering right now. Try again in a moment.";
   return { failure: { code: 'internal', message, status } };
 }
@@ -74,6 +85,7 @@ export async function callApi(call, accessToken) {
     const response = await fetch(urlOf(call), {
       method,
       headers: {
+        'SlabTrade-Version': appVersion,
         ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
         ...(body && { 'Content-Type': 'application/json' }),
         ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
@@ -81,7 +93,7 @@ export async function callApi(call, accessToken) {
       body: body && JSON.stringify(body),
       signal: abort.signal,
     });
-    return outcomeOf(response.status, await response.text());
+    return outcomeOf(call, response.status, await response.text());
   } catch {
     return { failure: abort.signal.aborted ? TIMED_OUT : OFFLINE };
   } finally {

@@ -1,30 +1,47 @@
 // What a trader can read offline: the top of the feed, their cards and their trades.
 import { createAction } from '@reduxjs/toolkit';
 import { call, put, select, throttle } from 'redux-saga/effects';
-import { SECOND } from '../../domain/time.js';
+import { MINUTE, SECOND } from '../../domain/time.js';
 import { TRADE_TABS } from '../../domain/trade/statuses.js';
-import { upgradeTrade } from './cacheUpgrade';
+import { upgradeCache } from './cacheUpgrade';
 import { cardList, cardsSlice } from './cards';
+import { contained } from './faults';
 import { feedList } from './feed';
+import { UNREAD_LIST } from './lists';
 import { forget, load, save } from './saved';
-import { tradeList, tradesSlice } from './trades';
+import { tradesSlice } from './trades';
+import { tradeList } from './tradeTabs';
 
 /** @import { Action, ActionCreatorWithPayload } from '@reduxjs/toolkit' */
 /** @import { SagaIterator } from 'redux-saga' */
+/** @import { ListSource } from './lists' */
 /** @import { Account } from './session' */
 /** @import { State } from './store' */
 /** @import { KnownTrade } from './trades' */
 
-/** @typedef {Pick<State, 'lists' | 'cards' | 'trades'>} Cached */
+/** @typedef {Pick<State, 'lists' | 'cards'> & {trades: State['trades']['byId'], movesDue?: State['trades']['movesDue']}} Cached */
 
 /** Raise it when a cached shape changes, and bring older caches up to it in `restoreCache`. */
 const VERSION = 2;
-const MAX_ITEMS_PER_LIST = 200;
+const MAX_ROWS = 500;
+const MAX_ROWS_OF_ENDLESS_LIST = 40;
 const MAX_RECENT_TRADES = 20;
 // Android cannot read back a stored value of over 2 MB.
 const MAX_CHARACTERS = 600_000;
 
-/** @type {ActionCreatorWithPayload<Cached>} */
+/**
+ * What is read without being asked for, and how often.
+ * @type {[source: ListSource<unknown>, every: number][]}
+ */
+export const KEPT_FRESH = [
+  [tradeList('active'), 30 * SECOND],
+  [tradeList('incoming'), 30 * SECOND],
+  [tradeList('outgoing'), 5 * MINUTE],
+  [tradeList('closed'), 5 * MINUTE],
+  [cardList(), 5 * MINUTE],
+];
+
+/** @type {ActionCreatorWithPayload<Pick<State, 'lists' | 'cards' | 'trades'>>} */
 export const cacheRestored = createAction('cache/restored');
 
 /**
@@ -47,22 +64,31 @@ const withoutPrivateData = (trade) => ({
  */
 function snapshot(state, limit) {
   /** @type {Cached} */
-  const cached = { lists: {}, cards: {}, trades: {} };
-  /** @param {{name: string}} source */
-  const keepList = ({ name }) => {
+  const cached = { lists: {}, cards: {}, trades: {}, movesDue: state.trades.movesDue };
+  /**
+   * @template {{id: string}} Item
+   * @param {ListSource<Item>} source
+   */
+  function keepList({ name, least, rows }) {
     const list = state.lists[name];
-    if (!list) return [];
-    const ids = list.ids.slice(0, limit);
-    cached.lists[name] = { ...list, ids, nextPage: null, isScrolled: false };
-    return ids;
-  };
+    const all = rows(state, list ?? UNREAD_LIST);
+    const kept = all.slice(0, least ? limit : Math.min(limit, MAX_ROWS_OF_ENDLESS_LIST));
+    if (list) {
+      const isCut = Boolean(list.isCut || list.nextPage) || kept.length < all.length;
+      cached.lists[name] = {
+        ...UNREAD_LIST,
+        ids: kept.map(({ id }) => id),
+        loadedAt: list.loadedAt,
+        isCut,
+      };
+    }
+    return kept;
+  }
 
-  for (const id of [feedList(), cardList()].flatMap(keepList)) cached.cards[id] = state.cards[id];
-  const listed = TRADE_TABS.map(tradeList)
-    .flatMap(keepList)
-    .flatMap((id) => state.trades[id] ?? []);
-  const recent = Object.values(state.trades)
-    .flatMap((trade) => (trade?.tab ? trade : []))
+  for (const card of [feedList(), cardList()].flatMap(keepList)) cached.cards[card.id] = card;
+  const listed = TRADE_TABS.map(tradeList).flatMap(keepList);
+  const recent = Object.values(state.trades.byId)
+    .flatMap((trade) => (trade?.tab && trade.timeline.length > 0 ? trade : []))
     .sort((a, b) => b.loadedAt - a.loadedAt)
     .slice(0, Math.min(limit, MAX_RECENT_TRADES));
   for (const trade of [...listed, ...recent]) cached.trades[trade.id] = withoutPrivateData(trade);
@@ -75,7 +101,7 @@ function* saveCache() {
   const state = yield select();
   const { account } = state.session;
   if (account?.role !== 'trader') return yield call(forget, 'cache');
-  for (let limit = MAX_ITEMS_PER_LIST; limit > 0; limit >>= 1) {
+  for (let limit = MAX_ROWS; limit > 0; limit >>= 1) {
     const cache = { version: VERSION, userId: account.id, ...snapshot(state, limit) };
     if (JSON.stringify(cache).length <= MAX_CHARACTERS) return yield call(save, 'cache', cache);
   }
@@ -104,10 +130,8 @@ export function* restoreCache(account) {
   const { lists, cards, trades } = cache;
   const cached = lists && cards && trades && { lists, cards, trades };
   if (!cached || !isIntact(cached)) return;
-  if (cache.version === 1) {
-    for (const trade of Object.values(trades)) if (trade) trades[trade.id] = upgradeTrade(trade);
-  }
-  yield put(cacheRestored(cached));
+  const { trades: byId, ...rest } = cache.version === 1 ? upgradeCache(cached) : cached;
+  yield put(cacheRestored({ ...rest, trades: { byId, movesDue: cache.movesDue } }));
 }
 
 /** @returns {SagaIterator} */
@@ -115,5 +139,5 @@ export function* serveCache() {
   /** @param {Action} action */
   const changesCache = ({ type }) =>
     [cardsSlice, tradesSlice].some(({ name }) => type.startsWith(`${name}/`));
-  yield throttle(SECOND, changesCache, saveCache);
+  yield throttle(SECOND, changesCache, contained(saveCache));
 }

@@ -1,7 +1,9 @@
+import { cardsSentBy, cardsSentTo } from '../../domain/trade/amounts.js';
 import { isIn, NEVER_AGREED } from '../../domain/trade/statuses.js';
 import { dealBetween } from '../../domain/trade/twoSides.js';
 
 /** @import { Offer } from '../../domain/types.js' */
+/** @import { Cached } from './cache' */
 /** @import { KnownTrade } from './trades' */
 
 /**
@@ -9,11 +11,21 @@ import { dealBetween } from '../../domain/trade/twoSides.js';
  * @param {KnownTrade} trade
  * @returns {KnownTrade}
  */
-export function upgradeTrade(trade) {
+function upgradeTrade(trade) {
   /** @param {Offer} offer */
-  const upgrade = (offer) => ({ ...offer, ...dealBetween(offer, trade), cashFeePercent: 0 });
+  function upgrade(offer) {
+    const deal = dealBetween(offer, trade);
+    const nets = deal.nets.map((net) => ({
+      ...net,
+      cardsGiven: cardsSentBy(deal, net.partyId).length,
+      cardsGotten: cardsSentTo(deal, net.partyId).length,
+    }));
+    return { ...offer, ...deal, nets, cashFeePercent: 0 };
+  }
   return {
     ...trade,
+    endCardIds: [],
+    earlierPage: null,
     currentOffer: upgrade(trade.currentOffer),
     offers: trade.offers.map(upgrade),
     parties: trade.parties.map((party) => ({
@@ -23,3 +35,17 @@ export function upgradeTrade(trade) {
     })),
   };
 }
+
+/** @type {<Item>(byId: Record<string, Item | undefined>, change: (item: Item) => Item) => Record<string, Item | undefined>} */
+const changeEach = (byId, change) =>
+  Object.fromEntries(Object.entries(byId).map(([id, item]) => [id, item && change(item)]));
+
+/**
+ * @param {Cached} cached Of version 1, which did not say whether a list had more than its pages of 20.
+ * @returns {Cached}
+ */
+export const upgradeCache = ({ lists, cards, trades }) => ({
+  cards,
+  lists: changeEach(lists, (list) => ({ ...list, isCut: list.ids.length >= 20 })),
+  trades: changeEach(trades, upgradeTrade),
+});

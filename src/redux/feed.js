@@ -1,5 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { cardsReceived, selectCard } from './cards';
+import { CARD_PAGES, isOnTheMarket, selectCard } from './cards';
+import { rowsOf } from './lists';
 
 /** @import { PayloadAction } from '@reduxjs/toolkit' */
 /** @import { Card } from '../../domain/types.js' */
@@ -23,9 +24,12 @@ export const { feedSearched } = feedSlice.actions;
  * @returns {ListSource<Card>}
  */
 export const feedList = (q) => ({
+  ...CARD_PAGES,
   name: 'feed',
   path: '/feed',
   query: { q },
-  received: cardsReceived,
-  select: selectCard,
+  rows: rowsOf(
+    selectCard,
+    (card, { session }) => isOnTheMarket(card) && card.ownerId !== session.account?.id,
+  ),
 });

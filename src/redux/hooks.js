@@ -10,14 +10,14 @@ import {
 } from 'react';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { SECOND } from '../../domain/time.js';
-import { listClosed, listKey, readPage } from './lists';
+import { listClosed, listKey, readList, readMore, UNREAD_LIST } from './lists';
 import { watchStarted, watchStopped } from './polling';
 import { requested } from './request';
 
 /** @import { TypedUseSelectorHook } from 'react-redux' */
 /** @import { Failure, Outcome } from './api' */
 /** @import { ListSource } from './lists' */
-/** @import { Request, Settle } from './request' */
+/** @import { Errand, Request, Settle, Work } from './request' */
 /** @import { Account } from './session' */
 /** @import { State } from './store' */
 
@@ -39,11 +39,12 @@ export function useAccount() {
 /**
  * Gives a function that sends a request. It resolves to null when there is nothing more to do: the
  * request was ignored or dropped, or the caller has left the screen. A create keeps its idempotency
- * key until it succeeds, so a retry after a lost reply doubles nothing.
+ * key until it is known to have gone through, so a retry after a lost reply doubles nothing, even
+ * if it was edited.
  */
 export function useSend() {
   const dispatch = useDispatch();
-  const draftKey = useRef('');
+  const draftKeys = useRef(/** @type {Record<string, string | undefined>} */ ({}));
   const isMounted = useRef(false);
   useEffect(() => {
     isMounted.current = true;
@@ -53,12 +54,14 @@ export function useSend() {
   return useCallback(
     /**
      * @template Reply
-     * @param {Request<Reply>} request
+     * @param {Request<Reply> | Errand} request
      */
     async (request) => {
-      const idempotencyKey = request.creates ? (draftKey.current ||= nanoid()) : undefined;
+      const creates = 'creates' in request && request.creates;
+      const idempotencyKey = creates ? (draftKeys.current[creates] ||= nanoid()) : undefined;
       const outcome = await dispatch(requested({ ...request, idempotencyKey })).meta.outcome;
-      if (idempotencyKey && outcome && !outcome.failure) draftKey.current = '';
+      const wentThrough = outcome && (!outcome.failure || outcome.failure.code === 'duplicate');
+      if (creates && wentThrough) delete draftKeys.current[creates];
       return isMounted.current ? /** @type {Outcome<Reply> | null} */ (outcome) : null;
     },
     [dispatch],
@@ -67,7 +70,7 @@ export function useSend() {
 
 /**
  * Keeps a read fresh while its screen is in view. The reply goes to the store.
- * @param {Request<unknown> | null} request
+ * @param {Work | null} request
  * @param {number} [every] Milliseconds between reads.
  */
 export function useRead(request, every = 30 * SECOND) {
@@ -109,24 +112,26 @@ export function useList(source, every) {
   const dispatch = useDispatch();
   const send = useSend();
   const isInView = useContext(InViewContext);
-  const { failure, refresh } = useRead(readPage(source), every);
+  const { failure, refresh } = useRead(readList(source), every);
   const key = listKey(source);
   const list = useSelect((state) => state.lists[key]);
-  const items = useSelect(
-    (state) => state.lists[key]?.ids.flatMap((id) => source.select(state, id) ?? []) ?? null,
+  const rows = useSelect(
+    (state) => source.rows(state, state.lists[key] ?? UNREAD_LIST),
     shallowEqual,
   );
   useEffect(() => () => void dispatch(listClosed(key)), [dispatch, key]);
 
   // The last search's results stay up while the next one runs, but not once it has failed.
-  const isCurrent = list?.q === (source.query?.q ?? '');
-  const nextPage = isCurrent && isInView ? list.nextPage : null;
+  const isCurrent = (list ?? UNREAD_LIST).q === (source.query?.q ?? '');
+  const hasRows = rows.length > 0;
+  const nextPage = isCurrent && isInView && list?.nextPage;
   return {
-    items: isCurrent || (!failure && items?.length) ? items : null,
+    items: (isCurrent ? list || hasRows : !failure && hasRows) ? rows : null,
     identity: `${key} ${list?.q ?? ''}`,
     loadedAt: list?.loadedAt,
+    isCut: Boolean(failure && (!list || list.isCut)),
     failure,
     refresh,
-    loadMore: nextPage ? () => send(readPage(source, nextPage)) : null,
+    loadMore: nextPage ? () => send(readMore(source, nextPage)) : null,
   };
 }

@@ -1,4 +1,5 @@
-import { tradeCommand, tradesReceived } from './trades';
+import { rowsOf } from './lists';
+import { selectTrade, tradeCommand, tradesReceived } from './trades';
 
 /** @import { Remedy } from '../../domain/types.js' */
 /** @import { ListSource } from './lists' */
@@ -14,7 +15,7 @@ export const hubQueue = (q) => ({
   path: '/hub/trades',
   query: { q },
   received: tradesReceived,
-  select: ({ trades }, id) => (q || trades[id]?.hubStep ? trades[id] : undefined),
+  rows: rowsOf(selectTrade, ({ hubStep }) => q || hubStep),
 });
 
 /**

@@ -13,8 +13,11 @@ import { createSlice } from '@reduxjs/toolkit';
  * @property {string} name
  * @property {string} path
  * @property {Record<string, string | undefined>} [query] `q` is the search text.
+ * @property {number} [least] How many rows are loaded without being scrolled to.
+ * @property {string} [longPage] The page size that reads many rows at once, if the route has one.
  * @property {(page: never) => Action} received
- * @property {(state: State, id: string) => Item | undefined} select Undefined leaves the item out.
+ * @property {(state: State, list: List) => Item[]} rows Goes by all that is known of each item, which may be newer than the list.
+ * @property {(state: State, list: List) => Request<unknown>[]} [leftToRead] What a refresh could not settle.
  */
 
 /**
@@ -22,12 +25,19 @@ import { createSlice } from '@reduxjs/toolkit';
  * @property {string[]} ids
  * @property {string | null} nextPage
  * @property {string} q
- * @property {number} loadedAt
- * @property {boolean} isScrolled Later pages were added since it was opened.
+ * @property {number} [loadedAt]
+ * @property {number} [depth] How many rows its reader has scrolled to.
+ * @property {boolean} [isCut] It comes from the cache, which did not hold all of it.
  */
 
-/** @typedef {{key: string, q: string, page: string | null, at: number}} Place */
+/**
+ * In a refresh, `above` holds the rows of the pages read so far. Without it, a page adds to the end.
+ * @typedef {{key: string, q: string, page: string | null, at: number, least: number, above?: string[]}} Place
+ */
 /** @typedef {PayloadAction<Page<{id: string}>, string, {place: Place}>} PageAction */
+
+/** @type {List} */
+export const UNREAD_LIST = { ids: [], nextPage: null, q: '' };
 
 /**
  * Search results have a key of their own, so the whole list is still there to read offline.
@@ -36,20 +46,66 @@ import { createSlice } from '@reduxjs/toolkit';
 export const listKey = ({ name, query }) => (query?.q ? `${name}/search` : name);
 
 /**
+ * @param {List | undefined} list
+ * @param {Pick<Place, 'q' | 'least'>} place
+ */
+const rowsWanted = (list, { q, least }) => Math.max(least, (list?.q === q && list.depth) || 0);
+
+/** @param {ListSource<unknown>} source */
+const placeOf = (source) => ({
+  key: listKey(source),
+  q: source.query?.q ?? '',
+  least: source.least ?? 0,
+});
+
+/**
  * @param {ListSource<unknown>} source
- * @param {string | null} [page]
+ * @param {Pick<Place, 'page' | 'above'> & {size?: string}} which
  * @returns {Request<never>}
  */
-export function readPage(source, page = null) {
-  const key = listKey(source);
+const readPage = (source, { page, above, size }) => ({
+  path: source.path,
+  query: { ...source.query, page, size },
+  received: (reply) => ({
+    ...source.received(reply),
+    meta: { place: { ...placeOf(source), page, above, at: Date.now() } },
+  }),
+});
+
+/**
+ * @param {ListSource<unknown>} source
+ * @param {string} page
+ */
+export const readMore = (source, page) => ({
+  ...readPage(source, { page }),
+  key: `${listKey(source)}/more`,
+});
+
+/**
+ * Reads again every row that is loaded.
+ * @param {ListSource<unknown>} source
+ * @returns {import('./request').Errand}
+ */
+export function readList(source) {
+  const place = placeOf(source);
   return {
-    key: page ? `${key}/more` : key,
-    path: source.path,
-    query: { ...source.query, page },
-    received: (reply) => ({
-      ...source.received(reply),
-      meta: { place: { key, q: source.query?.q ?? '', page, at: Date.now() } },
-    }),
+    key: place.key,
+    q: place.q,
+    *steps(getState) {
+      const list = () => getState().lists[place.key];
+      const size = rowsWanted(list(), place) > 0 ? source.longPage : undefined;
+      /** @type {string[]} */
+      let above = [];
+      /** @type {string | null} */
+      let page = null;
+      do {
+        /** @type {Page<{id: string}>} */
+        const reply = yield readPage(source, { page, above, size });
+        above = [...above, ...reply.items.map(({ id }) => id)];
+        page = reply.nextPage;
+      } while (page && above.length < rowsWanted(list(), place));
+      for (const read of source.leftToRead?.(getState(), list() ?? UNREAD_LIST) ?? []) yield read;
+    },
   };
 }
 
@@ -57,7 +113,10 @@ export function readPage(source, page = null) {
  * @param {UnknownAction} action
  * @returns {action is PageAction}
  */
-export const isPageAction = ({ meta }) => typeof meta === 'object' && !!meta && 'place' in meta;
+const isPageAction = ({ meta }) => typeof meta === 'object' && !!meta && 'place' in meta;
+
+/** @param {string[][]} parts */
+const joined = (...parts) => [...new Set(parts.flat())];
 
 /**
  * @param {List | undefined} list
@@ -65,19 +124,20 @@ export const isPageAction = ({ meta }) => typeof meta === 'object' && !!meta && 
  * @returns {List | undefined}
  */
 function withPage(list, { payload: { items, nextPage }, meta: { place } }) {
-  const ids = items.map(({ id }) => id);
+  const arrived = items.map(({ id }) => id);
   const same = list?.q === place.q ? list : undefined;
-  if (place.page) {
+  if (!place.above) {
     if (same?.nextPage !== place.page) return list;
-    return { ...same, ids: [...new Set([...same.ids, ...ids])], nextPage, isScrolled: true };
+    const ids = joined(same.ids, arrived);
+    return { ...same, ids, nextPage, depth: ids.length };
   }
 
-  const fresh = { ids, nextPage, q: place.q, loadedAt: place.at, isScrolled: false };
-  if (!same?.isScrolled || !nextPage) return fresh;
-  // A refresh keeps the later pages where they join on, so the reader keeps their place.
-  const join = same.ids.indexOf(ids[ids.length - 1]);
-  if (join < 0) return fresh;
-  return { ...same, ids: [...new Set([...ids, ...same.ids.slice(join)])], loadedAt: place.at };
+  const ids = joined(place.above, arrived);
+  const fresh = { ids, nextPage, q: place.q, loadedAt: place.at, depth: same?.depth };
+  if (!same || !nextPage || ids.length >= rowsWanted(same, place)) return fresh;
+  // The rows below stay until their own pages come, so the reader keeps their place.
+  const below = same.ids.slice(same.ids.indexOf(ids[ids.length - 1]) + 1);
+  return below.length > 0 ? { ...same, ids: joined(ids, below) } : fresh;
 }
 
 export const listsSlice = createSlice({
@@ -87,7 +147,7 @@ export const listsSlice = createSlice({
     listClosed(state, /** @type {PayloadAction<string>} */ { payload: key }) {
       const list = state[key];
       if (list?.q) delete state[key];
-      else if (list) list.isScrolled = false;
+      else if (list) delete list.depth;
     },
   },
   extraReducers: (builder) =>
@@ -98,3 +158,18 @@ export const listsSlice = createSlice({
 });
 
 export const { listClosed } = listsSlice.actions;
+
+/**
+ * The rows of a list whose items can only leave it.
+ * @template Item
+ * @param {(state: State, id: string) => Item | undefined} select
+ * @param {(item: Item, state: State) => unknown} [belongs]
+ * @returns {ListSource<Item>['rows']}
+ */
+export const rowsOf =
+  (select, belongs = () => true) =>
+  (state, { ids }) =>
+    ids.flatMap((id) => {
+      const item = select(state, id);
+      return item && belongs(item, state) ? [item] : [];
+    });

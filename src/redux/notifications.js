@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { rowsOf } from './lists';
 
 /** @import { PayloadAction } from '@reduxjs/toolkit' */
 /** @import { Notification, NotificationPage } from '../../domain/types.js' */
@@ -35,7 +36,7 @@ export const notificationList = () => ({
   name: 'notifications',
   path: '/notifications',
   received: notificationsReceived,
-  select: (state, id) => state.notifications.byId[id],
+  rows: rowsOf((state, id) => state.notifications.byId[id]),
 });
 
 /**

@@ -7,9 +7,9 @@ import { requested, writeEnded } from './request';
 
 /** @import { Action, ActionCreatorWithPayload } from '@reduxjs/toolkit' */
 /** @import { SagaIterator } from 'redux-saga' */
-/** @import { Request, Settle } from './request' */
+/** @import { Settle, Work } from './request' */
 
-/** @typedef {{id: string, request: Request<unknown>, every: number, report: Settle}} Watch */
+/** @typedef {{id: string, request: Work, every: number, report: Settle}} Watch */
 
 /** @type {ActionCreatorWithPayload<Watch>} */
 export const watchStarted = createAction('polling/started');

@@ -1,8 +1,8 @@
 import { useRead, useSelect } from './hooks';
-import { configReceived, userReceived } from './session';
+import { configReceived, groupMuted, userReceived } from './session';
 
 /** @import { ProfileChanges } from '../../domain/profile.js' */
-/** @import { Config, User } from '../../domain/types.js' */
+/** @import { Config, NotificationGroup, User } from '../../domain/types.js' */
 /** @import { Request } from './request' */
 
 /** @type {Request<Config>} */
@@ -40,6 +40,18 @@ export const saveProfile = (body) => ({
   key: `profile/${Object.keys(body)}`,
   method: 'PATCH',
   body,
+});
+
+/**
+ * Replies to several switches can come in any order, so each one settles only its own.
+ * @param {NotificationGroup} group
+ * @param {boolean} isMuted
+ * @returns {Request<User>}
+ */
+export const muteGroup = (group, isMuted) => ({
+  ...saveProfile({ mute: { [group]: isMuted } }),
+  key: `mute/${group}`,
+  received: () => groupMuted({ group, isMuted }),
 });
 
 /** @returns {Request<User>} */

@@ -1,26 +1,36 @@
 import { createAction } from '@reduxjs/toolkit';
-import { call, cancel, fork, put, race, take } from 'redux-saga/effects';
+import { call, cancel, fork, getContext, put, race, take } from 'redux-saga/effects';
 import { callApi } from './api';
+import { orFailure } from './faults';
+import { foundTooOld } from './session';
 import { callSignedIn } from './tokens';
 
 /** @import { Action } from '@reduxjs/toolkit' */
 /** @import { SagaIterator, Task } from 'redux-saga' */
-/** @import { Call, Outcome } from './api' */
+/** @import { Call, Failure, Outcome } from './api' */
+/** @import { State } from './store' */
 
 /**
  * A feature declares each request as a function that returns one of these.
  *
  * For one `key`, which is the method and path unless given, the newest read wins and a second write
- * is ignored while the first runs. `creates` asks for an idempotency key. `received` makes the one
- * action that brings the reply to the slices.
+ * is ignored while the first runs. `creates` names what is made, and asks for an idempotency key.
+ * `received` and `refused` make the one action that brings the answer to the slices.
  * @template Reply
- * @typedef {Call & {key?: string, isPublic?: boolean, creates?: boolean, received?(reply: Reply): Action}} Request
+ * @typedef {Call & {key?: string, isPublic?: boolean, creates?: string, received?(reply: Reply): Action, refused?(failure: Failure): Action | false | undefined}} Request
  */
 
+/**
+ * Several reads that count as one. Each step is given its reply, and the first failure ends them.
+ * `q` tells one search from the next.
+ * @typedef {{key: string, q: string, steps(getState: () => State): Generator<Request<unknown>, void, never>}} Errand
+ */
+
+/** @typedef {Request<unknown> | Errand} Work */
 /** @typedef {(outcome: Outcome<unknown> | null) => void} Settle */
 
 /** `meta.outcome` resolves to null for a request that was ignored, or dropped at sign-out. */
-export const requested = createAction('request/sent', (/** @type {Request<unknown>} */ request) => {
+export const requested = createAction('request/sent', (/** @type {Work} */ request) => {
   /** @type {Settle} */
   let settle = () => {};
   /** @type {Promise<Outcome<unknown> | null>} */
@@ -31,21 +41,48 @@ export const requested = createAction('request/sent', (/** @type {Request<unknow
 /** Sent after a failure too: a refusal means the screen is behind, and a lost reply may hide a change. */
 export const writeEnded = createAction('request/writeEnded');
 
-/** @param {Request<unknown>} request */
-const isRead = ({ method = 'GET' }) => method === 'GET';
-
-/** @param {Request<unknown>} request */
-const exchange = (request) =>
-  request.isPublic ? call(callApi, request) : call(callSignedIn, request);
+/** @param {Work} work */
+const methodOf = (work) => ('method' in work && work.method) || 'GET';
 
 /**
- * A read that a write overtook may hold the state from before it, so it starts again.
  * @param {Request<unknown>} request
  * @returns {SagaIterator<Outcome<unknown>>}
  */
-function* read(request) {
+function* exchange(request) {
+  /** @type {Outcome<unknown>} */
+  const outcome = yield request.isPublic ? call(callApi, request) : call(callSignedIn, request);
+  if (outcome.failure?.code === 'app_too_old') yield put(foundTooOld());
+  const news = outcome.failure
+    ? request.refused?.(outcome.failure)
+    : request.received?.(outcome.reply);
+  if (news) yield put(news);
+  return outcome;
+}
+
+/**
+ * @param {Work} work
+ * @returns {SagaIterator<Outcome<unknown>>}
+ */
+function* perform(work) {
+  if (!('steps' in work)) return yield call(exchange, work);
+  const steps = work.steps(yield getContext('getState'));
+  for (let step = steps.next(); !step.done;) {
+    /** @type {Outcome<never>} */
+    const outcome = yield call(exchange, step.value);
+    if (outcome.failure) return outcome;
+    step = steps.next(outcome.reply);
+  }
+  return { reply: null };
+}
+
+/**
+ * A read that a write overtook may hold the state from before it, so it starts again.
+ * @param {Work} work
+ * @returns {SagaIterator<Outcome<unknown>>}
+ */
+function* read(work) {
   while (true) {
-    const [outcome] = yield race([exchange(request), take(writeEnded.match)]);
+    const [outcome] = yield race([call(perform, work), take(writeEnded.match)]);
     if (outcome) return outcome;
   }
 }
@@ -60,32 +97,32 @@ export function* serveRequests() {
 
   /**
    * @param {string} key
-   * @param {Request<unknown>} request
+   * @param {Work} work
    * @param {Settle[]} waiting
    * @returns {SagaIterator}
    */
-  function* serve(key, request, waiting) {
+  function* serve(key, work, waiting) {
+    const isRead = methodOf(work) === 'GET';
     /** @type {Outcome<unknown>} */
-    const outcome = yield isRead(request) ? call(read, request) : exchange(request);
+    const outcome = yield call(orFailure, call(isRead ? read : perform, work));
     running.delete(key);
-    if (!outcome.failure && request.received) yield put(request.received(outcome.reply));
     waiting.forEach((settle) => settle(outcome));
-    if (!isRead(request)) yield put(writeEnded());
+    if (!isRead) yield put(writeEnded());
   }
 
   try {
     while (true) {
       /** @type {ReturnType<typeof requested>} */
-      const { payload: request, meta } = yield take(requested.match);
-      const key = request.key ?? `${request.method ?? 'GET'} ${request.path}`;
+      const { payload: work, meta } = yield take(requested.match);
+      const key = 'steps' in work ? work.key : (work.key ?? `${methodOf(work)} ${work.path}`);
       const earlier = running.get(key);
-      if (earlier && !isRead(request)) {
+      if (earlier?.task.isRunning() && methodOf(work) !== 'GET') {
         meta.settle(null);
         continue;
       }
       if (earlier) yield cancel(earlier.task);
       const waiting = [...(earlier?.waiting ?? []), meta.settle];
-      running.set(key, { task: yield fork(serve, key, request, waiting), waiting });
+      running.set(key, { task: yield fork(serve, key, work, waiting), waiting });
     }
   } finally {
     running.forEach(({ waiting }) => waiting.forEach((settle) => settle(null)));

@@ -1,7 +1,9 @@
 // What is kept on the device. Storage can be full or damaged, and the app goes on without it.
 import { storage } from './device/storage';
 
-/** @typedef {'session' | 'signInSecret' | 'deviceId' | 'cache'} Name */
+const OF_THE_USER = /** @type {const} */ (['session', 'signInSecret', 'deviceId', 'cache']);
+
+/** @typedef {typeof OF_THE_USER[number] | 'signOuts'} Name */
 
 /**
  * @param {Name} name
@@ -28,7 +30,7 @@ async function succeeds(change) {
 /** @param {Name} name */
 export const forget = (name) => succeeds(() => storage.removeItem(name));
 
-export const forgetAll = () => succeeds(() => storage.clear());
+export const forgetUser = () => Promise.all(OF_THE_USER.map(forget));
 
 /**
  * The cache gives up its room to anything else. An old value never outlives a failed save, since

@@ -2,33 +2,33 @@ import { createAction, createSlice, isAnyOf } from '@reduxjs/toolkit';
 import { isOnboarded } from '../../domain/profile.js';
 
 /** @import { ActionCreatorWithPayload, PayloadAction } from '@reduxjs/toolkit' */
-/** @import { Config, SignedIn, User } from '../../domain/types.js' */
+/** @import { Config, NotificationGroup, SignedIn, User } from '../../domain/types.js' */
 /** @import { State } from './store' */
 
 /**
  * All that the device remembers of the user: no address and no email.
  * @typedef {Pick<User, 'id' | 'displayName' | 'role' | 'purgeAt'> & {isOnboarded: boolean}} Account
  */
-/** @typedef {{account: Account, refreshToken: string}} SavedSession */
-/** @typedef {{tradeId: string, paypal: 'return' | 'cancel'}} PayPalReturn */
+/** @typedef {{account: Account, refreshToken: string, sessionId?: string}} SavedSession */
 
 /**
  * @typedef {object} SessionState
  * @property {boolean} hasLaunched
- * @property {PayPalReturn | null} paypalReturn Set when PayPal sent the browser back to the app.
+ * @property {boolean} isTooOld The server no longer serves this version of the app.
  * @property {boolean} isSigningIn
  * @property {string | null} signInProblem
  * @property {Account | null} account
  * @property {User | null} user Null after a cold start, until the server has answered.
  * @property {string | null} accessToken
  * @property {string | null} refreshToken
+ * @property {string} [sessionId]
  * @property {Config | null} config
  */
 
 /** @type {SessionState} */
 const initialState = {
   hasLaunched: false,
-  paypalReturn: null,
+  isTooOld: false,
   isSigningIn: false,
   signInProblem: null,
   account: null,
@@ -61,10 +61,13 @@ export const sessionSlice = createSlice({
     sessionRestored(state, /** @type {PayloadAction<SavedSession>} */ { payload }) {
       state.account = payload.account;
       state.refreshToken = payload.refreshToken;
+      state.sessionId = payload.sessionId;
     },
-    launched(state, /** @type {PayloadAction<PayPalReturn | null>} */ { payload }) {
+    launched(state) {
       state.hasLaunched = true;
-      state.paypalReturn = payload;
+    },
+    foundTooOld(state) {
+      state.isTooOld = true;
     },
     signInAsked(state) {
       state.isSigningIn = true;
@@ -83,6 +86,16 @@ export const sessionSlice = createSlice({
     userReceived(state, /** @type {PayloadAction<User>} */ { payload }) {
       setUser(state, payload);
     },
+    groupMuted(
+      { user },
+      /** @type {PayloadAction<{group: NotificationGroup, isMuted: boolean}>} */ {
+        payload: { group, isMuted },
+      },
+    ) {
+      if (!user) return;
+      user.mutedGroups = user.mutedGroups.filter((other) => other !== group);
+      if (isMuted) user.mutedGroups.push(group);
+    },
     configReceived(state, /** @type {PayloadAction<Config>} */ { payload }) {
       state.config = payload;
     },
@@ -92,6 +105,7 @@ export const sessionSlice = createSlice({
       state.isSigningIn = false;
       state.accessToken = payload.accessToken;
       state.refreshToken = payload.refreshToken;
+      state.sessionId = payload.sessionId;
       setUser(state, payload.user);
     }),
 });
@@ -99,10 +113,12 @@ export const sessionSlice = createSlice({
 export const {
   sessionRestored,
   launched,
+  foundTooOld,
   signInAsked,
   signInStopped,
   signedOut,
   userReceived,
+  groupMuted,
   configReceived,
 } = sessionSlice.actions;
 

@@ -4,7 +4,8 @@ import { callApi } from './api';
 import { restoreCache } from './cache';
 import { setCrashReportUser } from './device/crashReports';
 import { openSignIn, signInClient, takeLaunchParams } from './device/signInBrowser';
-import { forget, forgetAll, load, save } from './saved';
+import { contained, orFailure } from './faults';
+import { forget, forgetUser, load, save } from './saved';
 import {
   launched,
   selectSession,
@@ -15,12 +16,13 @@ import {
   signInStopped,
   signOutAsked,
 } from './session';
-import { currentRefreshToken, saveSession } from './tokens';
+import { signOut, tellEarlierSignOuts } from './signOut';
+import { saveSession } from './tokens';
 
 /** @import { SagaIterator } from 'redux-saga' */
 /** @import { SignedIn } from '../../domain/types.js' */
 /** @import { Outcome } from './api' */
-/** @import { PayPalReturn, SavedSession } from './session' */
+/** @import { SavedSession } from './session' */
 
 const UNFINISHED = "Sign-in didn't finish. Try again.";
 
@@ -58,25 +60,6 @@ function* signIn() {
 }
 
 /**
- * The device is wiped whether or not the server can be told.
- * @returns {SagaIterator}
- */
-function* signOut() {
-  const body = { refreshToken: yield call(currentRefreshToken) };
-  yield fork(callApi, { method: 'POST', path: '/auth/sign-out', body });
-  yield put(signedOut(null));
-}
-
-/**
- * @param {Record<string, string>} params
- * @returns {PayPalReturn | null}
- */
-const paypalReturnIn = ({ paypal, tradeId = '' }) =>
-  (paypal === 'return' || paypal === 'cancel') && /^[\w-]+$/.test(tradeId)
-    ? { paypal, tradeId }
-    : null;
-
-/**
  * Needs no server when a sign-in is saved, so the app opens offline.
  * @returns {SagaIterator}
  */
@@ -91,18 +74,23 @@ function* launch() {
   } else if (params.code || params.error) {
     yield call(finishSignIn, params, yield call(load, 'signInSecret'));
   }
-  yield put(launched(saved && paypalReturnIn(params)));
 }
 
 /** @returns {SagaIterator} */
 export function* serveSignIn() {
-  yield takeLeading(signInAsked.match, signIn);
-  yield takeEvery(signOutAsked.match, signOut);
+  yield takeLeading(signInAsked.match, function* () {
+    /** @type {Outcome<unknown> | undefined} */
+    const outcome = yield call(orFailure, call(signIn));
+    if (outcome?.failure) yield put(signInStopped(UNFINISHED));
+  });
+  yield takeEvery(signOutAsked.match, contained(signOut));
   yield takeEvery(signedIn.match, ({ payload }) => saveSession(payload.refreshToken));
-  yield takeEvery(signedOut.match, forgetAll);
+  yield takeEvery(signedOut.match, forgetUser);
   yield takeEvery([sessionRestored.type, signedIn.type, signedOut.type], function* () {
     const { account } = yield select(selectSession);
     yield call(setCrashReportUser, account?.id ?? null);
   });
-  yield call(launch);
+  yield fork(contained(tellEarlierSignOuts));
+  yield call(contained(launch));
+  yield put(launched());
 }

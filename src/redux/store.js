@@ -50,6 +50,7 @@ export function createStore() {
   const sagas = createSagaMiddleware();
   const store = configureStore({ reducer, middleware: () => new Tuple(sagas), devTools: false });
   function start() {
+    sagas.setContext({ getState: store.getState });
     const task = sagas.run(rootSaga);
     return () => task.cancel();
   }

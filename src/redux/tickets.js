@@ -1,12 +1,25 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { withEarlier, withLatest } from './history';
+import { rowsOf } from './lists';
 
 /** @import { PayloadAction } from '@reduxjs/toolkit' */
-/** @import { Grader, Page, Ticket, TicketSummary, Topic } from '../../domain/types.js' */
+/** @import { Grader, Page, Ticket, TicketMessage, TicketSummary, Topic } from '../../domain/types.js' */
+/** @import { EarlierPage, History } from './history' */
 /** @import { ListSource } from './lists' */
 /** @import { Request } from './request' */
 
 /** @type {{summaries: Record<string, TicketSummary | undefined>, threads: Record<string, Ticket | undefined>}} */
 const initialState = { summaries: {}, threads: {} };
+
+/** @param {Ticket} ticket */
+const historyOf = ({ messages, earlierPage }) => ({ entries: messages, earlierPage });
+
+/** @type {(ticket: Ticket, history: History<TicketMessage>) => Ticket} */
+const withHistory = (ticket, { entries, earlierPage }) => ({
+  ...ticket,
+  messages: entries,
+  earlierPage,
+});
 
 export const ticketsSlice = createSlice({
   name: 'tickets',
@@ -14,7 +27,13 @@ export const ticketsSlice = createSlice({
   reducers: {
     ticketReceived(state, /** @type {PayloadAction<Ticket>} */ { payload: ticket }) {
       state.summaries[ticket.id] = ticket;
-      state.threads[ticket.id] = ticket;
+      const known = historyOf(state.threads[ticket.id] ?? ticket);
+      state.threads[ticket.id] = withHistory(ticket, withLatest(known, historyOf(ticket)));
+    },
+    messagesReceived(state, /** @type {PayloadAction<EarlierPage<TicketMessage>>} */ { payload }) {
+      const known = state.threads[payload.id];
+      if (known)
+        state.threads[known.id] = withHistory(known, withEarlier(historyOf(known), payload));
     },
     ticketsReceived(state, /** @type {PayloadAction<Page<TicketSummary>>} */ { payload }) {
       for (const ticket of payload.items) state.summaries[ticket.id] = ticket;
@@ -22,14 +41,14 @@ export const ticketsSlice = createSlice({
   },
 });
 
-const { ticketReceived, ticketsReceived } = ticketsSlice.actions;
+const { ticketReceived, messagesReceived, ticketsReceived } = ticketsSlice.actions;
 
 /** @returns {ListSource<TicketSummary>} */
 export const ticketList = () => ({
   name: 'tickets',
   path: '/tickets',
   received: ticketsReceived,
-  select: (state, id) => state.tickets.summaries[id],
+  rows: rowsOf((state, id) => state.tickets.summaries[id]),
 });
 
 /**
@@ -39,6 +58,17 @@ export const ticketList = () => ({
 export const readTicket = (id) => ({ path: `/tickets/${id}`, received: ticketReceived });
 
 /**
+ * @param {string} id
+ * @param {string} page
+ * @returns {Request<Page<TicketMessage>>}
+ */
+export const readEarlierMessages = (id, page) => ({
+  path: `/tickets/${id}/messages`,
+  query: { page },
+  received: (reply) => messagesReceived({ ...reply, id, page }),
+});
+
+/**
  * @param {string} path
  * @param {object} [body]
  * @returns {Request<Ticket>}
@@ -46,7 +76,7 @@ export const readTicket = (id) => ({ path: `/tickets/${id}`, received: ticketRec
 const ticketCommand = (path, body) => ({ method: 'POST', path, body, received: ticketReceived });
 
 /** @param {{topic: Topic, body: string, tradeId?: string, grader?: Grader, certNumber?: string}} ticket */
-export const openTicket = (ticket) => ({ ...ticketCommand('/tickets', ticket), creates: true });
+export const openTicket = (ticket) => ({ ...ticketCommand('/tickets', ticket), creates: 'ticket' });
 
 /**
  * @param {string} id
@@ -54,7 +84,7 @@ export const openTicket = (ticket) => ({ ...ticketCommand('/tickets', ticket), c
  */
 export const replyToTicket = (id, message) => ({
   ...ticketCommand(`/tickets/${id}/messages`, message),
-  creates: true,
+  creates: 'message',
 });
 
 /** @param {string} id */

@@ -1,6 +1,7 @@
 import { createAction } from '@reduxjs/toolkit';
 import { call, put, select, take, takeEvery, takeLeading } from 'redux-saga/effects';
 import { callApi } from './api';
+import { orFailure } from './faults';
 import { load, save } from './saved';
 import { selectSession, signedIn, signedOut, tokensRenewed, userReceived } from './session';
 
@@ -35,8 +36,8 @@ export function* currentRefreshToken() {
  */
 export function* saveSession(refreshToken) {
   /** @type {SessionState} */
-  const { account } = yield select(selectSession);
-  yield call(save, 'session', { account, refreshToken });
+  const { account, sessionId } = yield select(selectSession);
+  yield call(save, 'session', { account, refreshToken, sessionId });
 }
 
 /**
@@ -48,7 +49,7 @@ function* renew() {
   /** @type {Outcome<SignedIn>} */
   const outcome = yield call(callApi, { method: 'POST', path: '/auth/refresh', body });
   if (isUnauthenticated(outcome)) return yield put(signedOut(SIGN_IN_ENDED));
-  if (outcome.failure) return yield put(renewalEnded(outcome.failure));
+  if (outcome.failure) return outcome;
 
   /** @type {SessionState} */
   const { account } = yield select(selectSession);
@@ -56,7 +57,6 @@ function* renew() {
   if (outcome.reply.user.id !== account?.id) return yield put(signedIn(outcome.reply));
   yield put(tokensRenewed(outcome.reply));
   yield call(saveSession, outcome.reply.refreshToken);
-  yield put(renewalEnded(null));
 }
 
 /**
@@ -83,7 +83,11 @@ export function* callSignedIn(apiCall) {
 
 /** @returns {SagaIterator} */
 export function* serveTokens() {
-  yield takeLeading(renewalNeeded.match, renew);
+  yield takeLeading(renewalNeeded.match, function* () {
+    /** @type {Outcome<unknown> | undefined} */
+    const outcome = yield call(orFailure, call(renew));
+    yield put(renewalEnded(outcome?.failure ?? null));
+  });
   yield takeEvery(userReceived.match, function* () {
     /** @type {SavedSession | null} */
     const saved = yield call(load, 'session');

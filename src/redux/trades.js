@@ -1,10 +1,12 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { SECOND } from '../../domain/time.js';
+import { sumOf } from '../../domain/money.js';
+import { withEarlier, withLatest } from './history';
 import { useRead, useSelect } from './hooks';
 
 /** @import { PayloadAction } from '@reduxjs/toolkit' */
-/** @import { Approval, Carrier, Offer, Page, Trade, TradeDetails, TradeSummary, TradeTab, TwoSidedTerms } from '../../domain/types.js' */
-/** @import { ListSource } from './lists' */
+/** @import { Approval, Carrier, Offer, Page, Trade, TradeDetails, TradePage, TradeSummary } from '../../domain/types.js' */
+/** @import { EarlierPage } from './history' */
 /** @import { Request } from './request' */
 /** @import { State } from './store' */
 
@@ -12,12 +14,13 @@ import { useRead, useSelect } from './hooks';
  * A trade from a list or from the cache lacks some details, and is not `isWhole`.
  * @typedef {Trade & {isWhole: boolean, loadedAt: number}} KnownTrade
  */
-/** @typedef {Record<string, KnownTrade | undefined>} TradesState */
+/** @typedef {{byId: Record<string, KnownTrade | undefined>, movesDue?: TradePage['movesDue']}} TradesState */
 /** @typedef {{carrier: Carrier, tracking: string}} Parcel */
 
 /** @type {TradeDetails} */
 const NO_DETAILS = {
   offers: [],
+  earlierPage: null,
   timeline: [],
   payments: [],
   transfers: [],
@@ -27,33 +30,70 @@ const NO_DETAILS = {
 };
 
 /**
- * @param {TradesState} state
+ * A list holds only a few cards of a large offer, and no sum may be taken from those.
+ * @param {Offer} offer
+ */
+export const hasAllCards = ({ cards, nets }) =>
+  cards.length === sumOf(nets, (net) => net.cardsGiven);
+
+/** @param {TradeDetails} trade */
+const historyOf = ({ offers, earlierPage }) => ({ entries: offers, earlierPage });
+
+/**
+ * @param {KnownTrade | undefined} known
  * @param {TradeSummary | Trade} trade
  * @param {number} loadedAt
+ * @returns {KnownTrade}
  */
-function keepNewest(state, trade, loadedAt) {
-  const known = state[trade.id];
-  if (known && known.revision > trade.revision) return;
-  const isWhole = 'offers' in trade || Boolean(known?.isWhole);
-  state[trade.id] = { ...NO_DETAILS, ...known, ...trade, isWhole, loadedAt };
+function newestOf(known, trade, loadedAt) {
+  if (known && known.revision > trade.revision) return known;
+  if ('offers' in trade) {
+    const { entries, earlierPage } = withLatest(historyOf(known ?? trade), historyOf(trade));
+    return { ...trade, offers: entries, earlierPage, isWhole: true, loadedAt };
+  }
+  const isSameOffer = known?.currentOfferId === trade.currentOfferId;
+  const keepsCards = isSameOffer && !hasAllCards(trade.currentOffer);
+  return {
+    ...NO_DETAILS,
+    ...known,
+    ...trade,
+    currentOffer: { ...trade.currentOffer, ...(keepsCards && { cards: known.currentOffer.cards }) },
+    isWhole: isSameOffer && known.isWhole,
+    loadedAt,
+  };
 }
 
 export const tradesSlice = createSlice({
   name: 'trades',
-  initialState: /** @type {TradesState} */ ({}),
+  initialState: /** @type {TradesState} */ ({ byId: {} }),
   reducers: {
     tradesArrived(
       state,
-      /** @type {PayloadAction<{items: TradeSummary[], loadedAt: number}>} */ { payload },
+      /** @type {PayloadAction<Pick<TradesState, 'movesDue'> & {items: TradeSummary[], loadedAt: number}>} */ {
+        payload,
+      },
     ) {
-      for (const trade of payload.items) keepNewest(state, trade, payload.loadedAt);
+      const { items, movesDue = state.movesDue, loadedAt } = payload;
+      for (const trade of items)
+        state.byId[trade.id] = newestOf(state.byId[trade.id], trade, loadedAt);
+      state.movesDue = movesDue;
+    },
+    offersArrived({ byId }, /** @type {PayloadAction<EarlierPage<Offer>>} */ { payload }) {
+      const known = byId[payload.id];
+      if (!known) return;
+      const { entries, earlierPage } = withEarlier(historyOf(known), payload);
+      Object.assign(known, { offers: entries, earlierPage });
+    },
+    tradeVanished({ byId }, /** @type {PayloadAction<string>} */ { payload: id }) {
+      delete byId[id];
     },
   },
 });
 
+const { tradesArrived, offersArrived, tradeVanished } = tradesSlice.actions;
+
 /** @param {Pick<Page<TradeSummary>, 'items'>} page */
-export const tradesReceived = (page) =>
-  tradesSlice.actions.tradesArrived({ ...page, loadedAt: Date.now() });
+export const tradesReceived = (page) => tradesArrived({ ...page, loadedAt: Date.now() });
 
 /** @param {Trade} trade */
 export const tradeReceived = (trade) => tradesReceived({ items: [trade] });
@@ -62,52 +102,37 @@ export const tradeReceived = (trade) => tradesReceived({ items: [trade] });
  * @param {State} state
  * @param {string} id
  */
-export const selectTrade = (state, id) => state.trades[id];
-
-/**
- * @param {TradeTab} tab
- * @returns {ListSource<KnownTrade>}
- */
-export const tradeList = (tab) => ({
-  name: `trades/${tab}`,
-  path: '/trades',
-  query: { tab },
-  received: tradesReceived,
-  select: (state, id) => (state.trades[id]?.tab === tab ? state.trades[id] : undefined),
-});
-
-/**
- * @param {State} state
- * @param {TradeTab} tab
- * @param {string} userId
- */
-export function countMovesDue(state, tab, userId) {
-  const { name, select } = tradeList(tab);
-  const ids = state.lists[name]?.ids ?? [];
-  return ids.filter((id) => select(state, id)?.waitingOn.includes(userId)).length;
-}
-
-/** @returns {ListSource<KnownTrade>} */
-export const allTrades = () => ({
-  name: 'trades/all',
-  path: '/trades',
-  received: tradesReceived,
-  select: selectTrade,
-});
+export const selectTrade = (state, id) => state.trades.byId[id];
 
 /**
  * @param {string} id
  * @returns {Request<Trade>}
  */
-export const readTrade = (id) => ({ path: `/trades/${id}`, received: tradeReceived });
+export const readTrade = (id) => ({
+  path: `/trades/${id}`,
+  received: tradeReceived,
+  refused: ({ code }) => code === 'not_found' && tradeVanished(id),
+});
 
 /**
- * A trade, polled while its screen is in view.
  * @param {string} id
+ * @param {string} page
+ * @returns {Request<Page<Offer>>}
+ */
+export const readEarlierOffers = (id, page) => ({
+  path: `/trades/${id}/offers`,
+  query: { page },
+  received: (reply) => offersArrived({ ...reply, id, page }),
+});
+
+/**
+ * A trade with all its cards, polled while its screen is in view.
+ * @param {string | undefined} id
  */
 export function useTrade(id) {
-  const read = useRead(readTrade(id), 4 * SECOND);
-  return { trade: useSelect((state) => selectTrade(state, id)), read };
+  const read = useRead(id ? readTrade(id) : null, 4 * SECOND);
+  const trade = useSelect((state) => selectTrade(state, id ?? ''));
+  return { trade: trade && hasAllCards(trade.currentOffer) ? trade : undefined, read };
 }
 
 /**
@@ -124,31 +149,6 @@ export const tradeCommand = (tradeId, path, body) => ({
   body,
   received: tradeReceived,
 });
-
-/**
- * @param {string} recipientId
- * @param {TwoSidedTerms} terms
- */
-export const proposeTrade = (recipientId, terms) => ({
-  ...tradeCommand(`new/${recipientId}`, '/trades', { recipientId, ...terms }),
-  creates: true,
-});
-
-/**
- * @param {Offer} offer
- * @param {TwoSidedTerms} terms
- */
-export const counterOffer = ({ id, tradeId }, terms) => ({
-  ...tradeCommand(tradeId, '/offers', { tradeId, replacesOfferId: id, ...terms }),
-  creates: true,
-});
-
-/**
- * @param {Offer} offer
- * @param {'accept' | 'decline' | 'withdraw'} answer
- */
-export const answerOffer = ({ id, tradeId }, answer) =>
-  tradeCommand(tradeId, `/offers/${id}/${answer}`);
 
 /**
  * @param {string} tradeId

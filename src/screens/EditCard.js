@@ -3,23 +3,24 @@ import { Panel } from '../components/Layout';
 import { ListingFields, parseListing } from '../components/ListingFields';
 import { Notice } from '../components/Notice';
 import { Screen, Submit } from '../components/Screen';
+import { Empty, Pending } from '../components/States';
 import { useRuledForm } from '../components/useRuledForm';
 import { amountText } from '../components/wording/cards';
-import { editCard } from '../redux/cards';
-import { useSend } from '../redux/hooks';
+import { editCard, useCard } from '../redux/cards';
+import { useAccount, useSend } from '../redux/hooks';
 
-/** @param {import('../Navigation').ScreenProps<'EditCard'>} props */
-export function EditCard({ navigation, route }) {
-  const { card } = route.params;
+/** @param {{card: import('../../domain/types.js').Card, onSaved: () => void}} props */
+function ListingForm({ card, onSaved }) {
   const send = useSend();
   const form = useRuledForm({
     defaultValues: {
       declaredValueCents: amountText(card.declaredValueCents),
       tradeOpen: card.tradeOpen,
     },
+    isEdit: true,
     parse: parseListing,
-    send: (listing) => send(editCard(card.id, listing)),
-    onSaved: () => navigation.goBack(),
+    send: (_listing, changes) => send(editCard(card.id, changes)),
+    onSaved,
   });
   return (
     <Screen footer={<Submit form={form} label="Save" />}>
@@ -32,4 +33,13 @@ export function EditCard({ navigation, route }) {
       ) : null}
     </Screen>
   );
+}
+
+/** @param {import('../Navigation').ScreenProps<'EditCard'>} props */
+export function EditCard({ navigation, route }) {
+  const { id } = useAccount();
+  const { card, read } = useCard(route.params.cardId);
+  if (!card) return <Pending read={read} />;
+  if (card.ownerId !== id) return <Empty icon="eye-off-outline" title="This card is not yours" />;
+  return <ListingForm card={card} onSaved={() => navigation.goBack()} />;
 }

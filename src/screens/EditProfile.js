@@ -10,14 +10,15 @@ import { saveProfile, useProfile } from '../redux/profile';
 /** @import { User } from '../../domain/types.js' */
 /** @import { ScreenProps } from '../Navigation' */
 
-/** @param {{user: User, onSaved: () => void}} props */
-function ProfileForm({ user, onSaved }) {
+/** @param {{user: User, startAtEmail: boolean, onSaved: () => void}} props */
+function ProfileForm({ user, startAtEmail, onSaved }) {
   const send = useSend();
   const defaultValues = { ...profileValues(user), payoutEmail: user.payoutEmail ?? '' };
   const form = useRuledForm({
     defaultValues,
+    isEdit: true,
     parse: parseProfile,
-    send: (changes) => send(saveProfile(changes)),
+    send: (_profile, changes) => send(saveProfile(changes)),
     onSaved,
   });
   const withAddress = Boolean(defaultValues.shipAddress);
@@ -27,7 +28,12 @@ function ProfileForm({ user, onSaved }) {
       {withAddress && (
         <>
           <Notice text="A trade that you have paid for keeps the address it had then. To change that one, ask Support." />
-          <PayoutEmailField control={form.control} name="payoutEmail" optional />
+          <PayoutEmailField
+            control={form.control}
+            name="payoutEmail"
+            optional
+            autoFocus={startAtEmail}
+          />
         </>
       )}
     </Screen>
@@ -35,8 +41,14 @@ function ProfileForm({ user, onSaved }) {
 }
 
 /** @param {ScreenProps<'EditProfile'>} props */
-export function EditProfile({ navigation }) {
+export function EditProfile({ navigation, route }) {
   const { user, read } = useProfile();
   if (!user) return <Pending read={read} />;
-  return <ProfileForm user={user} onSaved={() => navigation.goBack()} />;
+  return (
+    <ProfileForm
+      user={user}
+      startAtEmail={route.params?.field === 'payoutEmail'}
+      onSaved={() => navigation.goBack()}
+    />
+  );
 }

@@ -9,15 +9,16 @@ import { Notice } from '../components/Notice';
 import { PagedList } from '../components/PagedList';
 import { Screen, Submit } from '../components/Screen';
 import { ChoiceField } from '../components/Segments';
-import { Sheet } from '../components/Sheet';
+import { RepeatSheet, Sheet } from '../components/Sheet';
 import { Labelled, TextField } from '../components/TextField';
 import { TradeRow } from '../components/TradeRow';
 import { useRuledForm } from '../components/useRuledForm';
 import { TOPIC_LABELS } from '../components/wording/tickets';
 import { gottenBy, lotInWords, namesOf } from '../components/wording/trades';
-import { useAccount, useList, useSelect, useSend } from '../redux/hooks';
+import { useAccount, useList, useRead, useSelect, useSend } from '../redux/hooks';
 import { openTicket } from '../redux/tickets';
-import { allTrades, selectTrade } from '../redux/trades';
+import { readTrade, selectTrade } from '../redux/trades';
+import { allTrades } from '../redux/tradeTabs';
 
 /** @import { Control } from 'react-hook-form' */
 
@@ -57,6 +58,7 @@ function TradeField({ control }) {
   const { field, fieldState } = useController({ control, name: 'tradeId' });
   const [isPicking, setPicking] = useState(false);
   const trade = useSelect((state) => selectTrade(state, field.value));
+  useRead(field.value && !trade ? readTrade(field.value) : null);
   const names = trade && namesOf(viewpoint(trade, id).others);
   return (
     <Labelled label="Trade" aside="Optional" error={fieldState.error?.message}>
@@ -83,10 +85,12 @@ function TradeField({ control }) {
 
 /** @param {import('../Navigation').ScreenProps<'NewTicket'>} props */
 export function NewTicket({ navigation, route }) {
-  const { tradeId = '', cert } = route.params;
+  const { tradeId = '', grader, certNumber } = route.params;
+  const cert = grader && certNumber ? { grader, certNumber } : undefined;
   const send = useSend();
   /** @type {TicketValues} */
   const defaultValues = { topic: tradeId ? 'trade' : cert ? 'account' : '', tradeId, body: '' };
+  const showTicket = (/** @type {string} */ ticketId) => navigation.replace('Ticket', { ticketId });
   const form = useRuledForm({
     defaultValues,
     parse(values) {
@@ -94,7 +98,8 @@ export function NewTicket({ navigation, route }) {
       return { topic, body, tradeId: values.tradeId || undefined, ...cert };
     },
     send: (ticket) => send(openTicket(ticket)),
-    onSaved: ({ id }) => navigation.replace('Ticket', { ticketId: id }),
+    onSaved: ({ id }) => showTicket(id),
+    onOpenExisting: showTicket,
   });
   const { control } = form;
   return (
@@ -114,6 +119,7 @@ export function NewTicket({ navigation, route }) {
         multiline
         limit={MAX_MESSAGE_LENGTH}
       />
+      <RepeatSheet form={form} title="Already sent" confirmLabel="View the ticket" />
     </Screen>
   );
 }

@@ -127,7 +127,10 @@ export function Payment({ navigation, route }) {
   if (!trade) return <Pending read={read} />;
   if (!user) return <Pending read={profileRead} />;
   if (!trade.actions.includes('pay')) {
-    const back = { label: 'Back to the trade', onPress: () => navigation.goBack() };
+    const back = {
+      label: 'Back to the trade',
+      onPress: () => navigation.popTo('Trade', { tradeId }),
+    };
     return (
       <Empty
         icon="card-outline"

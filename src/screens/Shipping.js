@@ -9,7 +9,7 @@ import { Divider, Fact, Panel, Section } from '../components/Layout';
 import { Notice } from '../components/Notice';
 import { NO_PARCEL, ParcelFields } from '../components/ParcelFields';
 import { Screen, Submit } from '../components/Screen';
-import { Pending } from '../components/States';
+import { Empty, Pending } from '../components/States';
 import { Text } from '../components/Text';
 import { useRuledForm } from '../components/useRuledForm';
 import { deadline } from '../components/wording/time';
@@ -37,7 +37,7 @@ function ShippingForm({ trade, onSaved }) {
   return (
     <Screen footer={<Submit form={form} label="Save tracking" />}>
       {isIn(trade, CLOSED) && (
-        <Notice tone="bad" text="This trade has been cancelled. Do not ship your cards." />
+        <Notice tone="bad" text="This trade has ended. Do not ship your cards." />
       )}
       {isIn(trade, CANCELLABLE) &&
         trade.parties.some((party) => party.paymentProblem === 'reversed') && (
@@ -89,7 +89,14 @@ function ShippingForm({ trade, onSaved }) {
 
 /** @param {import('../Navigation').ScreenProps<'Shipping'>} props */
 export function Shipping({ navigation, route }) {
-  const { trade, read } = useTrade(route.params.tradeId);
+  const { tradeId } = route.params;
+  const { trade, read } = useTrade(tradeId);
+  const { id } = useAccount();
+  const showTrade = () => navigation.popTo('Trade', { tradeId });
   if (!trade?.isWhole) return <Pending read={read} />;
-  return <ShippingForm trade={trade} onSaved={() => navigation.goBack()} />;
+  if (!trade.parties.some((party) => party.id === id && party.packageCode)) {
+    const action = { label: 'View the trade', onPress: showTrade };
+    return <Empty icon="cube-outline" title="Nothing to ship now" action={action} />;
+  }
+  return <ShippingForm trade={trade} onSaved={showTrade} />;
 }

@@ -7,6 +7,7 @@ import { Button } from '../components/Button';
 import { Icon } from '../components/Icon';
 import { Row, Stack } from '../components/Layout';
 import { ProfileFields, profileValues } from '../components/ProfileFields';
+import { Revealable } from '../components/Revealable';
 import { Screen, Submit } from '../components/Screen';
 import { Pending } from '../components/States';
 import { Tappable } from '../components/Tappable';
@@ -26,7 +27,7 @@ function TermsField({ control }) {
   const { field, fieldState } = useController({ control, name: 'acceptTerms' });
   const toggle = () => field.onChange(!field.value);
   return (
-    <Stack gap="none">
+    <Revealable fieldRef={field.ref}>
       <Tappable role="checkbox" aria-checked={field.value} onPress={toggle} style={styles.terms}>
         {/* The library's box has no role, so it only draws, and the row takes the tap. */}
         <View aria-hidden style={styles.box}>
@@ -41,7 +42,7 @@ function TermsField({ control }) {
         <Text fill>I accept the terms of service</Text>
       </Tappable>
       <FieldError message={fieldState.error?.message} />
-    </Stack>
+    </Revealable>
   );
 }
 

@@ -97,6 +97,11 @@ export class Phone extends Area {
     return phone;
   }
 
+  /** Pastes a link to one of the app's screens. */
+  visit(path) {
+    return this.page.goto(new URL(path, this.page.url()).href);
+  }
+
   /** The sheet on top. */
   get sheet() {
     return new Area(this.page, this.page.getByRole('dialog'));

@@ -29,6 +29,7 @@ beforeEach(async () => {
   network.connect();
   await storage.clear();
   openBrowser.mockClear();
+  Linking.getInitialURL.mockResolvedValue(null);
   AppState.currentState = 'active';
   [emitLink, emitAppState] = [eventsOf(Linking), eventsOf(AppState)];
   spies = ['warn', 'error'].map((level) => jest.spyOn(console, level).mockClear());
@@ -82,9 +83,17 @@ export async function fillInSignInPage(name) {
   return visit(page, { method: 'POST', body: new URLSearchParams({ name }) });
 }
 
-export async function signInOnPage(name) {
-  const url = await fillInSignInPage(name);
-  await settle(() => emitLink({ url }));
+export const openLink = (url) => settle(() => emitLink({ url }));
+
+export const signInOnPage = async (name) => openLink(await fillInSignInPage(name));
+
+/** For a test that makes a screen throw, which React reports on the console. */
+export async function expectingErrors(work) {
+  const [, errors] = spies;
+  errors.mockImplementation(() => {});
+  await work();
+  expect(errors).toHaveBeenCalled();
+  errors.mockClear();
 }
 
 /** All that the app keeps on the device. */

@@ -8,6 +8,8 @@ let log = [];
 let waiting = [];
 let rules = [];
 let isOffline = false;
+let portal = null;
+let rewrite;
 
 /** A pattern is the start of a line such as `GET /feed?q=grif`. */
 function ruleFor(line) {
@@ -15,20 +17,24 @@ function ruleFor(line) {
   return index < 0 ? {} : rules.splice(index, 1)[0];
 }
 
-async function exchange(url, { signal: _signal, ...options }, entry) {
+const replyOf = (status, text) => ({ status, text: async () => text });
+
+async function exchange(url, { signal: _signal, ...options }, entry, rewrite) {
   const response = await directFetch(url, options);
   const text = await response.text();
   entry.status = response.status;
-  return { status: response.status, text: async () => text };
+  return replyOf(response.status, rewrite(text));
 }
 
 function phoneFetch(url, options) {
   // Only the app's calls have a signal. Other people stay online while it is not.
   if (!options?.signal || !url.startsWith(`${API_URL}/`)) return directFetch(url, options);
   const entry = { line: `${options.method} ${url.slice(API_URL.length)}` };
+  entry.body = options.body && JSON.parse(options.body);
   log.push(entry);
   const rule = ruleFor(entry.line);
-  const reply = isOffline || rule.isUnsent ? null : exchange(url, options, entry);
+  const isSent = !isOffline && !rule.isUnsent && !portal;
+  const reply = isSent ? exchange(url, options, entry, rewrite) : portal;
   return new Promise((resolve, reject) => {
     options.signal.addEventListener('abort', () => reject(new Error('Aborted')));
     const arrive = (response) =>
@@ -43,11 +49,15 @@ const due = () => waiting.filter(({ rule }) => !rule.isHeld);
 
 export const network = {
   connect() {
-    [log, waiting, rules, isOffline] = [[], [], [], false];
+    [log, waiting, rules, isOffline, portal, rewrite] = [[], [], [], false, null, (text) => text];
     global.fetch = phoneFetch;
   },
   goOffline: () => void (isOffline = true),
-  goOnline: () => void (isOffline = false),
+  goOnline: () => void ([isOffline, portal] = [false, null]),
+  /** A Wi-Fi sign-in page answers every request, until `goOnline`. */
+  meetPortal: (text, status = 200) => void (portal = replyOf(status, text)),
+  /** Changes the text of the server's replies, into what a later release might send. */
+  rewriteReplies: (change) => void (rewrite = change),
 
   /** The next such request never reaches the server. */
   dropNext: (pattern) => void rules.push({ pattern, isUnsent: true }),
@@ -64,6 +74,7 @@ export const network = {
   sent: (pattern = '') => log.map(({ line }) => line).filter((line) => line.startsWith(pattern)),
   statuses: (pattern) =>
     log.filter(({ line }) => line.startsWith(pattern)).map(({ status }) => status),
+  lastBody: (pattern) => log.findLast(({ line }) => line.startsWith(pattern)).body,
   forgetSent: () => void (log = []),
 
   isBusy: () => due().length > 0,

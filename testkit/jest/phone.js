@@ -2,7 +2,7 @@
 // settled, so a test looks at the screen without waiting.
 import { fireEvent, render, screen, userEvent, within } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
-import { settle, signInOnPage, wait } from './device';
+import { openLink, settle, signInOnPage, wait } from './device';
 import App from '../../src/App';
 
 const all = (matches, root = screen.container) => root.queryAll(matches);
@@ -86,8 +86,21 @@ export const phone = {
     await settleAndCheck();
   },
 
-  async launchAs({ name }) {
+  async launchAs(user) {
     await phone.launch();
+    await phone.signIn(user);
+  },
+
+  async signOut() {
+    await phone.open('profile');
+    await phone.tapText('Sign out');
+    await phone.tap('Sign out');
+  },
+
+  /** Follows a link to a screen. */
+  open: (path) => openLink(`slabtrade://app/${path}`),
+
+  async signIn({ name }) {
     await phone.tap('Sign in');
     await signInOnPage(name);
     await settleAndCheck();

@@ -5,7 +5,11 @@ import { startDemo } from '../../demo/start.js';
 import * as trading from '../trading.js';
 import { clientAt } from './client.js';
 
-const demo = await startDemo({ port: 0, samples: false, settings: { rateLimitFactor: 100 } });
+const demo = await startDemo({
+  port: 0,
+  samples: false,
+  settings: { rateLimitFactor: 100, minAppVersion: '0.1.0' },
+});
 const { certs, paypal } = demo.standIns;
 let people = 0;
 
@@ -27,6 +31,14 @@ const commands = {
   newCertNumber: trading.newCertNumber,
   addCert: certs.addCert,
   addCard: (owner, card) => trading.addCard(world, withClient(owner), card),
+  async addCards(owner, count, card) {
+    const cards = [];
+    while (cards.length < count)
+      cards.push(
+        await commands.addCard(owner, { ...card, player: `${card.player} ${cards.length}` }),
+      );
+    return cards;
+  },
   pay: (payer, trade) => trading.pay(world, withClient(payer), trade),
   tradeAt: (stage, { a, b } = {}) =>
     trading.tradeAt(world, stage, { a: withClient(a), b: withClient(b) }),

@@ -37,7 +37,12 @@ jest.mock('react-native-webview/lib/NativeRNCWebViewModule', () => ({
 }));
 
 // A test reaches only the servers that it starts, whatever addresses a release is set up with.
-jest.mock('../../app.json', () => ({ name: 'SlabTrade', apiUrl: '', sentryDsn: '' }));
+jest.mock('../../app.json', () => ({
+  name: 'SlabTrade',
+  version: '0.2.0',
+  apiUrl: '',
+  sentryDsn: '',
+}));
 
 setUpTests();
 // The carousel passes dependency arrays for the browser's sake, and each one draws a warning.

@@ -17,6 +17,7 @@ export const world = {
   newCertNumber: command('newCertNumber'),
   addCert: command('addCert'),
   addCard: command('addCard'),
+  addCards: command('addCards'),
   pay: command('pay'),
   ledger: command('ledger'),
   declineOrder: command('declineOrder'),

@@ -1,4 +1,4 @@
-import { isOnMarket, leaveMarket, sideOf, withdrawOffersOn } from '../state.js';
+import { isOnMarket, leaveMarket, sideOf, sum, withdrawOffersOn } from '../state.js';
 
 const cardRefusals = ({ actor, card }) => ({
   not_found: card.owner !== actor,
@@ -56,7 +56,10 @@ export const ACCOUNT_COMMANDS = {
       '/tickets',
       { topic: 'shipping', tradeId: about.id, body: 'I have moved.' },
     ],
-    refusals: ({ actor, about }) => ({ not_found: !sideOf(about, actor) }),
+    refusals: ({ actor, about }, _status, model) => ({
+      not_found: !sideOf(about, actor),
+      limit_reached: sum(model.trades, (trade) => sideOf(trade, actor)?.ticketIds.length ?? 0) >= 5,
+    }),
     apply(_model, { actor, about }, { id }) {
       sideOf(about, actor).hasAsked = true;
       sideOf(about, actor).ticketIds.push(id);

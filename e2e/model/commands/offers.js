@@ -24,6 +24,15 @@ function termsRefusals(users, author, { gives, cashCents, payer }, offered = [])
   };
 }
 
+function isSameDeal(trade, { gives, cashCents, payer }) {
+  const [held, offered] = [cardsOf(trade), gives.flat()];
+  return (
+    held.length === offered.length &&
+    held.every((card) => offered.includes(card)) &&
+    trade.sides.every((side) => side.cashCents === (side.user === payer ? cashCents : 0))
+  );
+}
+
 function makeOffer(trade, id, author, { gives, cashCents, payer }) {
   trade.offers.push({ id, author });
   trade.sides.forEach((side, index) => {
@@ -57,11 +66,19 @@ export const OFFER_COMMANDS = {
       '/trades',
       { recipientId: recipient.id, ...bodyOf(terms) },
     ],
-    refusals({ actor, recipient, terms }) {
+    refusals({ actor, recipient, terms }, _status, model) {
+      const out = model.trades.filter(
+        (trade) =>
+          PENDING.includes(trade.status) &&
+          trade.offers.at(-1).author === actor &&
+          sideOf(trade, recipient),
+      );
       const { invalid, card_locked } = termsRefusals([actor, recipient], actor, terms);
       return {
         invalid: invalid || actor === recipient,
         card_locked,
+        duplicate: out.some((trade) => isSameDeal(trade, terms)),
+        limit_reached: out.length >= 3,
         forbidden: !isOnMarket(actor),
         not_found: !isOnMarket(recipient),
       };

@@ -3,8 +3,8 @@ import nativeModule from 'react-native-webview/lib/NativeRNCWebViewModule';
 import { ApprovalWebView } from '../ApprovalWebView';
 
 const APPROVAL = 'https://paypal.example/checkoutnow?token=ORDER1';
-const RETURN = 'https://slabtrade.example/app/?paypal=return&tradeId=t1';
-const CANCEL = 'https://slabtrade.example/app/?paypal=cancel&tradeId=t1';
+const RETURN = 'https://slabtrade.example/app/trades/t1?paypal=return';
+const CANCEL = 'https://slabtrade.example/app/trades/t1?paypal=cancel';
 
 let outcomes;
 let page;
@@ -47,7 +47,7 @@ test('it opens the approval page privately, with an indicator until it has loade
 
 test.each([
   [`${RETURN}&token=ORDER1&PayerID=P1`, 'return'],
-  ['https://slabtrade.example/app/?token=ORDER1&tradeId=t1&paypal=return#top', 'return'],
+  ['https://slabtrade.example/app/trades/t1?token=ORDER1&paypal=return#top', 'return'],
   [`${CANCEL}&token=ORDER1`, 'cancel'],
 ])('%s is reported and not loaded', async (url, outcome) => {
   expect(await mayLoad(url)).toBe(false);
@@ -82,4 +82,9 @@ test.each([
 ])('%s', async (_name, handler, event, expected) => {
   await emit([handler, event]);
   expect(outcomes).toEqual(expected);
+});
+
+test('a frame with no address of its own may load', async () => {
+  for (const url of ['about:srcdoc', 'about:blank']) expect(await mayLoad(url)).toBe(true);
+  expect(outcomes).toEqual([]);
 });

@@ -32,12 +32,14 @@ export function gradeParts(grade) {
 /**
  * The first card's player, and how many more there are.
  * @param {{player: string}[]} cards
+ * @param {number} [count] Of them all, when only some are given.
  */
-export function cardNames([first, ...others]) {
+export function cardNames(cards, count = cards.length) {
+  const [first] = cards;
   if (!first) return '';
   const letters = [...first.player];
   const name = letters.length > 40 ? `${letters.slice(0, 40).join('').trim()}…` : first.player;
-  return others.length > 0 ? `${name} and ${others.length} more` : name;
+  return count > 1 ? `${name} and ${count - 1} more` : name;
 }
 
 export const NO_MATCH = /** @type {const} */ ({

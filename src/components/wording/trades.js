@@ -1,13 +1,14 @@
 import { formatMoney } from '../../../domain/money.js';
 import { amountsFor, cardsSentBy, cardsSentTo } from '../../../domain/trade/amounts.js';
-import { timeAllowedInWords } from '../../../domain/trade/statuses.js';
+import { endingInWords } from '../../../domain/trade/endings.js';
 import { cardNames } from './cards';
+import { orElse, plainly, plainStatus } from './unknown';
 
-/** @import { Custody, EndReason, HubStep, Offer, Shipment, TradeStatus } from '../../../domain/types.js' */
+/** @import { Custody, HubStep, Offer, Shipment, TradeStatus, TradeSummary } from '../../../domain/types.js' */
 /** @import { Status } from '../Badge' */
 
 /** @type {Record<TradeStatus, Status>} */
-export const TRADE_STATUSES = {
+const TRADE_STATUSES = orElse(plainStatus, {
   proposed: { label: 'Proposed', icon: 'paper-plane', tone: 'info' },
   countered: { label: 'Countered', icon: 'swap-horizontal', tone: 'info' },
   accepted: { label: 'Accepted', icon: 'checkmark-circle', tone: 'good' },
@@ -21,29 +22,31 @@ export const TRADE_STATUSES = {
   withdrawn: { label: 'Withdrawn', icon: 'arrow-undo', tone: 'muted' },
   cancelled: { label: 'Cancelled', icon: 'ban', tone: 'bad' },
   failed_auth: { label: 'Failed authentication', icon: 'close-circle', tone: 'bad' },
-};
+});
 
-/** @type {Record<EndReason, string>} */
-export const END_REASONS = {
-  declined: 'The offer was declined.',
-  offer_expired: `The offer had no answer for ${timeAllowedInWords('proposed')}.`,
-  withdrawn: 'The offer was withdrawn.',
-  card_locked: 'One of its cards went into another trade.',
-  card_revalued: "One of its cards' declared values changed.",
-  card_removed: 'One of its cards was removed.',
-  party_left: 'One of the traders left SlabTrade.',
-  payment_overdue: `Payment was not made within ${timeAllowedInWords('awaiting_payment')}.`,
-  shipping_overdue: `A package was not shipped within ${timeAllowedInWords('awaiting_shipment')}.`,
-  delivery_overdue: `A package did not reach the hub within ${timeAllowedInWords('in_transit_to_hub')}.`,
-  hub_cancelled: 'The hub cancelled this trade.',
-  card_at_hub:
-    'One of its cards came to the hub in the box of an earlier trade, and is going back to its owner.',
-  payment_reversed: 'PayPal reversed one of the payments.',
-  card_failed: "A card did not pass the hub's check.",
-};
+/** @type {(trade: TradeSummary) => Status} */
+export const statusOf = ({ status, endReason }) =>
+  endReason === 'offer_expired'
+    ? { label: 'Expired', icon: 'time', tone: 'muted' }
+    : TRADE_STATUSES[status];
+
+/**
+ * Why a trade ended, with who missed the step and which card was at issue.
+ * @param {TradeSummary} trade
+ * @param {string} [viewerId]
+ */
+export function endingOf({ endReason, endCardIds, parties, currentOffer }, viewerId) {
+  if (!endReason) return undefined;
+  const atFault = parties.filter((party) => party.atFault);
+  const others = atFault.filter(({ id }) => id !== viewerId);
+  return endingInWords(endReason, {
+    who: namesOf(others.length < atFault.length ? [{ displayName: 'You' }, ...others] : others),
+    card: cardNames(currentOffer.cards.filter(({ id }) => endCardIds.includes(id))),
+  });
+}
 
 /** @type {Record<Custody, string>} */
-export const CUSTODY_LABELS = {
+export const CUSTODY_LABELS = orElse(plainly, {
   none: 'Cash only',
   with_sender: 'Not shipped',
   tracked: 'On the way to the hub',
@@ -52,10 +55,10 @@ export const CUSTODY_LABELS = {
   returned: 'Shipped back',
   never_arrived: 'Never arrived',
   unclaimed: 'Unclaimed at the hub',
-};
+});
 
 /** @type {Record<HubStep, Status>} */
-export const HUB_STEPS = {
+export const HUB_STEPS = orElse(plainStatus, {
   settle: { label: 'Settle stuck money', icon: 'alert-circle', tone: 'bad' },
   cancel: { label: 'Cancel: payment reversed', icon: 'ban', tone: 'bad' },
   await_dispute: { label: 'Wait for a dispute', icon: 'pause-circle', tone: 'muted' },
@@ -65,19 +68,21 @@ export const HUB_STEPS = {
   check: { label: 'Check cards', icon: 'search', tone: 'warn' },
   ship_out: { label: 'Ship out', icon: 'airplane', tone: 'warn' },
   complete: { label: 'Confirm delivery', icon: 'checkmark-done', tone: 'good' },
-};
+});
 
-/** @typedef {{cards: Offer['cards'], cashCents: number}} Lot */
+/** @typedef {{cards: Offer['cards'], count?: number, cashCents: number}} Lot */
 
 /** @type {(offer: Offer, partyId: string) => Lot} */
 export const givenBy = (offer, partyId) => ({
   cards: cardsSentBy(offer, partyId),
+  count: offer.nets.find((net) => net.partyId === partyId)?.cardsGiven,
   cashCents: amountsFor(offer, partyId).cashCents,
 });
 
 /** @type {(offer: Offer, partyId: string) => Lot} */
 export const gottenBy = (offer, partyId) => ({
   cards: cardsSentTo(offer, partyId),
+  count: offer.nets.find((net) => net.partyId === partyId)?.cardsGotten,
   cashCents: amountsFor(offer, partyId).payoutCents,
 });
 
@@ -85,8 +90,8 @@ export const gottenBy = (offer, partyId) => ({
  * "Ken Griffey Jr. + $50".
  * @param {Lot} lot
  */
-export const lotInWords = ({ cards, cashCents }) =>
-  [cardNames(cards), cashCents > 0 && formatMoney(cashCents)].filter(Boolean).join(' + ');
+export const lotInWords = ({ cards, count, cashCents }) =>
+  [cardNames(cards, count), cashCents > 0 && formatMoney(cashCents)].filter(Boolean).join(' + ');
 
 /** @param {{displayName: string}[]} parties */
 export const namesOf = (parties) => parties.map(({ displayName }) => displayName).join(' and ');

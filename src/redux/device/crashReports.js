@@ -1,5 +1,5 @@
 import { makeFetchTransport } from '@sentry/react';
-import { addBreadcrumb, init, setUser } from '@sentry/react-native';
+import { addBreadcrumb, captureException, init, setUser } from '@sentry/react-native';
 import { sentryDsn } from './settings';
 
 /** @import { Breadcrumb, ErrorEvent, Exception } from '@sentry/react-native' */
@@ -64,6 +64,11 @@ export function startCrashReports() {
     // A native crash is sent from disk at the next start. With 0 here, none would ever be sent.
     maxCacheItems: 1,
   });
+}
+
+/** @param {unknown} error One that the app has survived. */
+export function reportError(error) {
+  captureException(error);
 }
 
 /** @param {string | null} id */

@@ -5,3 +5,5 @@ export const apiUrl = app.apiUrl.replace(/\/$/, '');
 
 /** Empty when crash reports are off. */
 export const sentryDsn = app.sentryDsn;
+
+export const appVersion = app.version;

@@ -4,3 +4,5 @@ import app from '../../../app.json';
 export const apiUrl = window.location.origin;
 
 export const sentryDsn = app.sentryDsn;
+
+export const appVersion = app.version;

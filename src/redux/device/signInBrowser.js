@@ -66,3 +66,6 @@ export async function takeLaunchParams() {
   launchParamsTaken = true;
   return signInParams(await Linking.getInitialURL()) ?? {};
 }
+
+/** A phone has no address bar. */
+export function clearAddress() {}

@@ -5,6 +5,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
  * `createAsyncStorage` would carry the refresh token to another phone. Android's manifest turns
  * backups off for the whole app. In a browser this is localStorage.
  *
- * @type {Pick<typeof AsyncStorage, 'getItem' | 'setItem' | 'removeItem' | 'clear'>}
+ * @type {Pick<typeof AsyncStorage, 'getItem' | 'setItem' | 'removeItem'>}
  */
 export const storage = AsyncStorage;

@@ -6,11 +6,12 @@ import { cardList, cardsReceived } from '../cards';
 import { storage } from '../device/storage';
 import { feedList } from '../feed';
 import { hubQueue } from '../hub';
-import { readPage } from '../lists';
-import { readTrade, tradeList } from '../trades';
+import { readList } from '../lists';
+import { readTrade } from '../trades';
+import { tradeList } from '../tradeTabs';
 import { launch, launchAs } from '../../../testkit/jest/realStore';
 
-const MY_CARDS = readPage(cardList());
+const MY_CARDS = readList(cardList());
 
 /** Reads, and waits for the cache to be written. */
 async function browse(app, ...requests) {
@@ -22,7 +23,7 @@ async function browse(app, ...requests) {
 test('a cold start offline has the lists and the trade, and stays signed in', async () => {
   const { a, x, trade } = await world.tradeAt('awaiting_payment');
   const before = await launchAs(a);
-  await browse(before, MY_CARDS, readPage(feedList()), readPage(tradeList('active')));
+  await browse(before, MY_CARDS, readList(feedList()), readList(tradeList('active')));
   await browse(before, readTrade(trade.id));
 
   network.goOffline();
@@ -34,16 +35,16 @@ test('a cold start offline has the lists and the trade, and stays signed in', as
   expect(lists['cards/mine'].ids).toEqual([x.id]);
   expect(lists['trades/active'].ids).toEqual([trade.id]);
   expect(cards[x.id].player).toBe(x.player);
-  expect(trades[trade.id].timeline).toEqual(before.state().trades[trade.id].timeline);
+  expect(trades.byId[trade.id].timeline).toEqual(before.state().trades.byId[trade.id].timeline);
 });
 
 test('the device holds no address, email, payment data, tracking or access token', async () => {
   const { a, b, trade } = await world.tradeAt('in_transit_to_hub');
   const app = await launchAs(b);
-  await browse(app, MY_CARDS, readPage(tradeList('active')), readTrade(trade.id));
+  await browse(app, MY_CARDS, readList(tradeList('active')), readTrade(trade.id));
 
   const { session, trades } = app.state();
-  const { payments, shipments, hubAddress } = trades[trade.id];
+  const { payments, shipments, hubAddress } = trades.byId[trade.id];
   const device = JSON.stringify(await stored());
   expect(device).toContain(a.name);
   for (const secret of [
@@ -62,8 +63,8 @@ test('the device holds no address, email, payment data, tracking or access token
 test('nothing that staff see is cached', async () => {
   const { operator, x, trade } = await world.tradeAt('all_passed');
   const app = await launchAs(operator);
-  await browse(app, readPage(hubQueue(x.certNumber)), readTrade(trade.id));
-  expect(app.state().trades[trade.id].hubStep).toBe('ship_out');
+  await browse(app, readList(hubQueue(x.certNumber)), readTrade(trade.id));
+  expect(app.state().trades.byId[trade.id].hubStep).toBe('ship_out');
   expect(Object.keys(await stored()).sort()).toEqual(['deviceId', 'session']);
 });
 
@@ -79,7 +80,7 @@ describe('the app works without its cache, still signed in,', () => {
     const app = await launch();
     const { session, lists, cards, trades } = app.state();
     expect(session).toMatchObject({ hasLaunched: true, account: { id: user.id } });
-    expect({ lists, cards, trades }).toEqual({ lists: {}, cards: {}, trades: {} });
+    expect({ lists, cards, trades }).toEqual({ lists: {}, cards: {}, trades: { byId: {} } });
     await browse(app, MY_CARDS);
     expect(app.state().lists['cards/mine'].ids).toEqual([card.id]);
   }

@@ -3,9 +3,11 @@ import { setAppState, settle, wait } from '../../../testkit/jest/device';
 import { network } from '../../../testkit/jest/network';
 import { world } from '../../../testkit/jest/world';
 import { cardList, editCard, readCard } from '../cards';
-import { readPage } from '../lists';
+import { readList, readMore } from '../lists';
 import { watchStarted, watchStopped } from '../polling';
-import { answerOffer, readTrade, tradeList } from '../trades';
+import { readTrade } from '../trades';
+import { answerOffer } from '../offers';
+import { tradeList } from '../tradeTabs';
 import { launch, launchAs } from '../../../testkit/jest/realStore';
 
 test('the newest read wins, though an older one is answered later', async () => {
@@ -15,8 +17,8 @@ test('the newest read wins, though an older one is answered later', async () => 
   const app = await launchAs(user);
 
   const release = network.holdNextReply('GET /cards?q=aaron');
-  await app.send(readPage(cardList({ q: 'aaron' })));
-  await app.send(readPage(cardList({ q: 'mays' })));
+  await app.send(readList(cardList({ q: 'aaron' })));
+  await app.send(readList(cardList({ q: 'mays' })));
   await settle(release);
   expect(app.state().lists['cards/mine/search']).toMatchObject({ q: 'mays', ids: [mays.id] });
 });
@@ -57,13 +59,13 @@ test('a trade with an older revision is ignored', async () => {
   const { a, b, trade } = await world.tradeAt('proposed');
   const app = await launchAs(a);
   const release = network.holdNextReply('GET /trades?');
-  const outcomes = await app.sendAll(readPage(tradeList('outgoing')));
+  const outcomes = await app.sendAll(readMore(tradeList('outgoing'), '9999999999'));
 
   await b.post(`/offers/${trade.currentOfferId}/accept`);
   await app.send(readTrade(trade.id));
   await settle(release);
   expect(outcomes[0].reply.items).toMatchObject([{ id: trade.id, status: 'proposed' }]);
-  expect(app.state().trades[trade.id].status).toBe('awaiting_payment');
+  expect(app.state().trades.byId[trade.id].status).toBe('awaiting_payment');
 });
 
 test('a write while offline fails at once, and is never sent later', async () => {
@@ -101,7 +103,7 @@ describe('polling', () => {
   let app;
   beforeEach(async () => {
     app = await launchAs(await world.user());
-    const request = readPage(cardList());
+    const request = readList(cardList());
     await app.dispatch(watchStarted({ id: 'watch', request, every: MINUTE, report() {} }));
   });
 

@@ -6,14 +6,15 @@ import { world } from '../../../testkit/jest/world';
 import { cardList } from '../cards';
 import * as signInBrowser from '../device/signInBrowser';
 import { feedList } from '../feed';
-import { readPage } from '../lists';
+import { readList } from '../lists';
 import { saveProfile } from '../profile';
 import { signInAsked, signOutAsked } from '../session';
-import { readTrade, tradeList } from '../trades';
+import { readTrade } from '../trades';
+import { tradeList } from '../tradeTabs';
 import { launch, launchAs } from '../../../testkit/jest/realStore';
 
 const REFRESH = 'POST /auth/refresh';
-const READS = [feedList(), cardList(), tradeList('active')].map((list) => readPage(list));
+const READS = [feedList(), cardList(), tradeList('active')].map((list) => readList(list));
 const [READ] = READS;
 
 describe('with an access token that the server refuses', () => {
@@ -143,13 +144,23 @@ describe('sign-out', () => {
     });
   });
 
-  test('works offline', async () => {
-    const app = await launchAs(await world.user());
-    network.goOffline();
-    await app.dispatch(signOutAsked());
-    expect(app.state().session.account).toBeNull();
-    expect(await stored()).toEqual({});
-  });
+  test.each(['while the app is open', 'at the next start'])(
+    'works offline, and reaches the server %s',
+    async (when) => {
+      const app = await launchAs(await world.user());
+      const { refreshToken, sessionId } = app.state().session;
+      network.goOffline();
+      await app.dispatch(signOutAsked());
+      expect(app.state().session.account).toBeNull();
+      expect(await stored()).toEqual({ signOuts: JSON.stringify([{ sessionId }]) });
+
+      network.goOnline();
+      await (when === 'at the next start' ? launch() : wait(10_000));
+      expect(await stored()).toEqual({});
+      const refresh = world.nobody.post('/auth/refresh', { refreshToken });
+      await expect(refresh).rejects.toMatchObject({ code: 'unauthenticated' });
+    },
+  );
 
   test('drops replies in flight, so the next user gets none of them', async () => {
     const { a, trade } = await world.tradeAt('awaiting_payment');

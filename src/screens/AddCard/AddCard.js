@@ -12,6 +12,7 @@ import { ListingFields, parseListing } from '../../components/ListingFields';
 import { FailureNotice, Notice } from '../../components/Notice';
 import { Screen, Submit } from '../../components/Screen';
 import { ChoiceField } from '../../components/Segments';
+import { RepeatSheet } from '../../components/Sheet';
 import { TextField, verbatim } from '../../components/TextField';
 import { useRuledForm } from '../../components/useRuledForm';
 import { addCard, isLookupUnavailable, lookUpCert } from '../../redux/cards';
@@ -35,7 +36,7 @@ const BLANK = {
 
 /**
  * What is known about one cert. With neither reply nor failure, its lookup is still running.
- * @typedef {{cert: Cert, reply?: CertPreview, failure?: Failure}} Lookup
+ * @typedef {{cert: Cert, reply?: CertPreview, failure?: Failure, replacesTyped?: boolean}} Lookup
  */
 
 /** @type {Partial<Record<Failure['code'], string>>} */
@@ -61,6 +62,18 @@ export function AddCard({ navigation }) {
   const demo = useConfig()?.demo;
   const [lookup, setLookup] = useState(/** @type {Lookup | null} */ (null));
 
+  /**
+   * @param {Cert | undefined} cert
+   * @param {boolean} [replacesTyped]
+   */
+  async function lookUp(cert, replacesTyped) {
+    if (!cert) return;
+    Keyboard.dismiss();
+    setLookup({ cert });
+    const outcome = await send(lookUpCert(cert));
+    setLookup((latest) => (latest?.cert === cert ? { cert, replacesTyped, ...outcome } : latest));
+  }
+
   const form = useRuledForm({
     defaultValues: BLANK,
     parse: (values) => ({
@@ -72,13 +85,15 @@ export function AddCard({ navigation }) {
     async send(card) {
       const outcome = await send(addCard(card));
       const { failure } = outcome ?? {};
+      if (failure?.code === 'cert_found') return lookUp(parseCert(card), true).then(() => null);
       if (!failure || !(CERT_FAULTS[failure.code] || failure.code === 'lookup_unavailable'))
         return outcome;
       // The cert's standing has changed since it was looked up.
       setLookup({ cert: parseCert(card), failure });
       return null;
     },
-    onSaved: () => navigation.goBack(),
+    onSaved: ({ id }) => navigation.popTo('Home', { tab: 'cards', cardId: id }),
+    onOpenExisting: (cardId) => navigation.replace('Card', { cardId }),
   });
   const { control, formState } = form;
   const [grader, certNumber] = useWatch({ control, name: ['grader', 'certNumber'] });
@@ -86,18 +101,11 @@ export function AddCard({ navigation }) {
   const current = lookupFor(lookup, { grader, certNumber });
   const { reply: preview, failure, isManual } = current;
 
-  async function lookUp() {
-    if (!cert) return;
-    Keyboard.dismiss();
-    setLookup({ cert });
-    const outcome = await send(lookUpCert(cert));
-    setLookup((latest) => (latest?.cert === cert ? { cert, ...outcome } : latest));
-  }
-
   // A number that is only short may still be being typed.
   const isUnfinished = /^\d{0,5}$/.test(withoutSeparators(certNumber));
   const showsRefusal = certNumber && (!isUnfinished || formState.touchedFields.certNumber);
-  const certFault = failure && CERT_FAULTS[failure.code];
+  const ownCardId = failure?.existingId;
+  const certFault = ownCardId ? 'Already in your cards' : failure && CERT_FAULTS[failure.code];
   const isReady = Boolean(preview || isManual);
 
   const footer = isReady ? (
@@ -110,7 +118,7 @@ export function AddCard({ navigation }) {
         label="Look up"
         disabled={!cert}
         busy={Boolean(current.cert && !failure)}
-        onPress={lookUp}
+        onPress={() => lookUp(cert)}
       />
     </>
   );
@@ -127,16 +135,30 @@ export function AddCard({ navigation }) {
           inputMode="numeric"
           hint={isReady ? undefined : "It is printed on the slab's label."}
           error={certFault ?? (showsRefusal ? refusal?.message : undefined)}
-          onSubmitEditing={lookUp}
+          onSubmitEditing={() => lookUp(cert)}
         />
-        {failure?.code === 'cert_taken' && (
+        {ownCardId ? (
+          <Button
+            kind="link"
+            label="View that card"
+            onPress={() => navigation.navigate('Card', { cardId: ownCardId })}
+          />
+        ) : null}
+        {failure?.code === 'cert_taken' && !ownCardId && (
           <Button
             kind="link"
             label="Is this your card? Ask Support"
-            onPress={() => navigation.navigate('NewTicket', { cert })}
+            onPress={() => navigation.navigate('NewTicket', { ...cert })}
           />
         )}
       </Stack>
+      {preview && current.replacesTyped && (
+        <Notice
+          tone="warn"
+          title={`${grader} has answered`}
+          text="This is its record of that cert, and it replaces what you typed. Confirm only if it is your card."
+        />
+      )}
       {preview && (
         <Panel role="group" aria-label="Preview" aria-live="polite">
           <CardSummary card={preview} slabWidth={80}>
@@ -147,6 +169,7 @@ export function AddCard({ navigation }) {
       {isManual && <ManualFields control={control} grader={grader} />}
       {isReady && <ListingFields control={control} />}
       {demo && !isReady && <Notice text={demo.certHint} />}
+      <RepeatSheet form={form} title="Already added" confirmLabel="View the card" />
     </Screen>
   );
 }

@@ -1,12 +1,12 @@
 import { parseFields } from '../../../domain/fields.js';
-import { parseAmount } from '../../../domain/money.js';
+import { formatMoney, parseAmount } from '../../../domain/money.js';
 import { attempt, invalid } from '../../../domain/refusal.js';
 import { cardsSentBy } from '../../../domain/trade/amounts.js';
 import { parseDeal } from '../../../domain/trade/terms.js';
 import { dealBetween, termsBetween } from '../../../domain/trade/twoSides.js';
-import { amountText } from '../../components/wording/cards';
+import { amountText, cardNames } from '../../components/wording/cards';
 
-/** @import { Offer, TwoSidedTerms } from '../../../domain/types.js' */
+/** @import { ErrorReply, Offer } from '../../../domain/types.js' */
 /** @import { DealCard } from '../../components/DealColumns' */
 
 /** @typedef {import('../../../domain/trade/twoSides.js').Pair} Parties */
@@ -58,7 +58,7 @@ export const dealOf = (draft, parties) =>
 /**
  * @param {Draft} draft
  * @param {Parties} parties
- * @returns {TwoSidedTerms}
+ * @returns {import('../../redux/offers').OfferTerms}
  */
 export function parseDraft(draft, parties) {
   const { cashCents } = parseFields({ cashCents: () => parseCash(draft) });
@@ -69,6 +69,39 @@ export function parseDraft(draft, parties) {
     cashPayerId: cashCents > 0 ? draft.cashPayerId : null,
     note: draft.note,
   };
-  const { note } = parseDeal(termsBetween(request, parties), dealOf(draft, parties).cards);
-  return { ...request, note };
+  const { cards } = dealOf(draft, parties);
+  const { note } = parseDeal(termsBetween(request, parties), cards);
+  const seenValues = cards.map(({ id, declaredValueCents }) => ({
+    cardId: id,
+    declaredValueCents: declaredValueCents ?? 0,
+  }));
+  return { ...request, note, seenValues };
+}
+
+const SIDES = /** @type {const} */ (['proposerCardIds', 'recipientCardIds']);
+
+/**
+ * Brings a refused draft's cards up to date, flags those that changed, and says how.
+ * @param {Draft} draft
+ * @param {NonNullable<ErrorReply['cards']>} changed
+ */
+export function whatIsInTheWay(draft, changed) {
+  /** @type {string[]} */
+  const lines = [];
+  /** @param {DealCard} card */
+  function updated(card) {
+    const now = changed.find(({ id }) => id === card.id);
+    if (!now) return card;
+    const [was, is] = [card, now].map((each) => formatMoney(each.declaredValueCents ?? 0));
+    lines.push(
+      now.isLocked
+        ? `${cardNames([card])} is locked in another trade. Remove it to go on.`
+        : `${cardNames([card])} is now declared at ${is}, not ${was}.`,
+    );
+    const flag = now.isLocked ? 'In another trade' : `Was ${was}`;
+    return { ...card, declaredValueCents: now.declaredValueCents, flag };
+  }
+  const sides = SIDES.map((name) => /** @type {const} */ ([name, draft[name].map(updated)]));
+  const rest = lines.length > 2 ? ' Others are marked too.' : '';
+  return { sides, message: `Not sent. ${lines.slice(0, 2).join(' ')}${rest}` };
 }

@@ -10,9 +10,9 @@ import { ConfirmSheet } from '../../components/Sheet';
 import { Pending, StaleBanner } from '../../components/States';
 import { Text } from '../../components/Text';
 import { setLine } from '../../components/wording/cards';
-import { readCard, removeCard, selectCard } from '../../redux/cards';
-import { useAccount, useRead, useSelect, useSend } from '../../redux/hooks';
-import { selectTrade } from '../../redux/trades';
+import { removeCard, useCard } from '../../redux/cards';
+import { useAccount, useSend } from '../../redux/hooks';
+import { useTrade } from '../../redux/trades';
 import { SlabCarousel } from './SlabCarousel';
 
 /** @import { Card } from '../../../domain/types.js' */
@@ -66,11 +66,11 @@ export function CardDetail({ navigation, route }) {
   const send = useSend();
   const account = useAccount();
   const [isRemoving, setRemoving] = useState(false);
-  const trade = useSelect((state) => selectTrade(state, tradeId ?? ''));
+  const { trade, read: tradeRead } = useTrade(tradeId);
   const snapshot = trade && checkedCards(trade).find(({ id }) => id === cardId);
-  const read = useRead(snapshot ? null : readCard(cardId));
-  const card = useSelect((state) => selectCard(state, cardId));
+  const { card, read } = useCard(tradeId && (!trade || snapshot) ? undefined : cardId);
 
+  if (tradeId && !trade) return <Pending read={tradeRead} />;
   if (snapshot) {
     return (
       <Screen>
@@ -78,8 +78,14 @@ export function CardDetail({ navigation, route }) {
       </Screen>
     );
   }
-  if (!card || read.failure?.code === 'not_found') return <Pending read={read} />;
+  if (!card) return <Pending read={read} />;
   const isOwn = card.ownerId === account.id;
+
+  async function remove() {
+    const outcome = await send(removeCard(cardId));
+    // After a lost reply, it is gone already.
+    return outcome?.failure?.code === 'not_found' ? { reply: null } : outcome;
+  }
 
   /** @param {Card} card */
   function actionsFor(card) {
@@ -90,14 +96,14 @@ export function CardDetail({ navigation, route }) {
     }
     if (!account.canTrade || lockedTradeId) return null;
     if (!isOwn) {
-      const propose = () => navigation.navigate('Builder', { card });
+      const propose = () => navigation.navigate('NewOffer', { cardId });
       return <Button kind="primary" label="Propose trade" onPress={propose} />;
     }
     return (
       <ButtonRow
         buttons={[
           { kind: 'danger', label: 'Remove', onPress: () => setRemoving(true) },
-          { label: 'Edit', onPress: () => navigation.navigate('EditCard', { card }) },
+          { label: 'Edit', onPress: () => navigation.navigate('EditCard', { cardId }) },
         ]}
       />
     );
@@ -112,7 +118,7 @@ export function CardDetail({ navigation, route }) {
           title="Remove this card?"
           text="Any open offer that holds it is withdrawn, and its cert number can be registered again."
           confirmLabel="Remove card"
-          onConfirm={() => send(removeCard(cardId))}
+          onConfirm={remove}
           onDone={() => navigation.goBack()}
           onClose={() => setRemoving(false)}
         />

@@ -1,8 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { SECOND } from '../../../domain/time.js';
 import { Badge, Count } from '../../components/Badge';
+import { Boundary } from '../../components/Boundary';
 import { IconButton } from '../../components/Button';
 import { Header } from '../../components/Header';
 import { Stack } from '../../components/Layout';
@@ -11,6 +12,7 @@ import { Footer } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
 import { space } from '../../components/theme';
 import { fullDate } from '../../components/wording/time';
+import { reportError } from '../../redux/device/crashReports';
 import { useAccount, useList, useSelect } from '../../redux/hooks';
 import { notificationList } from '../../redux/notifications';
 import { useConfig, useProfile } from '../../redux/profile';
@@ -60,27 +62,35 @@ function Bell({ navigation }) {
   );
 }
 
+/**
+ * @param {TabProps['navigation']} navigation
+ * @param {boolean} isThere
+ */
+function useBackToFirstTab(navigation, isThere) {
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android' || isThere) return undefined;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        navigation.replaceParams({});
+        return true;
+      });
+      return () => subscription.remove();
+    }, [navigation, isThere]),
+  );
+}
+
 /** @param {ScreenProps<'Home'>} props */
-export function Home({ navigation }) {
+export function Home({ navigation, route }) {
   useProfile();
   const { role, purgeAt } = useAccount();
   const isDemo = Boolean(useConfig()?.demo);
   const { incoming, active } = useMovesDue();
-  const tabs = TABS_OF_ROLE[role];
+  const tabs = TABS_OF_ROLE[role] ?? ['profile'];
   const [firstTab] = tabs;
-  const [tab, setTab] = useState(firstTab);
+  const tab = tabs.find((name) => name === route.params?.tab) ?? firstTab;
   const { label, Content } = TABS[tab];
 
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android' || tab === firstTab) return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setTab(firstTab);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [tab, firstTab]),
-  );
+  useBackToFirstTab(navigation, tab === firstTab);
 
   return (
     <Stack gap="none" fill>
@@ -101,12 +111,15 @@ export function Home({ navigation }) {
           />
         </View>
       ) : null}
-      <Content navigation={navigation} />
+      {/* A card that has just been added starts My Cards afresh, with that card on top. */}
+      <Boundary key={`${tab} ${route.params?.cardId}`} onError={reportError}>
+        <Content navigation={navigation} />
+      </Boundary>
       <Footer style={styles.footer}>
         <Segments
           label="Home"
           value={tab}
-          onChange={setTab}
+          onChange={(next) => navigation.replaceParams({ tab: next })}
           segments={tabs.map((value) => ({
             ...TABS[value],
             value,

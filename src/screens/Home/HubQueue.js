@@ -8,7 +8,7 @@ import { SearchBox } from '../../components/SearchBox';
 import { Text } from '../../components/Text';
 import { OfferAtAGlance } from '../../components/TradeRow';
 import { timeAgo } from '../../components/wording/time';
-import { givenBy, HUB_STEPS, TRADE_STATUSES } from '../../components/wording/trades';
+import { givenBy, HUB_STEPS, statusOf } from '../../components/wording/trades';
 import { useList } from '../../redux/hooks';
 import { hubQueue } from '../../redux/hub';
 
@@ -21,7 +21,7 @@ function QueueRow({ trade, onPress }) {
     <ListRow onPress={onPress}>
       <Stack fill>
         <Row spread gap="xs">
-          <Badge {...(trade.hubStep ? HUB_STEPS[trade.hubStep] : TRADE_STATUSES[trade.status])} />
+          <Badge {...(trade.hubStep ? HUB_STEPS[trade.hubStep] : statusOf(trade))} />
           <Text variant="small" tone="muted">
             {trade.hubSince ? `Queued ${timeAgo(trade.hubSince)}` : timeAgo(trade.updatedAt)}
           </Text>

@@ -49,7 +49,7 @@ function OwnCard({ card, navigation }) {
             <Button
               kind="link"
               label="Set a value to trade it"
-              onPress={() => navigation.navigate('EditCard', { card })}
+              onPress={() => navigation.navigate('EditCard', { cardId: card.id })}
             />
           )}
           <FieldError message={toggle.failure?.message} />

@@ -13,7 +13,7 @@ import { Text } from '../../components/Text';
 import { Toggle } from '../../components/Toggle';
 import { useAction } from '../../components/useAction';
 import { useAccount, useSend } from '../../redux/hooks';
-import { saveProfile, useConfig, useProfile } from '../../redux/profile';
+import { muteGroup, useConfig, useProfile } from '../../redux/profile';
 import { signOutAsked } from '../../redux/session';
 
 /** @import { NotificationGroup, Role, User } from '../../../domain/types.js' */
@@ -32,12 +32,10 @@ const GROUP_NAMES = {
 /** @param {{user: User}} props */
 function NotificationSettings({ user: { mutedGroups } }) {
   const send = useSend();
-  const { run, busy, failure } = useAction((/** @type {NotificationGroup} */ group) => {
-    const others = mutedGroups.filter((muted) => muted !== group);
-    return send(
-      saveProfile({ mutedGroups: mutedGroups.includes(group) ? others : [...others, group] }),
-    );
-  });
+  const { run, failure } = useAction(
+    (/** @type {NotificationGroup} */ group, /** @type {boolean} */ isOn) =>
+      send(muteGroup(group, !isOn)),
+  );
   return (
     <Section title="Notifications">
       <Panel gap="none">
@@ -49,8 +47,7 @@ function NotificationSettings({ user: { mutedGroups } }) {
             key={group}
             label={GROUP_NAMES[group]}
             value={!mutedGroups.includes(group)}
-            disabled={busy}
-            onChange={() => run(group)}
+            onChange={(isOn) => run(group, isOn)}
           />
         ))}
         <FailureNotice failure={failure} />
@@ -66,7 +63,6 @@ export function Profile({ navigation }) {
   const { user, read } = useProfile();
   const demo = useConfig()?.demo;
   const [isSigningOut, setSigningOut] = useState(false);
-  const edit = () => navigation.navigate('EditProfile');
   const isTrader = role === 'trader';
 
   return (
@@ -84,14 +80,14 @@ export function Profile({ navigation }) {
           icon="home-outline"
           label={isTrader ? 'Name and address' : 'Your details'}
           detail={user?.shipAddress ? addressLines(user.shipAddress) : undefined}
-          onPress={edit}
+          onPress={() => navigation.navigate('EditProfile')}
         />
         {isTrader && (
           <LinkRow
             icon="cash-outline"
             label="Payout email"
             detail={user ? (user.payoutEmail ?? 'Needed before you can receive cash') : undefined}
-            onPress={edit}
+            onPress={() => navigation.navigate('EditProfile', { field: 'payoutEmail' })}
           />
         )}
         {isTrader && (

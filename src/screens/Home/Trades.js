@@ -4,9 +4,8 @@ import { TRADE_TABS } from '../../../domain/trade/statuses.js';
 import { PagedList } from '../../components/PagedList';
 import { Segments } from '../../components/Segments';
 import { TradeRow } from '../../components/TradeRow';
-import { useAccount, useList, useRead, useSelect } from '../../redux/hooks';
-import { readPage } from '../../redux/lists';
-import { countMovesDue, tradeList } from '../../redux/trades';
+import { useAccount, useList, useSelect } from '../../redux/hooks';
+import { countMovesDue, tradeList } from '../../redux/tradeTabs';
 
 /** @import { TradeTab } from '../../../domain/types.js' */
 
@@ -34,10 +33,9 @@ const TABS = {
   },
 };
 
-/** @param {TradeTab} tab */
+/** @param {'incoming' | 'active'} tab */
 function useMovesDueIn(tab) {
-  const { id, role } = useAccount();
-  useRead(role === 'trader' ? readPage(tradeList(tab)) : null);
+  const { id } = useAccount();
   return useSelect((state) => countMovesDue(state, tab, id));
 }
 

@@ -6,7 +6,7 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Pending, StaleBanner } from '../../components/States';
 import { Timeline } from '../../components/Timeline';
-import { END_REASONS, HUB_STEPS } from '../../components/wording/trades';
+import { endingOf, HUB_STEPS } from '../../components/wording/trades';
 import { useTrade } from '../../redux/trades';
 import { Money } from './Money';
 import { Package } from './Package';
@@ -15,11 +15,15 @@ import { StepSheet } from './StepSheet';
 /** @import { HubStep, Trade } from '../../../domain/types.js' */
 /** @import { Step } from './StepSheet' */
 
+// The same words before and after the last pass, so that no button moves under a finger.
+const AT_THE_BENCH =
+  'Compare each slab with its cert and look at its condition. Once all have passed, pack each side for its new owner, insured for the value shown.';
+
 /** @type {Record<HubStep, string>} */
 const GUIDANCE = {
   receive: 'Match the code in each box, and mark it received. It needs no tracking entered.',
-  check: 'Compare each slab with its cert and look at its condition. Then pass or fail it.',
-  ship_out: 'Every card has passed. Pack each side for its new owner, insured for the value shown.',
+  check: AT_THE_BENCH,
+  ship_out: AT_THE_BENCH,
   complete: 'Confirm once every parcel has been delivered.',
   return:
     'The trade is off. Send each package back, or record it as unclaimed if its sender is gone.',
@@ -77,7 +81,7 @@ export function HubTrade({ navigation, route }) {
         text={hubStep ? GUIDANCE[hubStep] : undefined}
       />
       {endReason && (
-        <Notice tone="warn" text={[END_REASONS[endReason], endNote].filter(Boolean).join('\n')} />
+        <Notice tone="warn" text={[endingOf(trade), endNote].filter(Boolean).join('\n')} />
       )}
       <Money
         {...hub}

@@ -27,30 +27,40 @@ function CardCheck({ trade, card, nextId, onStep }) {
   const pass = useAction(() =>
     send(checkCard({ tradeId: trade.id, cardId: card.id, result: 'pass' })),
   );
+  const isChecking = trade.actions.includes('check');
+  // A pass adds no badge while the buttons show, so they stay put. It only replaces an earlier fail's.
+  const hadFailed = trade.offers.at(-1)?.cards.find(({ id }) => id === card.id)?.failedCheck;
   return (
     <Stack gap="xs" role="group" aria-label={`Cert ${card.certNumber}`}>
-      <CardSummary whole card={card} note={`Cert ${card.certNumber}`} />
+      <CardSummary
+        whole
+        card={{ ...card, passed: card.passed && (!isChecking || hadFailed) }}
+        note={`Cert ${card.certNumber}`}
+      />
       <Button
         kind="link"
         icon="open-outline"
         label={`Open ${card.grader}'s cert page`}
         onPress={() => Linking.openURL(graderPageUrl(card))}
       />
-      <FailureNotice failure={pass.failure} />
-      {trade.actions.includes('check') && (
-        <ButtonRow
-          buttons={[
-            { kind: 'danger', label: 'Fail', onPress: () => onStep({ action: 'fail', card }) },
-            !card.passed && {
-              kind: card.id === nextId ? 'primary' : 'secondary',
-              label: 'Pass',
-              icon: 'checkmark',
-              busy: pass.busy,
-              onPress: pass.run,
-            },
-          ]}
-        />
+      {isChecking && (
+        <Row gap="sm">
+          <Stack fill>
+            <Button kind="danger" label="Fail" onPress={() => onStep({ action: 'fail', card })} />
+          </Stack>
+          <Stack fill>
+            <Button
+              kind={card.id === nextId ? 'primary' : 'secondary'}
+              label={card.passed ? 'Passed' : 'Pass'}
+              icon="checkmark"
+              disabled={card.passed}
+              busy={pass.busy}
+              onPress={pass.run}
+            />
+          </Stack>
+        </Row>
       )}
+      <FailureNotice failure={pass.failure} />
     </Stack>
   );
 }

@@ -90,4 +90,7 @@ export const REMEDIES = {
  * @param {Transfer} transfer
  */
 export const remediesOffered = ({ remedies }) =>
-  remedies.filter((remedy) => remedy !== 'settled_outside' || !remedies.includes('take_over'));
+  remedies.filter(
+    (remedy) =>
+      remedy in REMEDIES && (remedy !== 'settled_outside' || !remedies.includes('take_over')),
+  );

@@ -17,14 +17,21 @@ import { messageOf } from './messages';
 /** @param {{notification: Notification, onPress: () => void}} props */
 function NotificationRow({ notification, onPress }) {
   const { icon, tone, text, due } = messageOf(notification);
-  const { unread, createdAt } = notification;
+  const { unread, cards, task, createdAt } = notification;
   return (
     <ListRow onPress={onPress}>
       <Medallion icon={icon} tone={tone} />
       <Stack gap="xs" fill>
         <Text variant={unread ? 'strong' : 'body'}>{text}</Text>
+        {cards ? (
+          <Text variant="small" tone="muted">
+            {cards}
+          </Text>
+        ) : null}
         {due ? <Text variant="small">{due}</Text> : null}
         <Row wrap gap="sm">
+          {task === 'done' && <Badge label="Done" icon="checkmark-circle" tone="good" />}
+          {task === 'lapsed' && <Badge label="No longer due" icon="remove-circle" tone="muted" />}
           {unread && <Badge label="New" icon="ellipse" tone="warn" />}
           <Text variant="small" tone="muted">
             {timeAgo(createdAt)}

@@ -74,6 +74,7 @@ const MESSAGES = {
   hub_work: { icon: 'cube', tone: 'info', text: () => 'A trade needs the hub.' },
 
   ticket_answered: { icon: 'chatbubble-ellipses', tone: 'good', text: () => 'Support answered your ticket.' },
+  ticket_closed: { icon: 'checkmark-done', tone: 'muted', text: () => 'Support closed your ticket.' },
   ticket_waiting: { icon: 'chatbubble-ellipses', tone: 'info', text: () => 'A ticket is waiting for an answer.' },
   cert_released: { icon: 'albums', tone: 'good', text: (cert) => `${cert} has been released, and is kept for you to add.` },
   card_released: { icon: 'albums', tone: 'warn',
@@ -88,12 +89,12 @@ const FROM_A_NEWER_SERVER = {
 };
 
 /** @param {Notification} notification */
-export function messageOf({ kind, subject, dueAt }) {
+export function messageOf({ kind, subject, dueAt, task: progress }) {
   const { icon, tone, text, task } = MESSAGES[kind] ?? FROM_A_NEWER_SERVER;
   return {
     icon,
     tone,
     text: text(subject ?? 'another trader'),
-    due: task && dueAt ? `${task} by ${deadline(dueAt)}.` : null,
+    due: task && dueAt && progress === 'due' ? `${task} by ${deadline(dueAt)}.` : null,
   };
 }

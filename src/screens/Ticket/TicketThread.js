@@ -6,6 +6,7 @@ import { SECOND } from '../../../domain/time.js';
 import { Badge } from '../../components/Badge';
 import { Button, ButtonRow } from '../../components/Button';
 import { CardSummary } from '../../components/CardSummary';
+import { Earlier } from '../../components/Earlier';
 import { Panel, Row, Section, Stack } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Screen, Submit } from '../../components/Screen';
@@ -17,7 +18,13 @@ import { space } from '../../components/theme';
 import { useRuledForm } from '../../components/useRuledForm';
 import { TICKET_STATUSES, ticketTitle } from '../../components/wording/tickets';
 import { useAccount, useRead, useSelect, useSend } from '../../redux/hooks';
-import { closeTicket, readTicket, releaseCert, replyToTicket } from '../../redux/tickets';
+import {
+  closeTicket,
+  readEarlierMessages,
+  readTicket,
+  releaseCert,
+  replyToTicket,
+} from '../../redux/tickets';
 import { Message } from './Message';
 
 /** @import { Ticket, TicketMessage } from '../../../domain/types.js' */
@@ -63,10 +70,12 @@ export function TicketThread({ navigation, route }) {
   const read = useRead(readTicket(ticketId), 5 * SECOND);
   const ticket = useSelect((state) => state.tickets.threads[ticketId]);
   const [isClosing, setClosing] = useState(false);
+  const [isLookingBack, setLookingBack] = useState(false);
   const form = useRuledForm({
     defaultValues: { body: '' },
     parse: parseMessage,
     async send(message) {
+      setLookingBack(false);
       const sent = form.getValues('body');
       const outcome = await send(replyToTicket(ticketId, message));
       if (!outcome || outcome.failure) return outcome;
@@ -78,7 +87,7 @@ export function TicketThread({ navigation, route }) {
   });
   if (!ticket) return <Pending read={read} />;
 
-  const { tradeId, actions } = ticket;
+  const { tradeId, actions, earlierPage } = ticket;
   const isOwn = ticket.userId === account.id;
   const mayReply = actions.includes('reply');
   const tradeScreen = account.role === 'operator' && !isOwn ? 'HubTrade' : 'Trade';
@@ -88,7 +97,7 @@ export function TicketThread({ navigation, route }) {
 
   return (
     <Screen
-      followEnd={mayReply}
+      followEnd={mayReply && !isLookingBack}
       banner={
         <>
           <StaleBanner read={read} />
@@ -111,6 +120,15 @@ export function TicketThread({ navigation, route }) {
         ]}
       />
       {ticket.certNumber && !isOwn ? <Registration ticket={ticket} /> : null}
+      {earlierPage ? (
+        <Earlier
+          label="Earlier messages"
+          onLoad={() => {
+            setLookingBack(true);
+            return send(readEarlierMessages(ticketId, earlierPage));
+          }}
+        />
+      ) : null}
       <Stack role="log" style={styles.thread}>
         {ticket.messages.map((message) => (
           <Message

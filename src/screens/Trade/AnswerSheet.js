@@ -8,7 +8,7 @@ import { OfferAtAGlance } from '../../components/TradeRow';
 import { coverInWords } from '../../components/wording/money';
 import { givenBy, gottenBy } from '../../components/wording/trades';
 import { useSend } from '../../redux/hooks';
-import { answerOffer } from '../../redux/trades';
+import { answerOffer } from '../../redux/offers';
 
 /** @import { Offer } from '../../../domain/types.js' */
 /** @import { Problem } from '../../components/useAction' */

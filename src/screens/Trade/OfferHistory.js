@@ -1,11 +1,14 @@
 import { formatMoney } from '../../../domain/money.js';
 import { offerChanges } from '../../../domain/trade/viewpoint.js';
+import { Earlier } from '../../components/Earlier';
 import { Divider, Panel, Row, Section, Stack } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { cardNames, gradeLine } from '../../components/wording/cards';
 import { dateAndTime } from '../../components/wording/time';
 import { givenBy, lotInWords } from '../../components/wording/trades';
+import { useSend } from '../../redux/hooks';
+import { readEarlierOffers } from '../../redux/trades';
 
 /** @import { CardSnapshot, Offer, Trade } from '../../../domain/types.js' */
 
@@ -49,7 +52,8 @@ export function LatestChanges({ trade: { offers, currentOffer }, nameOf }) {
  * Every offer, newest first, each saying what it changed.
  * @param {{trade: Trade, nameOf: NameOf}} props
  */
-export function OfferHistory({ trade: { offers, parties }, nameOf }) {
+export function OfferHistory({ trade: { id: tradeId, offers, earlierPage, parties }, nameOf }) {
+  const send = useSend();
   if (offers.length < 2) return null;
   const entries = offers.map((offer, index) => ({
     offer,
@@ -79,6 +83,12 @@ export function OfferHistory({ trade: { offers, parties }, nameOf }) {
           </Stack>
         ))}
       </Panel>
+      {earlierPage ? (
+        <Earlier
+          label="Earlier offers"
+          onLoad={() => send(readEarlierOffers(tradeId, earlierPage))}
+        />
+      ) : null}
     </Section>
   );
 }

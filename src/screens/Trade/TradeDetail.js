@@ -12,6 +12,7 @@ import { Screen } from '../../components/Screen';
 import { isOffline, Pending, StaleBanner } from '../../components/States';
 import { Text } from '../../components/Text';
 import { Timeline } from '../../components/Timeline';
+import { TransferPanel } from '../../components/TransferPanel';
 import { givenBy, gottenBy } from '../../components/wording/trades';
 import { useAccount } from '../../redux/hooks';
 import { useTrade } from '../../redux/trades';
@@ -20,11 +21,19 @@ import { paymentProblemStory } from './moneyStory';
 import { LatestChanges, OfferHistory } from './OfferHistory';
 import { storyOf } from './story';
 import { usePayPalReturn } from './usePayPalReturn';
-import { Aftermath, Standing } from './Whereabouts';
+import { Aftermath, HeldAddress, Standing } from './Whereabouts';
 
-/** @import { TradeAction } from '../../../domain/types.js' */
+/** @import { EndReason, TradeAction } from '../../../domain/types.js' */
 /** @import { ButtonProps } from '../../components/Button' */
 /** @import { Answer } from './AnswerSheet' */
+
+/** @type {Partial<Record<EndReason, string>>} */
+const CARD_AT_ISSUE = {
+  card_locked: 'Went into another trade',
+  card_revalued: 'Value changed',
+  card_removed: 'Removed',
+  card_at_hub: 'In an earlier box',
+};
 
 const OFFER_CHANGED = { message: 'The offer has changed. Look at the new one first.' };
 
@@ -49,7 +58,7 @@ export function TradeDetail({ navigation, route }) {
   /** @type {Partial<Record<TradeAction, ButtonProps>>} */
   const buttons = {
     withdraw: { label: 'Withdraw', onPress: () => setAsked({ answer: 'withdraw', offer }) },
-    counter: { label: 'Counter', onPress: () => navigation.navigate('Builder', { offer }) },
+    counter: { label: 'Counter', onPress: () => navigation.navigate('Counter', { tradeId }) },
     accept: {
       kind: 'primary',
       label: 'Accept',
@@ -75,7 +84,11 @@ export function TradeDetail({ navigation, route }) {
     .filter(([action]) => trade.actions.some((allowedAction) => allowedAction === action))
     .map(([, button]) => button);
 
-  const checked = { ...offer, cards: checkedCards(trade) };
+  const flag = trade.endReason ? CARD_AT_ISSUE[trade.endReason] : undefined;
+  const cards = checkedCards(trade).map((card) =>
+    trade.endCardIds.includes(card.id) ? { ...card, flag } : card,
+  );
+  const checked = { ...offer, cards };
   const sides = isParty
     ? [
         { title: 'You give', ...givenBy(checked, own.id) },
@@ -103,11 +116,12 @@ export function TradeDetail({ navigation, route }) {
             <Notice key={payer.id} {...paymentProblemStory(trade, payer, account.id)} />
           ))}
         {paypal.notice && <Notice {...paypal.notice} />}
+        {trade.endNote ? <Notice tone="warn" title="From the hub" text={trade.endNote} /> : null}
         {isParty && (
           <Aftermath
             trade={trade}
             own={own}
-            onEditEmail={() => navigation.navigate('EditProfile')}
+            onEditEmail={() => navigation.navigate('EditProfile', { field: 'payoutEmail' })}
           />
         )}
       </Stack>
@@ -145,6 +159,14 @@ export function TradeDetail({ navigation, route }) {
 
       <Timeline trade={trade} />
       <Standing trade={trade} viewerId={account.id} />
+      {isParty && <HeldAddress trade={trade} own={own} />}
+      {!isParty && trade.transfers.length > 0 && (
+        <Section title="Money">
+          {trade.transfers.map((transfer) => (
+            <TransferPanel key={transfer.id} {...{ trade, transfer }} />
+          ))}
+        </Section>
+      )}
       <OfferHistory trade={trade} nameOf={nameOf} />
       {isParty && (
         <RowGroup>

@@ -1,9 +1,11 @@
 import { formatMoney } from '../../../domain/money.js';
-import { isIn, NEVER_AGREED, UNWOUND } from '../../../domain/trade/statuses.js';
+import { CANCELLABLE, isIn, NEVER_AGREED, UNWOUND } from '../../../domain/trade/statuses.js';
 import { viewpoint } from '../../../domain/trade/viewpoint.js';
+import { Address } from '../../components/Address';
 import { ButtonRow } from '../../components/Button';
 import { Fact, Panel, Section } from '../../components/Layout';
 import { FailureNotice, Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
 import { useAction } from '../../components/useAction';
 import { CUSTODY_LABELS, trackingLine } from '../../components/wording/trades';
 import { useSend } from '../../redux/hooks';
@@ -75,7 +77,6 @@ export function Aftermath({ trade, own, onEditEmail }) {
   const money = isUnwound && trade.isWhole && restOfTheMoney(trade, own);
   return (
     <>
-      {trade.endNote ? <Notice tone="warn" title="From the hub" text={trade.endNote} /> : null}
       {cards ? <Notice icon="cube" text={cards} /> : null}
       {trade.transfers
         .filter(({ kind }) => kind !== 'capture')
@@ -136,6 +137,27 @@ export function Standing({ trade, viewerId }) {
             value={trackingLine(shipment)}
           />
         ))}
+      </Panel>
+    </Section>
+  );
+}
+
+/**
+ * A trade keeps the address that its trader had on paying.
+ * @param {{trade: Trade, own: Party}} props
+ */
+export function HeldAddress({ trade, own }) {
+  if (!own.shipAddress) return null;
+  const mayChange = isIn(trade, CANCELLABLE) || ['tracked', 'at_hub'].includes(own.custody);
+  return (
+    <Section title="Your address for this trade">
+      <Panel gap="sm">
+        <Address address={own.shipAddress} />
+        {mayChange && (
+          <Text variant="small" tone="muted">
+            The hub ships here. If you have moved, edit your profile and then ask for help below.
+          </Text>
+        )}
       </Panel>
     </Section>
   );

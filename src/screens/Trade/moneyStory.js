@@ -1,5 +1,6 @@
 // What a trader is told about their money. PayPal's own codes never show here.
 import { formatMoney } from '../../../domain/money.js';
+import { plainly } from '../../components/wording/unknown';
 
 /** @import { Party, Trade, Transfer } from '../../../domain/types.js' */
 /** @import { NoticeProps } from '../../components/Notice' */
@@ -63,6 +64,8 @@ export function transferStory(transfer) {
       text: `${yours} went to ${to}, and is unclaimed. Sign in to PayPal with that email to claim it. If the email is wrong, correct it and we will send it there instead.`,
     };
   }
+  if (state !== 'open' && state !== 'pending' && state !== 'held')
+    return { text: `${yours}: ${plainly(state)}.` };
   return { icon: 'time', text: `${yours} is on its way to ${to}.` };
 }
 

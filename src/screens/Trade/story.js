@@ -3,7 +3,7 @@ import { formatMoney } from '../../../domain/money.js';
 import { amountsFor, cardsSentTo } from '../../../domain/trade/amounts.js';
 import { CANCELLABLE, isIn } from '../../../domain/trade/statuses.js';
 import { viewpoint } from '../../../domain/trade/viewpoint.js';
-import { END_REASONS, namesOf } from '../../components/wording/trades';
+import { endingOf, namesOf } from '../../components/wording/trades';
 
 /** @import { Custody, Party, Trade, TradeStatus } from '../../../domain/types.js' */
 
@@ -51,7 +51,7 @@ function inbound({ trade, own, them, isMyMove }) {
   }
   return {
     title: 'On the way to the hub',
-    text: 'There is nothing to do. The hub checks the cards once it has them all.',
+    text: 'The hub checks the cards once it has them all. If a package has not arrived by the time below, the trade is cancelled and the hub sends back what it has.',
   };
 }
 
@@ -61,7 +61,13 @@ function inbound({ trade, own, them, isMyMove }) {
  */
 const ending =
   (title) =>
-  ({ trade }) => ({ title, text: trade.endReason ? END_REASONS[trade.endReason] : undefined });
+  ({ trade, own }) => ({ title, text: endingOf(trade, own.id) });
+
+/** @type {Teller} */
+const unknownStep = ({ them, isMyMove }) => ({
+  title: isMyMove ? 'Your move' : `Your trade with ${them}`,
+  text: 'Update the app to see more about this step.',
+});
 
 /** @type {Record<TradeStatus, Teller>} */
 const TELLERS = {
@@ -104,11 +110,7 @@ export function storyOf(trade, viewerId) {
     const waiting = namesOf(waitingFor);
     return {
       title: namesOf(trade.parties),
-      text: waiting
-        ? `Waiting for ${waiting}.`
-        : trade.endReason
-          ? END_REASONS[trade.endReason]
-          : undefined,
+      text: waiting ? `Waiting for ${waiting}.` : endingOf(trade),
     };
   }
   const problems = trade.parties.map((party) => party.paymentProblem);
@@ -125,7 +127,7 @@ export function storyOf(trade, viewerId) {
     };
   }
   const isMyMove = trade.waitingOn.includes(viewerId);
-  return TELLERS[trade.status]({ trade, own, them: namesOf(others), isMyMove });
+  return (TELLERS[trade.status] ?? unknownStep)({ trade, own, them: namesOf(others), isMyMove });
 }
 
 /**

@@ -44,7 +44,7 @@ test('after the address, note, payment and tracking screens, a report holds only
 
   expect(event.user).toEqual({ id: b.id });
   expect(event.breadcrumbs.map(({ message }) => message)).toEqual(
-    expect.arrayContaining(['EditProfile', 'Builder', 'Payment', 'Shipping']),
+    expect.arrayContaining(['EditProfile', 'Counter', 'Payment', 'Shipping']),
   );
   const sent = sentry.received();
   expect(sent).not.toMatch(/marker|bearer|https?:\/\/|\beyJ|\b7,?654\.32\b|"765432"|:765432\b/i);

@@ -1,0 +1,31 @@
+// Every screen's address. The app opens these, and the server links to them.
+
+export const APP_ID = 'com.slabtrade.app';
+export const APP_ROOT = '/app/';
+
+/** Anything else that a screen takes goes in the query. */
+export const PATHS = {
+  Home: ':tab(feed|cards|trades|profile|hub|inbox)?',
+  AddCard: 'cards/new',
+  Card: 'cards/:cardId',
+  EditCard: 'cards/:cardId/edit',
+  NewOffer: 'cards/:cardId/offer',
+  Trade: 'trades/:tradeId',
+  Counter: 'trades/:tradeId/counter',
+  Payment: 'trades/:tradeId/pay',
+  Shipping: 'trades/:tradeId/ship',
+  HubTrade: 'hub/:tradeId',
+  Notifications: 'notifications',
+  Support: 'support',
+  NewTicket: 'support/new',
+  Ticket: 'support/:ticketId',
+  EditProfile: 'profile/edit',
+  DeleteData: 'profile/delete',
+};
+
+/**
+ * @param {Exclude<keyof typeof PATHS, 'Home'>} screen
+ * @param {Record<string, string>} ids
+ */
+export const pathTo = (screen, ids) =>
+  APP_ROOT + PATHS[screen].replace(/:(\w+)/g, (_part, name) => ids[name]);

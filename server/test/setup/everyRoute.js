@@ -1,0 +1,154 @@
+// A request to each route that works, and the scene that it needs.
+import { DAY } from '../../../domain/time.js';
+import {
+  addCard,
+  approve,
+  cancel,
+  check,
+  hubStep,
+  newParcel,
+  receive,
+  termsOf,
+  tradeAt,
+} from '../../../testkit/trading.js';
+
+export const CALLERS = ['nobody', 'stranger', 'a', 'b', 'operator', 'support'];
+export const OK = 'ok';
+const ANYONE = Array(6).fill(OK);
+const SIGNED_IN = [401, OK, OK, OK, OK, OK];
+const TRADERS = [401, OK, OK, OK, 403, 403];
+const OPERATOR = [401, 403, 403, 403, OK, 403];
+const OWNER = [401, 404, OK, 404, 404, 404];
+const RESPONDER = [401, 404, 403, OK, 403, 403];
+const PARTIES = [401, 404, OK, OK, 403, 404];
+const TICKET_WRITERS = [401, 404, OK, 404, 403, OK];
+
+const onTrade = (step, body) => (scene) => [`/trades/${scene.trade.id}/${step}`, body?.(scene)];
+const onOffer =
+  (verb) =>
+  ({ trade }) => [`/offers/${trade.currentOfferId}/${verb}`];
+const aboutA = ({ a }) => ({ partyId: a.id });
+
+const ticketed = async (scene) => {
+  const { grader, certNumber } = scene.y;
+  scene.ticket = await scene.a.post('/tickets', {
+    topic: 'trade',
+    tradeId: scene.trade.id,
+    grader,
+    certNumber,
+    body: 'Help',
+  });
+};
+const failed = ({ operator, trade, y }) => check(operator, trade, y, 'fail', 'Test');
+const bothApproved = async ({ world, a, b, trade }) => [
+  await approve(world, a, trade),
+  await approve(world, b, trade),
+];
+const closedCard = async (scene) =>
+  (scene.card = await addCard(scene.world, scene.a, { tradeOpen: false }));
+async function refundRefused(scene) {
+  const { world } = scene;
+  await world.advance();
+  await cancel(scene);
+  world.paypal.failNext('refund', 'decline');
+  await world.advance();
+  scene.transfer = (await scene.read(scene.operator)).transfers.find(
+    (transfer) => transfer.state === 'failed',
+  );
+}
+
+async function payoutRefused(scene) {
+  const { world } = scene;
+  await world.advance();
+  await scene.goOn('completed');
+  world.paypal.failNext('payout', 'decline');
+  await world.advance();
+}
+async function boxOfPurgedUser(scene) {
+  const { world, a, operator, trade } = scene;
+  await cancel(scene);
+  await hubStep(scene, 'never-arrived', a);
+  await a.delete('/me');
+  await world.advance(30 * DAY);
+  await receive(operator, trade, a);
+  scene.gone = a;
+}
+
+/**
+ * Route: the answers for nobody, a stranger, A, B, an operator and support; the request; the stage
+ * of the trade between A and B; and what else must have happened.
+ */
+// prettier-ignore
+export const TABLE = {
+  'GET /': [ANYONE],
+  'GET /app': [ANYONE],
+  'GET /app*': [Array(6).fill(404), () => ['/app/missing.js']],
+  'GET /health': [ANYONE],
+  'GET /config': [ANYONE],
+  'GET /openapi.json': [ANYONE],
+  'POST /auth/start': [ANYONE],
+  'GET /auth/callback': [ANYONE],
+  'POST /auth/token': [Array(6).fill(401), () => ['/auth/token', { code: 'guess', secret: 'guess' }]],
+  'POST /auth/refresh': [Array(6).fill(401), () => ['/auth/refresh', { refreshToken: 'guess' }]],
+  'POST /auth/sign-out': [ANYONE, () => ['/auth/sign-out', { refreshToken: 'guess' }]],
+  'GET /me': [SIGNED_IN],
+  'PATCH /me': [SIGNED_IN, () => ['/me', { mutedGroups: [], role: 'operator' }]],
+  'DELETE /me': [SIGNED_IN],
+  'GET /certs/:grader/:certNumber': [TRADERS, () => ['/certs/PSA/12345600']],
+  'POST /cards': [TRADERS, (_scene, index) => ['/cards', { grader: 'CGC', certNumber: `1234560${index}` }]],
+  'GET /feed': [SIGNED_IN],
+  'GET /cards': [SIGNED_IN, ({ a }) => [`/cards?ownerId=${a.id}`]],
+  'GET /cards/:id': [OWNER, ({ card }) => [`/cards/${card.id}`], 'proposed', closedCard],
+  'PATCH /cards/:id': [OWNER, ({ x }) => [`/cards/${x.id}`, { tradeOpen: false }]],
+  'DELETE /cards/:id': [OWNER, ({ x }) => [`/cards/${x.id}`]],
+  'POST /cards/:id/release': [[401, 403, 403, 403, OK, OK],
+    ({ y, ticket }) => [`/cards/${y.id}/release`, { ticketId: ticket.id }], 'proposed', ticketed],
+  'GET /trades': [SIGNED_IN, undefined, 'shipping_out'],
+  'GET /trades/:id': [[401, 404, OK, OK, OK, OK], ({ trade }) => [`/trades/${trade.id}`], 'shipping_out', ticketed],
+  'GET /trades/:id/offers': [[401, 404, OK, OK, OK, OK], ({ trade }) => [`/trades/${trade.id}/offers`], 'shipping_out', ticketed],
+  'POST /trades': [[401, 400, OK, 400, 403, 403], ({ b, x, y }) => ['/trades', { recipientId: b.id, ...termsOf([x], [y]) }]],
+  'POST /offers': [RESPONDER,
+    ({ trade, x, y }) => ['/offers', { tradeId: trade.id, replacesOfferId: trade.currentOfferId, ...termsOf([x], [y]) }]],
+  'POST /offers/:id/accept': [RESPONDER, onOffer('accept')],
+  'POST /offers/:id/decline': [RESPONDER, onOffer('decline')],
+  'POST /offers/:id/withdraw': [[401, 404, OK, 403, 403, 403], onOffer('withdraw')],
+  'POST /trades/:id/pay': [PARTIES, onTrade('pay'), 'awaiting_payment'],
+  'POST /trades/:id/capture': [PARTIES, onTrade('capture'), 'awaiting_payment', bothApproved],
+  'POST /trades/:id/send-again': [[401, 404, 409, OK, 409, 404], onTrade('send-again'), 'shipping_out', payoutRefused],
+  'POST /paypal/webhook': [ANYONE, () => ['/paypal/webhook', { resource: { id: 'UNKNOWN' } }]],
+  'POST /shipments': [PARTIES, ({ trade }) => ['/shipments', { tradeId: trade.id, ...newParcel() }], 'in_transit_to_hub'],
+  'GET /hub/trades': [OPERATOR, undefined, 'authenticating'],
+  'POST /trades/:id/receive': [OPERATOR, onTrade('receive', aboutA), 'in_transit_to_hub'],
+  'POST /trades/:id/undo-receive': [OPERATOR, onTrade('undo-receive', aboutA), 'authenticating'],
+  'POST /trades/:id/correct-tracking': [OPERATOR,
+    onTrade('correct-tracking', (scene) => ({ ...aboutA(scene), ...newParcel() })), 'shipping_out'],
+  'POST /trades/:id/unclaimed': [[401, 403, 401, 403, OK, 403], onTrade('unclaimed', aboutA), 'in_transit_to_hub', boxOfPurgedUser],
+  'POST /auth-checks': [OPERATOR,
+    ({ trade, x }) => ['/auth-checks', { tradeId: trade.id, cardId: x.id, result: 'pass' }], 'authenticating'],
+  'POST /trades/:id/ship-out': [OPERATOR,
+    onTrade('ship-out', ({ a, b }) => ({ packages: [a, b].map(({ id }) => ({ partyId: id, ...newParcel() })) })), 'all_passed'],
+  'POST /trades/:id/complete': [OPERATOR, onTrade('complete'), 'shipping_out'],
+  'POST /trades/:id/cancel': [OPERATOR, onTrade('cancel', () => ({ reason: 'Test' })), 'awaiting_shipment'],
+  'POST /trades/:id/return': [OPERATOR,
+    onTrade('return', (scene) => ({ ...aboutA(scene), ...newParcel() })), 'authenticating', failed],
+  'POST /trades/:id/never-arrived': [OPERATOR, onTrade('never-arrived', aboutA), 'in_transit_to_hub', cancel],
+  'POST /trades/:id/recopy-address': [OPERATOR, onTrade('recopy-address', aboutA), 'awaiting_shipment', ticketed],
+  'POST /trades/:id/settle': [OPERATOR,
+    onTrade('settle', ({ transfer }) => ({ transferId: transfer.id, remedy: 'retry' })), 'awaiting_shipment', refundRefused],
+  'GET /tickets': [SIGNED_IN, undefined, 'proposed', ticketed],
+  'POST /tickets': [[401, 404, OK, OK, 404, 404], ({ trade }) => ['/tickets', { topic: 'trade', tradeId: trade.id, body: 'Help' }]],
+  'GET /tickets/:id': [[401, 404, OK, 404, OK, OK], ({ ticket }) => [`/tickets/${ticket.id}`], 'proposed', ticketed],
+  'GET /tickets/:id/messages': [[401, 404, OK, 404, OK, OK], ({ ticket }) => [`/tickets/${ticket.id}/messages`], 'proposed', ticketed],
+  'POST /tickets/:id/messages': [TICKET_WRITERS,
+    ({ ticket }) => [`/tickets/${ticket.id}/messages`, { body: 'More' }], 'proposed', ticketed],
+  'POST /tickets/:id/close': [TICKET_WRITERS, ({ ticket }) => [`/tickets/${ticket.id}/close`], 'proposed', ticketed],
+  'GET /notifications': [SIGNED_IN, undefined, 'shipping_out'],
+  'POST /notifications/read': [SIGNED_IN],
+};
+
+export async function setScene(world, stage = 'proposed', prepare) {
+  const scene = { ...(await tradeAt(world, stage)), world };
+  await prepare?.(scene);
+  const [stranger, support] = [await world.user(), await world.user({ role: 'support' })];
+  return Object.assign(scene, { nobody: world.nobody, stranger, support });
+}

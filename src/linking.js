@@ -1,0 +1,49 @@
+import { getPathFromState, getStateFromPath } from '@react-navigation/native';
+import { GRADERS } from '../domain/cards.js';
+import { APP_ROOT, PATHS } from '../domain/paths.js';
+import { apiUrl } from './redux/device/settings';
+
+/** @import { LinkingOptions } from '@react-navigation/native' */
+/** @import { Routes } from './Navigation' */
+
+const ID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
+
+/**
+ * Anyone can write a link, and its ids go into the paths of requests.
+ * @type {Record<string, RegExp>}
+ */
+const PARAMS = {
+  cardId: ID,
+  tradeId: ID,
+  ticketId: ID,
+  tab: /^[a-z]+$/,
+  paypal: /^(return|cancel)$/,
+  field: /^payoutEmail$/,
+  grader: new RegExp(`^(${GRADERS.join('|')})$`),
+  certNumber: /^\d+$/,
+};
+
+/** @type {typeof getStateFromPath<Routes>} */
+function stateOf(path, config) {
+  const routes = getStateFromPath(path, config)?.routes.map(({ name, params = {} }) => ({
+    name,
+    known: Object.entries(params).filter(([param]) => Object.hasOwn(PARAMS, param)),
+  }));
+  const isSound = routes?.every(({ known }) =>
+    known.every(([param, value]) => typeof value === 'string' && PARAMS[param].test(value)),
+  );
+  if (!routes || !isSound) return undefined;
+  return { routes: routes.map(({ name, known }) => ({ name, params: Object.fromEntries(known) })) };
+}
+
+/**
+ * Ties each screen to its address. Home lies under a screen that a link opens, so Back leads there.
+ * @returns {LinkingOptions<Routes>}
+ */
+export const screenLinks = () => ({
+  prefixes: [apiUrl, 'slabtrade://'],
+  config: { path: APP_ROOT.replaceAll('/', ''), initialRouteName: 'Home', screens: PATHS },
+  getStateFromPath: stateOf,
+  getPathFromState: (state, config) =>
+    getPathFromState(state, config).replace(/^\/\w+(?=$|\?)/, APP_ROOT),
+});
