@@ -3,6 +3,7 @@
 import { CARD_PAGE_SIZES } from '../../domain/cards.js';
 import { fieldsOf } from '../../domain/shapes/basics.js';
 import { Card } from '../../domain/shapes/cards.js';
+import { columnOf } from '../db/fragments.js';
 import { NEWEST } from '../db/paging.js';
 import { runSql } from '../db/plainSql.js';
 import { parseSearch } from './searchWords.js';
@@ -18,9 +19,7 @@ const COMPUTED = {
 };
 
 const CARD_FIELDS = fieldsOf(Card)
-  .map(
-    (field) => `${COMPUTED[field] ?? field.replace(/[A-Z]/g, '_$&').toLowerCase()} as "${field}"`,
-  )
+  .map((field) => `${COMPUTED[field] ?? columnOf(field)} as "${field}"`)
   .join(', ');
 
 /**

@@ -14,6 +14,9 @@ export const anyOf = (values) => sql`any(${values})`;
  */
 export const nextPosition = sql`nextval('activity')`;
 
+/** @param {string} field */
+export const columnOf = (field) => field.replace(/[A-Z]/g, '_$&').toLowerCase();
+
 /**
  * Any number of rows as a table, in one parameter for each column.
  * @template {object} Row
@@ -22,10 +25,15 @@ export const nextPosition = sql`nextval('activity')`;
  */
 export function recordsOf(rows, types) {
   const names = /** @type {(keyof Row & string)[]} */ (Object.keys(types));
-  const columns = names.map(
-    (name) => sql`${rows.map((row) => row[name] ?? null)}::${sql.raw(`${types[name]}[]`)}`,
-  );
-  return sql`(select * from unnest(${sql.join(columns)}) as given (${sql.join(names.map((name) => sql.ref(name)))}))`;
+  const columns = names.map((name) => rows.map((row) => row[name] ?? null));
+  // One flat template, since each nested fragment costs time at every call.
+  const casts = names.map((name) => `::${types[name]}[]`);
+  const texts = [
+    '(select * from unnest(',
+    ...casts.slice(0, -1).map((cast) => `${cast}, `),
+    `${casts.at(-1)}) as given (${names.map(columnOf)}))`,
+  ];
+  return sql(Object.assign(texts, { raw: texts }), ...columns);
 }
 
 /**

@@ -78,8 +78,8 @@ export async function openBooks(tx, tradeId, awaits) {
         .values({ ...values, tradeId, createdAt: tx.now() })
         .returningAll()
         .executeTakeFirstOrThrow();
+      // No trade shows an order until PayPal has given it an id, which is the change.
       orders.push(order);
-      isChanged = true;
       return order;
     },
 

@@ -19,7 +19,7 @@ import { lockUsers } from '../users/rows.js';
 import { findStrayCards } from './boxes.js';
 import { announce } from './notices.js';
 import { loadTrade, loadTrades, visibleTo } from './records.js';
-import { saveSides, saveSteps, saveTrades } from './writes.js';
+import { saveTrades } from './writes.js';
 
 /** @import { Effect, TradeEvent } from '../../domain/trade/types.js' */
 /** @import { Caller, Context } from '../context.js' */
@@ -78,8 +78,6 @@ async function applyEvents(tx, changes) {
   const results = [];
   for (const { trade, event } of changes) results.push(await takeStep(tx, trade, event));
   const trades = await saveTrades(tx, results);
-  await saveSides(tx, trades);
-  await saveSteps(tx, results);
   const dropped = trades.filter((trade) => isIn(trade, ['declined', 'withdrawn']));
   if (dropped.length > 0) {
     const ids = dropped.map(({ id }) => id);

@@ -3,7 +3,6 @@ import { isDeepStrictEqual } from 'node:util';
 import { invalid } from '../../domain/refusal.js';
 import { MINUTE } from '../../domain/time.js';
 import { amountsFor, cardsSentTo } from '../../domain/trade/amounts.js';
-import { waitingOn } from '../../domain/trade/moves.js';
 import { notYourStep } from '../../domain/trade/refusals.js';
 import { hasPaid } from '../../domain/trade/sides.js';
 import {
@@ -24,7 +23,7 @@ import { copyAddress } from './addresses.js';
 import { applyEvent, lockTrade } from './change.js';
 import { announce } from './notices.js';
 import { loadTrade } from './records.js';
-import { saveSides, saveTrades } from './writes.js';
+import { saveTrades } from './writes.js';
 
 /** @import { Effect, Side, TradeEvent } from '../../domain/trade/types.js' */
 /** @import { Caller, Context } from '../context.js' */
@@ -61,11 +60,7 @@ async function followMoney(tx, before, notices, actorId) {
   for (const [seat, type] of events.entries()) {
     if (type) trade = await applyEvent(tx, trade, { type, partyId: now.sides[seat].userId });
   }
-  if (!events.some(Boolean)) {
-    await saveTrades(tx, [{ before: trade, trade }]);
-    // Starting or failing a payment changes whose move it is.
-    if (`${waitingOn(before)}` !== `${waitingOn(trade)}`) await saveSides(tx, [trade]);
-  }
+  if (!events.some(Boolean)) await saveTrades(tx, [{ before: trade, trade, steps: [] }]);
   const effects = notices.map((notice) => /** @type {Effect} */ ({ type: 'notify', ...notice }));
   await announce(tx, [{ before: events.some(Boolean) ? trade : before, trade, effects }], actorId);
 }

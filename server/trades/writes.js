@@ -1,5 +1,5 @@
-// The rows that a step writes. Each statement takes any number of trades, so that withdrawing a
-// hundred rival offers costs as many statements as withdrawing one.
+// The rows that a step writes. One statement takes any number of trades, so that withdrawing a
+// hundred rival offers costs no more round trips than withdrawing one.
 import { sql } from 'kysely';
 import { notFound } from '../../domain/refusal.js';
 import { hubStepFor, tabFor, waitingOn } from '../../domain/trade/moves.js';
@@ -9,13 +9,15 @@ import { schedule } from '../work/jobs.js';
 /** @import { Context } from '../context.js' */
 /** @import { TradeRecord } from './records.js' */
 
+/** @typedef {{before: TradeRecord, trade: TradeRecord, steps: import('../../domain/trade/transition.js').Step[]}} Change */
+
 /** @param {TradeRecord} trade */
 export const hubStepOf = (trade) => (trade.needsOperator ? 'settle' : hubStepFor(trade));
 
 /**
- * Writes each trade's own row, with a new revision, its place in the hub's queue and its deadline.
+ * Writes each trade with a new revision, its sides, its steps, its place in the hub's queue and its deadline.
  * @param {Context} tx
- * @param {{before: TradeRecord, trade: TradeRecord}[]} changes
+ * @param {Change[]} changes
  * @returns {Promise<TradeRecord[]>}
  */
 export async function saveTrades(tx, changes) {
@@ -36,7 +38,8 @@ export async function saveTrades(tx, changes) {
     hubStep: 'text',
     endCardIds: 'text',
   });
-  await sql`update trades set
+  await sql`with sides as (${updateSides(changes)}), steps as (${insertSteps(changes, now)})
+    update trades set
       (status, current_offer_id, due_at, end_reason, end_note, hub_step) =
         (next.status, next.current_offer_id, next.due_at, next.end_reason, next.end_note, next.hub_step),
       end_card_ids = next.end_card_ids::uuid[],
@@ -54,13 +57,13 @@ export async function saveTrades(tx, changes) {
   return rows;
 }
 
-/**
- * @param {Context} tx
- * @param {TradeRecord[]} trades
- */
-export function saveSides({ db }, trades) {
-  const rows = trades.flatMap((trade) => {
+/** @param {Change[]} changes */
+function updateSides(changes) {
+  const rows = changes.flatMap(({ trade, steps }) => {
     const waiting = waitingOn(trade);
+    // Starting or failing a payment is no step, and still changes whose move it is.
+    const isSameMove = trade.sides.every((side) => side.hasMove === waiting.includes(side.userId));
+    if (steps.length === 0 && isSameMove) return [];
     return trade.sides.map((side) => ({
       ...side,
       tab: tabFor(trade, side.userId),
@@ -84,22 +87,20 @@ export function saveSides({ db }, trades) {
         (side.tab, side.accepted, side.custody, side.custody_before, side.at_fault, side.label_payers::jsonb),
       has_move = side.has_move,
       position = ${nextPosition}
-    from ${sides} as side where party.trade_id = side.trade_id and party.user_id = side.user_id`.execute(
-    db,
-  );
+    from ${sides} as side where party.trade_id = side.trade_id and party.user_id = side.user_id`;
 }
 
 /**
- * @param {Context} tx
- * @param {{trade: TradeRecord, steps: import('../../domain/trade/transition.js').Step[]}[]} changes
+ * @param {Change[]} changes
+ * @param {Date} now
  */
-export function saveSteps(tx, changes) {
+function insertSteps(changes, now) {
   const rows = recordsOf(
     changes.flatMap(({ trade, steps }) => steps.map((step) => ({ ...step, tradeId: trade.id }))),
     { tradeId: 'uuid', event: 'text', status: 'text', partyId: 'uuid', actorId: 'uuid' },
   );
   return sql`insert into trade_events (trade_id, event, status, party_id, actor_id, at)
-    select *, ${tx.now()}::timestamptz from ${rows} as step`.execute(tx.db);
+    select *, ${now}::timestamptz from ${rows} as step`;
 }
 
 /**
