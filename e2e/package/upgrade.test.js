@@ -87,6 +87,10 @@ test('a data folder written by 0.1.0 opens, and its trades finish to the cent', 
 
   const [unclaimed, declined] = [await payoutMeeting('unclaimed'), await payoutMeeting('decline')];
   await advance(0);
+  const [seller, buyer] = [await world.user(), await world.user()];
+  const lot = [];
+  while (lot.length < 100) lot.push(await addCard(world, seller, { player: '😀'.repeat(1000) }));
+  const large = await propose(buyer, seller, [], lot, 50_000, buyer);
   const underWay = {};
   for (const stage of [
     'proposed',
@@ -120,6 +124,20 @@ test('a data folder written by 0.1.0 opens, and its trades finish to the cent', 
   }
   assert.equal((await paying.read()).status, 'awaiting_shipment');
   assert.equal((await moneyOf(world, paying)).captured, 9500);
+
+  const { items, movesDue } = await seller.get('/trades');
+  assert.deepEqual(movesDue, { incoming: 1, active: 0 });
+  assert.deepEqual(
+    items[0].currentOffer.nets.map((net) => net.cardsGiven),
+    [0, 100],
+  );
+  assert.ok(JSON.stringify(items).length < 20_000);
+  assert.equal((await seller.get('/notifications')).items[0].task, 'due');
+  const accepted = await answer(seller, large, 'accept');
+  assert.deepEqual(
+    [accepted.currentOffer.cards.length, accepted.parties[1].insuredCents],
+    [100, 2_000_000],
+  );
 
   assert.equal((await third.get(`/trades/${rival.id}`)).endReason, 'card_at_hub');
   assert.equal((await late.a.get(`/cards/${late.x.id}`)).lockedTradeId, late.trade.id);
