@@ -38,7 +38,9 @@ export async function saveTrades(tx, changes) {
     hubStep: 'text',
     endCardIds: 'text',
   });
-  await sql`with sides as (${updateSides(changes)}), steps as (${insertSteps(changes, now)})
+  const hasSteps = changes.some(({ steps }) => steps.length > 0);
+  const andSteps = hasSteps ? sql`, steps as (${insertSteps(changes, now)})` : sql``;
+  await sql`with sides as (${updateSides(changes)})${andSteps}
     update trades set
       (status, current_offer_id, due_at, end_reason, end_note, hub_step) =
         (next.status, next.current_offer_id, next.due_at, next.end_reason, next.end_note, next.hub_step),
