@@ -97,7 +97,7 @@ async function warnIfPaused() {
   if (await readIsLive(context).catch(() => true)) return;
   app.log.error('This database is a copy, so trades and money are paused. See `npm run go-live`');
 }
-await warnIfPaused();
+warnIfPaused();
 setInterval(warnIfPaused, MINUTE).unref();
 
 closeWithGrace({ delay: 30_000, logger: false }, async ({ err }) => {
