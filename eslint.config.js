@@ -75,6 +75,7 @@ const phoneGlobals = Object.fromEntries(
     ...['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval'],
     ...['requestAnimationFrame', 'cancelAnimationFrame'],
     ...['fetch', 'Headers', 'Request', 'Response', 'AbortController', 'URL', 'URLSearchParams'],
+    'FileReader',
   ].map((name) => [name, 'readonly']),
 );
 

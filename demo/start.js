@@ -1,3 +1,4 @@
+import { GRADERS } from '../domain/certs.js';
 import { buildApp } from '../server/app.js';
 import { migrate } from '../server/db/migrate.js';
 import { addControls, TERMS_PATH } from './controls.js';
@@ -30,6 +31,8 @@ const demoSettings = (publicUrl, tokenSecret) => ({
   termsUrl: publicUrl + TERMS_PATH,
   labelCostCents: 700,
   cashFeePercent: 0,
+  lookupGraders: [...GRADERS],
+  psaDailyCalls: 100_000_000,
   hubAddress: {
     name: 'SlabTrade Demo Hub',
     line1: '100 Example Way',
@@ -68,8 +71,8 @@ export async function startDemo({ port, dataDir, samples = true, logger = false,
     const now = () => new Date(Date.now() + storage.state.clockOffsetMs);
 
     const people = samples ? PLAYABLE : [];
-    const stateFile = storage.paypalFile;
-    const standIns = await startStandIns({ now, publicUrl: url, stateFile, people });
+    const { paypalFile: stateFile, photoFolder } = storage;
+    const standIns = await startStandIns({ now, publicUrl: url, stateFile, photoFolder, people });
     closers.push(standIns.close);
     if (samples) addSampleCerts(standIns.certs);
 

@@ -39,14 +39,14 @@ export function fromDecimal(decimal) {
   return Number(dollars) * 100 + Number(cents.padEnd(2, '0'));
 }
 
+/** @param {string} number */
+export const withThousands = (number) => number.replace(/\B(?=(\d{3})+(\.|$))/g, ',');
+
 /**
  * 150000 gives "$1,500", and 8750 gives "$87.50".
  * @param {number} cents
  */
-export const formatMoney = (cents) =>
-  `$${toDecimal(cents)
-    .replace(/\B(?=(\d{3})+\.)/g, ',')
-    .replace(/\.00$/, '')}`;
+export const formatMoney = (cents) => `$${withThousands(toDecimal(cents)).replace(/\.00$/, '')}`;
 
 /**
  * Reads dollars as people type them. An empty field is null.

@@ -42,6 +42,8 @@ export const GROUP_OF_KIND = /** @type {const} */ ({
   ticket_waiting: 'support',
   card_released: 'support',
   cert_released: 'support',
+  card_questioned: 'support',
+  import_finished: 'support',
 });
 
 /** @typedef {keyof typeof GROUP_OF_KIND} NotificationKind */

@@ -7,6 +7,8 @@ export const APP_ROOT = '/app/';
 export const PATHS = {
   Home: ':tab(feed|cards|trades|profile|hub|inbox)?',
   AddCard: 'cards/new',
+  Import: 'import/:importId?',
+  Trader: 'traders/:traderId',
   Card: 'cards/:cardId',
   EditCard: 'cards/:cardId/edit',
   NewOffer: 'cards/:cardId/offer',
@@ -28,4 +30,4 @@ export const PATHS = {
  * @param {Record<string, string>} ids
  */
 export const pathTo = (screen, ids) =>
-  APP_ROOT + PATHS[screen].replace(/:(\w+)/g, (_part, name) => ids[name]);
+  APP_ROOT + PATHS[screen].replace(/:(\w+)\??/g, (_part, name) => ids[name]);

@@ -1,4 +1,4 @@
-import { parseCert } from './cards.js';
+import { parseCert } from './certs.js';
 import { oneOf, parseFields, requiredText } from './fields.js';
 
 export const TOPICS = /** @type {const} */ (['trade', 'shipping', 'payment', 'account', 'other']);

@@ -3,6 +3,7 @@
 /** @import * as accounts from './shapes/accounts.js' */
 /** @import * as basics from './shapes/basics.js' */
 /** @import * as cards from './shapes/cards.js' */
+/** @import * as imports from './shapes/imports.js' */
 /** @import * as money from './shapes/money.js' */
 /** @import * as notifications from './shapes/notifications.js' */
 /** @import * as support from './shapes/support.js' */
@@ -30,6 +31,7 @@
  * @typedef {Sent<typeof accounts.Address>} Address
  * @typedef {Sent<typeof accounts.Config>} Config
  * @typedef {Sent<typeof accounts.SignedIn>} SignedIn
+ * @typedef {Sent<typeof accounts.Trader>} Trader
  * @typedef {Sent<typeof accounts.User>} User
  * @typedef {User['role']} Role
  * @typedef {User['mutedGroups'][number]} NotificationGroup
@@ -38,7 +40,18 @@
  * @typedef {Sent<typeof cards.CertPreview>} CertPreview
  * @typedef {Sent<typeof cards.CardSnapshot>} CardSnapshot
  * @typedef {Sent<typeof cards.Card>} Card
+ * @typedef {Sent<typeof cards.CardPage>} CardPage
+ * @typedef {Sent<typeof cards.CardTotals>} CardTotals
+ * @typedef {Sent<typeof cards.BulkResult>} BulkResult
+ * @typedef {Sent<typeof cards.LookupProblem>} LookupProblem
+ * @typedef {Sent<typeof cards.Traits>} Traits
  * @typedef {Card['grader']} Grader
+ * @typedef {NonNullable<Card['sport']>} Sport
+ *
+ * @typedef {Sent<typeof imports.Import>} Import
+ * @typedef {Sent<typeof imports.ImportQuestion>} ImportQuestion
+ * @typedef {Sent<typeof imports.ImportRow>} ImportRow
+ * @typedef {Sent<typeof imports.ImportSummary>} ImportSummary
  *
  * @typedef {Sent<typeof money.Approval>} Approval
  * @typedef {Sent<typeof money.Payment>} Payment

@@ -13,7 +13,13 @@ export const SERVER_FOLDERS = {
   providers: { uses: [], owns: [] },
   users: { uses: [], owns: ['users'] },
   notifications: { uses: ['users'], owns: ['notifications'] },
-  cards: { uses: ['users'], owns: ['cards', 'cert_lookups', 'kept_certs'] },
+  cards: {
+    uses: ['users'],
+    owns: [
+      ...['cards', 'kept_certs', 'photos', 'spellings'],
+      ...['cert_lookups', 'lookup_queue', 'lookup_spending', 'grader_pauses'],
+    ],
+  },
   money: { uses: ['users'], owns: ['orders', 'transfers', 'dispute_reading'] },
   trades: {
     uses: ['users', 'notifications', 'cards', 'money'],
@@ -27,13 +33,18 @@ export const SERVER_FOLDERS = {
       'auth_checks',
     ],
   },
-  collection: { uses: ['users', 'cards', 'trades'], owns: [] },
+  market: { uses: ['users', 'cards', 'trades'], owns: [] },
+  collection: { uses: ['users', 'notifications', 'cards', 'trades', 'market'], owns: [] },
+  imports: {
+    uses: ['users', 'notifications', 'cards', 'collection'],
+    owns: ['imports', 'import_rows'],
+  },
   support: {
     uses: ['users', 'notifications', 'cards', 'trades'],
     owns: ['tickets', 'ticket_messages', 'staff_actions'],
   },
   accounts: {
-    uses: ['users', 'notifications', 'cards', 'money', 'trades', 'support'],
+    uses: ['users', 'notifications', 'cards', 'money', 'trades', 'imports', 'support'],
     owns: ['sign_in_attempts', 'sessions', 'refresh_tokens'],
   },
 };

@@ -4,8 +4,11 @@ import { Type } from 'typebox';
 import { notFound } from '../domain/refusal.js';
 import { Config } from '../domain/shapes/accounts.js';
 import { Text } from '../domain/shapes/basics.js';
+import { SECOND } from '../domain/time.js';
+import { UPLOAD_SECONDS } from '../domain/uploads.js';
 import { guardRoutes } from './accounts/guard.js';
 import { profileRoutes, signInRoutes } from './accounts/routes.js';
+import { photoRoutes } from './collection/photoRoutes.js';
 import { cardRoutes } from './collection/routes.js';
 import { refuseOldApps } from './http/appVersion.js';
 import { serveBrowserApp, vouchForPhoneApps } from './http/browserApp.js';
@@ -15,6 +18,8 @@ import { describeApi } from './http/openApi.js';
 import { MAX_BODY_BYTES, parseRequests } from './http/requestParsing.js';
 import { setSafeHeaders } from './http/safeHeaders.js';
 import { takeTurns } from './http/turns.js';
+import { importRoutes } from './imports/routes.js';
+import { marketRoutes } from './market/routes.js';
 import { webhookRoutes } from './money/webhooks.js';
 import { notificationRoutes } from './notifications/routes.js';
 import { supportRoutes } from './support/routes.js';
@@ -47,6 +52,7 @@ function serviceRoutes(app, { db, settings }) {
     () => ({
       termsUrl: settings.termsUrl,
       cashFeePercent: settings.cashFeePercent,
+      lookupGraders: settings.lookupGraders,
       demo: settings.demo,
     }),
   );
@@ -56,7 +62,10 @@ const ROUTES = [
   serviceRoutes,
   signInRoutes,
   profileRoutes,
+  marketRoutes,
   cardRoutes,
+  photoRoutes,
+  importRoutes,
   tradeRoutes,
   hubRoutes,
   webhookRoutes,
@@ -75,7 +84,7 @@ export async function buildApp(context, { logger = false } = {}) {
     logger: loggerOptions(logger),
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
-    requestTimeout: 30_000,
+    requestTimeout: UPLOAD_SECONDS * SECOND,
     trustProxy: context.settings.trustedProxies || false,
     frameworkErrors: sendError,
     // Coercion would read a null amount as 0, and a null toggle as off.
@@ -84,7 +93,7 @@ export async function buildApp(context, { logger = false } = {}) {
 
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(notFound('address'), request, reply));
-  setSafeHeaders(app);
+  setSafeHeaders(app, context.settings.publicUrl);
   parseRequests(app);
   logRequests(app);
   refuseOldApps(app, context.settings.minAppVersion);

@@ -6,6 +6,8 @@
  * @property {string} termsUrl
  * @property {number} labelCostCents
  * @property {number} cashFeePercent
+ * @property {import('../domain/types.js').Grader[]} lookupGraders Those whose certs can be looked up.
+ * @property {number} psaDailyCalls
  * @property {string} [paypalWebhookId] Without one, PayPal's webhooks are not taken.
  * @property {import('../domain/types.js').Config['demo']} demo
  * @property {string} [minAppVersion]

@@ -58,6 +58,11 @@ const wholeCents = setting(
   (value) => /^\d{1,6}$/.test(value) && Number(value),
 );
 
+const count = setting(
+  'a whole number above 0',
+  (value) => /^[1-9]\d{0,8}$/.test(value) && Number(value),
+);
+
 const percent = setting(
   'a percentage from 0 to 20 with at most two decimals, such as 3.49',
   (value) => /^\d{1,2}(\.\d{1,2})?$/.test(value) && Number(value) <= 20 && Number(value),
@@ -124,9 +129,12 @@ export const databaseUnusable = exitWith("Can't use the database at DATABASE_URL
 export const readDatabaseUrl = () =>
   cleanEnv(givenSettings(), { DATABASE_URL: databaseUrl() }, { reporter }).DATABASE_URL;
 
-export const readEnvironment = () =>
-  cleanEnv(
-    givenSettings(),
+export function readEnvironment() {
+  const given = givenSettings();
+  // A bucket and its keys come together or not at all.
+  const s3 = given.S3_BUCKET_URL || given.S3_ACCESS_KEY_ID ? {} : { default: '' };
+  return cleanEnv(
+    given,
     {
       DATABASE_URL: databaseUrl(),
       PUBLIC_URL: origin(),
@@ -142,7 +150,13 @@ export const readEnvironment = () =>
       PAYPAL_WEBHOOK_ID: str({ default: undefined }),
       PSA_TOKEN: str(),
       PSA_URL: serviceUrl({ default: 'https://api.psacard.com' }),
+      PSA_DAILY_CALLS: count({ default: 500 }),
       CERT_LOOKUP_URL: serviceUrl({ default: undefined }),
+      PHOTO_DIR: str({ default: 'photos' }),
+      S3_BUCKET_URL: serviceUrl(s3),
+      S3_ACCESS_KEY_ID: str(s3),
+      S3_SECRET_ACCESS_KEY: str(s3),
+      S3_REGION: str({ default: 'us-east-1' }),
       LABEL_COST_CENTS: wholeCents({ default: 700 }),
       CASH_FEE_PERCENT: percent({ default: 0 }),
       MIN_APP_VERSION: version({ default: undefined }),
@@ -155,3 +169,4 @@ export const readEnvironment = () =>
     },
     { reporter },
   );
+}

@@ -1,12 +1,14 @@
 import closeWithGrace from 'close-with-grace';
+import { GRADERS } from '../domain/certs.js';
 import { MINUTE } from '../domain/time.js';
 import { buildApp } from './app.js';
 import { connectPostgres } from './db/connect.js';
 import { readIsLive } from './db/live.js';
 import { migrate } from './db/migrate.js';
 import { databaseUnusable, exitWith, readEnvironment } from './environment.js';
-import { createCertLookup } from './providers/certs.js';
+import { createGraders } from './providers/certs.js';
 import { createPayPal } from './providers/paypal.js';
+import { photosInFolder, photosInS3 } from './providers/photoStore.js';
 import { createSignIn } from './providers/signIn.js';
 import { startWorker } from './worker.js';
 
@@ -37,10 +39,18 @@ const paypal = createPayPal({
   clientId: env.PAYPAL_CLIENT_ID,
   clientSecret: env.PAYPAL_CLIENT_SECRET,
 });
-const lookUpCert = createCertLookup({
+const graders = createGraders({
   psa: { baseUrl: env.PSA_URL, token: env.PSA_TOKEN },
   otherGradersUrl: env.CERT_LOOKUP_URL,
 });
+const photoStore = env.S3_BUCKET_URL
+  ? photosInS3({
+      bucketUrl: env.S3_BUCKET_URL,
+      region: env.S3_REGION,
+      accessKeyId: env.S3_ACCESS_KEY_ID,
+      secretAccessKey: env.S3_SECRET_ACCESS_KEY,
+    })
+  : photosInFolder(env.PHOTO_DIR);
 const signIn = createSignIn({
   issuer: env.OIDC_ISSUER,
   clientId: env.OIDC_CLIENT_ID,
@@ -56,7 +66,8 @@ const context = {
   providers: {
     paypal: logFailures(paypal),
     signIn: logFailures(signIn),
-    ...logFailures({ lookUpCert }),
+    graders: logFailures(graders),
+    photoStore: logFailures(photoStore),
   },
   settings: {
     publicUrl,
@@ -65,6 +76,8 @@ const context = {
     termsUrl: env.TERMS_URL,
     labelCostCents: env.LABEL_COST_CENTS,
     cashFeePercent: env.CASH_FEE_PERCENT,
+    lookupGraders: env.CERT_LOOKUP_URL ? [...GRADERS] : ['PSA'],
+    psaDailyCalls: env.PSA_DAILY_CALLS,
     paypalWebhookId: env.PAYPAL_WEBHOOK_ID,
     minAppVersion: env.MIN_APP_VERSION,
     appleTeamId: env.APPLE_TEAM_ID,
@@ -90,6 +103,11 @@ const worker = startWorker({ ...context, db: workerDb }, app.log);
 
 if (!env.PAYPAL_WEBHOOK_ID) {
   app.log.info("PAYPAL_WEBHOOK_ID is not set, so PayPal's news is found by polling alone");
+}
+if (!env.S3_BUCKET_URL) {
+  app.log.info(
+    'S3_BUCKET_URL is not set, so photos are kept in PHOTO_DIR, which all servers must share',
+  );
 }
 
 /** A failover can put a copy under a running server. */

@@ -1,8 +1,14 @@
 import { setMaxListeners } from 'node:events';
 import { purgeJob } from './accounts/deletion.js';
 import { sweepSignIns } from './accounts/sessions.js';
-import { sweepCerts } from './cards/lookup.js';
+import { sweepSpending } from './cards/budget.js';
+import { lookupJob } from './cards/lookupJob.js';
+import { photoJob } from './cards/photos.js';
+import { sweepCerts } from './cards/records.js';
+import { settleCards } from './collection/verification.js';
 import { sweepRequestKeys } from './db/createOnce.js';
+import { importJob, settleRows } from './imports/adding.js';
+import { sweepImports } from './imports/endings.js';
 import { deadlineJob } from './trades/deadlines.js';
 import { lateBoxJob } from './trades/lateBoxes.js';
 import { parcelJob } from './trades/parcels.js';
@@ -18,8 +24,11 @@ const JOB_KINDS = [
   lateBoxJob,
   ...paymentJobs,
   parcelJob,
+  importJob,
+  lookupJob({ rows: settleRows, cards: settleCards }),
+  photoJob,
   purgeJob,
-  sweepJob([sweepSignIns, sweepCerts, sweepRequestKeys]),
+  sweepJob([sweepSignIns, sweepCerts, sweepSpending, sweepImports, sweepRequestKeys]),
 ];
 
 /**

@@ -32,6 +32,7 @@ import { EditCard } from './screens/EditCard';
 import { EditProfile } from './screens/EditProfile';
 import { Home } from './screens/Home/Home';
 import { HubTrade } from './screens/HubTrade/HubTrade';
+import { Import } from './screens/Import/Import';
 import { NewTicket } from './screens/NewTicket';
 import { Notifications } from './screens/Notifications/Notifications';
 import { Payment } from './screens/Payment';
@@ -40,6 +41,7 @@ import { SignIn } from './screens/SignIn';
 import { Support } from './screens/Support';
 import { TicketThread } from './screens/Ticket/TicketThread';
 import { TradeDetail } from './screens/Trade/TradeDetail';
+import { Trader } from './screens/Trader';
 import { Welcome } from './screens/Welcome';
 
 /** @import { NavigationAction, NavigationContainerRefWithCurrent } from '@react-navigation/native' */
@@ -56,6 +58,8 @@ import { Welcome } from './screens/Welcome';
  *   Home: {tab?: string, cardId?: string} | undefined,
  *   Card: {cardId: string, tradeId?: string},
  *   AddCard: undefined,
+ *   Import: {importId?: string} | undefined,
+ *   Trader: {traderId: string},
  *   EditCard: {cardId: string},
  *   NewOffer: {cardId: string},
  *   Counter: {tradeId: string},
@@ -149,15 +153,18 @@ function Scene({ title = '', children }) {
 
 /**
  * A link to another card or trade opens over the one in view, and never takes over its form.
- * @param {{params?: {cardId?: string, tradeId?: string, ticketId?: string}}} route
+ * @param {{params?: {cardId?: string, tradeId?: string, ticketId?: string, traderId?: string}}} route
  */
-const subjectOf = ({ params }) => params?.cardId ?? params?.tradeId ?? params?.ticketId;
+const subjectOf = ({ params }) =>
+  [params?.cardId, params?.tradeId, params?.ticketId, params?.traderId].join();
 
 const signedInScreens = (
   <>
     <Screen name="Home" component={Home} options={{ title: 'SlabTrade' }} />
     <Screen name="Card" getId={subjectOf} component={CardDetail} options={{ title: 'Card' }} />
     <Screen name="AddCard" component={AddCard} options={{ title: 'Add card' }} />
+    <Screen name="Import" component={Import} options={{ title: 'Import' }} />
+    <Screen name="Trader" getId={subjectOf} component={Trader} options={{ title: 'Trader' }} />
     <Screen
       name="EditCard"
       getId={subjectOf}

@@ -1,5 +1,5 @@
 import { getPathFromState, getStateFromPath } from '@react-navigation/native';
-import { GRADERS } from '../domain/cards.js';
+import { GRADERS } from '../domain/certs.js';
 import { APP_ROOT, PATHS } from '../domain/paths.js';
 import { apiUrl } from './redux/device/settings';
 
@@ -16,6 +16,8 @@ const PARAMS = {
   cardId: ID,
   tradeId: ID,
   ticketId: ID,
+  traderId: ID,
+  importId: ID,
   tab: /^[a-z]+$/,
   paypal: /^(return|cancel)$/,
   field: /^payoutEmail$/,
@@ -27,7 +29,9 @@ const PARAMS = {
 function stateOf(path, config) {
   const routes = getStateFromPath(path, config)?.routes.map(({ name, params = {} }) => ({
     name,
-    known: Object.entries(params).filter(([param]) => Object.hasOwn(PARAMS, param)),
+    known: Object.entries(params).filter(
+      ([param, value]) => Object.hasOwn(PARAMS, param) && value !== undefined,
+    ),
   }));
   const isSound = routes?.every(({ known }) =>
     known.every(([param, value]) => typeof value === 'string' && PARAMS[param].test(value)),

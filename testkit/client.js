@@ -22,6 +22,7 @@ export function clientOn(send, accessToken) {
     call,
     get: verb('GET'),
     post: verb('POST'),
+    put: verb('PUT'),
     patch: verb('PATCH'),
     delete: verb('DELETE'),
   };
@@ -42,7 +43,7 @@ export const sendTo = (url) => async (method, path, body, headers) => {
   const reply = await fetch(url + path, {
     method,
     headers: { ...(body && { 'content-type': 'application/json' }), ...headers },
-    body: body && JSON.stringify(body),
+    body: Buffer.isBuffer(body) ? body : body && JSON.stringify(body),
     redirect: 'manual',
   });
   const text = await reply.text();

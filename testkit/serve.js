@@ -10,7 +10,10 @@ const SERVE_ARGUMENTS = manifest.scripts.serve.split(' ').slice(1);
 export const TOKEN_SECRET = randomUUID();
 
 /** Every setting that the production server needs, pointing at `startStandIns`'s services. */
-export const environmentFor = ({ databaseUrl, standIns: { paypal, certs, signIn } }) => ({
+export const environmentFor = ({
+  databaseUrl,
+  standIns: { paypal, certs, signIn, photoFolder },
+}) => ({
   DATABASE_URL: databaseUrl,
   PUBLIC_URL,
   TOKEN_SECRET,
@@ -24,6 +27,7 @@ export const environmentFor = ({ databaseUrl, standIns: { paypal, certs, signIn 
   PAYPAL_CLIENT_SECRET: paypal.clientSecret,
   PSA_URL: certs.psa.baseUrl,
   PSA_TOKEN: certs.psa.token,
+  PHOTO_DIR: photoFolder,
   CERT_LOOKUP_URL: certs.otherGradersUrl,
 });
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { after, before } from 'node:test';
 import { startStandIns } from '../demo/standIns/all.js';
+import { GRADERS } from '../domain/certs.js';
 import { parseProfile } from '../domain/profile.js';
 import { openSession } from '../server/accounts/sessions.js';
 import { buildApp } from '../server/app.js';
@@ -52,7 +53,14 @@ export async function newUser(
 }
 
 /** The real server on a clock that moves only when told, against the stand-ins. */
-export async function startWorld({ settings, logger, paypalTimeoutMs, stateFile, prepare } = {}) {
+export async function startWorld({
+  settings,
+  providers,
+  logger,
+  paypalTimeoutMs,
+  stateFile,
+  prepare,
+} = {}) {
   let time = Date.parse('2027-01-01T12:00:00Z');
   const now = () => new Date(time);
   const [database, standIns] = await Promise.all([
@@ -64,7 +72,7 @@ export async function startWorld({ settings, logger, paypalTimeoutMs, stateFile,
   const context = {
     db: database.db,
     now,
-    providers: standIns.providers,
+    providers: { ...standIns.providers, ...providers },
     settings: {
       publicUrl: PUBLIC_URL,
       tokenSecret: randomUUID(),
@@ -72,6 +80,8 @@ export async function startWorld({ settings, logger, paypalTimeoutMs, stateFile,
       termsUrl: 'https://example.com/terms',
       labelCostCents: 700,
       cashFeePercent: 0,
+      lookupGraders: [...GRADERS],
+      psaDailyCalls: 1_000_000,
       paypalWebhookId: standIns.paypal.webhookId,
       accessTokenSeconds: 24 * 3600,
       rateLimitFactor: 100,

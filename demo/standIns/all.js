@@ -1,5 +1,9 @@
-import { createCertLookup } from '../../server/providers/certs.js';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { createGraders } from '../../server/providers/certs.js';
 import { createPayPal } from '../../server/providers/paypal.js';
+import { photosInFolder } from '../../server/providers/photoStore.js';
 import { createSignIn } from '../../server/providers/signIn.js';
 import { startCertService } from './certs.js';
 import { startPayPal } from './paypal.js';
@@ -14,10 +18,19 @@ export const DEMO_ISSUER = 'demo';
  * @param {() => Date} options.now
  * @param {string} options.publicUrl
  * @param {string} [options.stateFile] Where the PayPal stand-in keeps its state.
+ * @param {string} [options.photoFolder] Without one, photos last until `close`.
  * @param {number} [options.paypalTimeoutMs]
  * @param {import('./loginPage.js').Person[]} [options.people] Who the login page offers.
  */
-export async function startStandIns({ now, publicUrl, stateFile, paypalTimeoutMs, people }) {
+export async function startStandIns({
+  now,
+  publicUrl,
+  stateFile,
+  photoFolder,
+  paypalTimeoutMs,
+  people,
+}) {
+  const photos = photoFolder ?? (await mkdtemp(join(tmpdir(), 'slabtrade-photos-')));
   const redirectUri = `${publicUrl}/auth/callback`;
   const [paypal, certs, signIn] = await Promise.all([
     startPayPal({ now, stateFile }),
@@ -29,7 +42,8 @@ export async function startStandIns({ now, publicUrl, stateFile, paypalTimeoutMs
   /** @type {import('../../server/providers/types.js').Providers} */
   const providers = {
     paypal: createPayPal({ ...paypal, baseUrl: paypal.url, timeoutMs: paypalTimeoutMs }),
-    lookUpCert: createCertLookup(certs),
+    graders: createGraders(certs),
+    photoStore: photosInFolder(photos),
     signIn: {
       start: signInClient.start,
       finish: async (query, checks) => ({
@@ -41,7 +55,8 @@ export async function startStandIns({ now, publicUrl, stateFile, paypalTimeoutMs
 
   async function close() {
     await Promise.all([paypal.close(), certs.close(), signIn.close()]);
+    if (!photoFolder) await rm(photos, { recursive: true, force: true });
   }
 
-  return { paypal, certs, signIn, providers, close };
+  return { paypal, certs, signIn, photoFolder: photos, providers, close };
 }

@@ -1,13 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import Fastify from 'fastify';
-import { certKey } from '../../domain/cards.js';
+import { slabKey } from '../../domain/certs.js';
 import { knownCert } from './knownCerts.js';
 
 /** @import {CertDetails, Grader} from '../../domain/types.js' */
 /** @typedef {import('fastify').FastifyRequest<{Params: {grader: Grader, certNumber: string}}>} CertRequest */
-
-/** @type {(grader: Grader, certNumber: string) => string} */
-const slabKey = (grader, certNumber) => `${grader} ${certKey(certNumber)}`;
 
 /** @param {string} certNumber */
 const isUnavailable = (certNumber) => certNumber.startsWith('9');
@@ -21,6 +18,11 @@ const inPsaShape = (certNumber, cert) => ({
   CardNumber: cert.cardNumber ?? '',
   Variety: cert.variety?.toUpperCase() ?? '',
   CardGrade: cert.grade,
+  Category: cert.sport && `${cert.sport.toUpperCase()} CARDS`,
+  TotalPopulation: cert.population ?? undefined,
+  AutographGrade: cert.autographGrade ?? undefined,
+  IsDualCert: Boolean(cert.autographGrade),
+  PrimarySigners: cert.autograph || cert.autographGrade ? [cert.player?.toUpperCase()] : [],
 });
 
 /** PSA's cert API, and the lookup for the other three graders, on a free loopback port. */
@@ -29,15 +31,22 @@ export async function startCertService() {
   /** @type {Map<string, Partial<CertDetails>>} */
   const added = new Map();
   let lookups = 0;
+  let psaCalls = 0;
+  /** @type {{path: string, status: number, retryAfter?: string} | undefined} */
+  let fault;
 
   /** @type {(grader: Grader, certNumber: string) => Partial<CertDetails> | undefined} */
   const find = (grader, certNumber) =>
-    added.get(slabKey(grader, certNumber)) ?? knownCert(grader, Number(certNumber));
+    added.get(slabKey({ grader, certNumber })) ?? knownCert(grader, Number(certNumber));
 
   /** @type {import('fastify').FastifyPluginAsync} */
   async function psaRoutes(psa) {
-    psa.addHook('onRequest', async ({ headers }, reply) => {
+    psa.addHook('onRequest', async ({ headers, url }, reply) => {
+      psaCalls += 1;
       if (headers.authorization?.toLowerCase() !== `bearer ${token}`) return reply.code(403).send();
+      if (!fault || !url.includes(fault.path)) return undefined;
+      if (fault.retryAfter) reply.header('retry-after', fault.retryAfter);
+      return reply.code(fault.status).send();
     });
 
     psa.get('/GetByCertNumber/:certNumber', (/** @type {CertRequest} */ request, reply) => {
@@ -84,9 +93,16 @@ export async function startCertService() {
     otherGradersUrl: `${url}/certs`,
     /** How many lookups have arrived, not counting requests for images. */
     calls: () => lookups,
+    /** Every request that PSA has had. */
+    psaCalls: () => psaCalls,
+    /**
+     * Has PSA refuse each request whose address holds `path`, until this is called with nothing.
+     * @param {typeof fault} [next]
+     */
+    failPsa: (next) => void (fault = next),
     /** @type {(grader: Grader, certNumber: string, details: Partial<CertDetails>) => void} */
     addCert(grader, certNumber, details) {
-      added.set(slabKey(grader, certNumber), details);
+      added.set(slabKey({ grader, certNumber }), details);
     },
     close: () => app.close(),
   };

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
-import { GRADERS } from '../../domain/cards.js';
+import { GRADERS } from '../../domain/certs.js';
 import { isOnboarded } from '../../domain/profile.js';
 import { DAY, SECOND } from '../../domain/time.js';
 import { loginBrowser } from '../../testkit/loginBrowser.js';

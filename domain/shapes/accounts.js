@@ -1,4 +1,5 @@
 import { Type } from 'typebox';
+import { GRADERS } from '../certs.js';
 import { NOTIFICATION_GROUPS } from '../notifications.js';
 import { ROLES } from '../profile.js';
 import { choiceOf, Id, noted, nullable, Text, Time } from './basics.js';
@@ -29,6 +30,9 @@ export const User = Type.Object({
   purgeAt: noted('The earliest time at which the data goes', nullable(Time)),
 });
 
+/** What any trader may know of another. */
+export const Trader = Type.Object({ id: Id, displayName: Text, joinedAt: Time });
+
 export const SignedIn = Type.Object({
   accessToken: Text,
   refreshToken: Text,
@@ -39,6 +43,7 @@ export const SignedIn = Type.Object({
 export const Config = Type.Object({
   termsUrl: Text,
   cashFeePercent: noted('The fee on cash that a new trade gets', Type.Number()),
+  lookupGraders: noted('Those whose certs can be looked up', Type.Array(choiceOf(GRADERS))),
   demo: noted(
     'What to tell someone trying the demo',
     nullable(Type.Object({ notice: Text, certHint: Text })),

@@ -23,7 +23,11 @@ export function nullable(schema) {
  * @param {Schema} schema
  * @returns {Schema}
  */
-export const noted = (description, schema) => ({ ...schema, description });
+export const noted = (description, schema) =>
+  // TypeBox marks an optional field with a property that spreading would drop.
+  Object.assign(Object.create(Object.prototype, Object.getOwnPropertyDescriptors(schema)), {
+    description,
+  });
 
 /**
  * @template {string} Choice

@@ -1,25 +1,36 @@
 import { Type } from 'typebox';
-import { GRADERS } from '../cards.js';
-import { Cents, choiceOf, Count, Flag, Id, nullable, Text, Time } from './basics.js';
+import { GRADERS } from '../certs.js';
+import { SPORTS } from '../traits.js';
+import { Cents, choiceOf, Count, Flag, Id, noted, nullable, pageOf, Text, Time } from './basics.js';
 
-export const CertDetails = Type.Object({
+const Label = Type.Object({
   player: Text,
   year: nullable(Count),
   setName: Text,
   variety: nullable(Text),
   cardNumber: nullable(Text),
-  grade: Text,
+  grade: noted("In the label's words", Text),
   imageFront: nullable(Text),
   imageBack: nullable(Text),
 });
 
-export const CertPreview = Type.Object({
-  grader: choiceOf(GRADERS),
-  certNumber: Text,
-  ...CertDetails.properties,
+export const Traits = Type.Object({
+  sport: nullable(choiceOf(SPORTS)),
+  rookie: Flag,
+  autograph: Flag,
+  autographGrade: nullable(Text),
+  serial: noted('As in 07/25', nullable(Text)),
+  population: noted('How many the grader has given this grade', nullable(Count)),
 });
 
-/** What an offer remembers of a card. */
+/** A grader's record, which may be silent on any trait. */
+export const CertDetails = Type.Object({ ...Label.properties, ...Type.Partial(Traits).properties });
+
+const Cert = Type.Object({ grader: choiceOf(GRADERS), certNumber: Text });
+
+export const CertPreview = Type.Object({ ...Cert.properties, ...CertDetails.properties });
+
+/** What an offer remembers of a card. An offer that 0.1.0 stored has no traits. */
 export const CardSnapshot = Type.Object({
   id: Id,
   ownerId: Id,
@@ -29,10 +40,48 @@ export const CardSnapshot = Type.Object({
   declaredValueCents: nullable(Cents),
 });
 
+export const LookupProblem = noted(
+  "Since the card was entered, its grader's record has turned out to be missing, or another card",
+  choiceOf(['not_found', 'different']),
+);
+
 export const Card = Type.Object({
   ...CardSnapshot.properties,
+  ...Traits.properties,
+  gradeNumber: noted('Null for Authentic', nullable(Type.Number())),
+  qualifier: nullable(Text),
+  lookupProblem: nullable(LookupProblem),
   ownerName: Text,
   tradeOpen: Flag,
   lockedTradeId: nullable(Id),
   createdAt: Time,
+});
+
+export const CardPage = Type.Object({
+  ...pageOf(Card).properties,
+  folds: Type.Optional(
+    Type.Array(Type.Object({ afterId: Id, count: Count }), {
+      description: "With `fold`: how many more of its owner's cards are left out after a card",
+    }),
+  ),
+});
+
+export const CardTotals = Type.Object({
+  count: Count,
+  valueCents: Cents,
+  questioned: noted('How many have a `lookupProblem`', Count),
+  ids: Type.Optional(Type.Array(Id)),
+});
+
+export const BulkResult = Type.Object({
+  changed: Count,
+  left: noted(
+    'The cards that could not be changed',
+    Type.Array(
+      Type.Object({
+        id: Id,
+        reason: choiceOf(['locked', 'questioned', 'no_value', 'too_valuable']),
+      }),
+    ),
+  ),
 });

@@ -7,7 +7,9 @@ export const Notification = Type.Object({
   kind: choiceOf(NOTIFICATION_KINDS),
   tradeId: nullable(Id),
   ticketId: nullable(Id),
-  subject: noted("The other traders' names, or the cert that was released", nullable(Text)),
+  cardId: nullable(Id),
+  importId: nullable(Id),
+  subject: noted("The other traders' names, or the cert that it is about", nullable(Text)),
   cards: noted('Which trade, as in "Mike Trout for cash"', nullable(Text)),
   dueAt: nullable(Time),
   task: noted(

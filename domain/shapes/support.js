@@ -1,5 +1,5 @@
 import { Type } from 'typebox';
-import { GRADERS } from '../cards.js';
+import { GRADERS } from '../certs.js';
 import { TOPICS } from '../tickets.js';
 import { choiceOf, Flag, Id, noted, nullable, Text, Time } from './basics.js';
 import { Card } from './cards.js';

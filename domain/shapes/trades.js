@@ -4,7 +4,7 @@ import { TRADE_TABS } from '../trade/statuses.js';
 import { MAX_SIDE_CARDS } from '../trade/terms.js';
 import { Address } from './accounts.js';
 import { Cents, choiceOf, Count, Flag, Id, noted, nullable, pageOf, Text, Time } from './basics.js';
-import { CardSnapshot } from './cards.js';
+import { CardSnapshot, LookupProblem } from './cards.js';
 import { Payment, Transfer } from './money.js';
 
 // prettier-ignore
@@ -25,7 +25,7 @@ export const EventType = choiceOf([
 export const EndReason = choiceOf([
   'declined', 'offer_expired', 'withdrawn', 'card_locked', 'card_revalued', 'card_removed', 'party_left',
   'payment_overdue', 'shipping_overdue', 'delivery_overdue', 'hub_cancelled', 'card_failed',
-  'card_at_hub', 'payment_reversed',
+  'card_at_hub', 'payment_reversed', 'card_corrected', 'card_questioned',
 ]);
 
 // prettier-ignore
@@ -171,6 +171,10 @@ export const TradeDetails = Type.Object({
   transfers: Type.Array(Transfer),
   shipments: Type.Array(Shipment),
   authChecks: Type.Array(AuthCheck),
+  questionedCards: noted(
+    "For operators: cards that have been found not to match their graders' records",
+    Type.Array(Type.Object({ id: Id, lookupProblem: LookupProblem })),
+  ),
   hubAddress: noted('Once shipping has begun', nullable(Address)),
 });
 

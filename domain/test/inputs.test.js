@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import fc from 'fast-check';
-import { certKey, parseCertNumber, parseManualCard, parseYear } from '../cards.js';
+import { parseManualCard, parseYear } from '../cards.js';
+import { certKey, parseCert } from '../certs.js';
 import { cleanLine } from '../fields.js';
 import { feeFor, formatMoney, fromDecimal, parseAmount, toDecimal } from '../money.js';
 import { parseAddress, parseDisplayName, parseEmail } from '../profile.js';
@@ -56,7 +57,7 @@ describe('amounts', () => {
 
 describe('cert numbers', () => {
   reads(
-    (typed) => parseCertNumber('SGC', typed),
+    (typed) => parseCert({ grader: 'SGC', certNumber: typed }).certNumber,
     [
       ['1234567-001', '1234567001'],
       [' 1234 5678\n', '12345678'],
@@ -69,8 +70,13 @@ describe('cert numbers', () => {
   );
 
   test('CGC alone has 13 digits', () => {
-    assert.equal(parseCertNumber('CGC', '1401036600001'), '1401036600001');
-    assert.ok(refusalOf(() => parseCertNumber('CGC', '14010366000011')));
+    assert.equal(
+      parseCert({ grader: 'CGC', certNumber: '1401036600001' }).certNumber,
+      '1401036600001',
+    );
+    assert.ok(
+      refusalOf(() => parseCert({ grader: 'CGC', certNumber: '14010366000011' }).certNumber),
+    );
   });
 
   test('leading zeros do not tell certs apart', () => {
@@ -151,7 +157,11 @@ describe('addresses', () => {
 
 test('a player field of 450 characters is kept whole', () => {
   const player = 'Ken Griffey Jr. / '.repeat(25) + 'Cal';
-  assert.equal(parseManualCard({ player, setName: 'Topps', grade: '9' }).player, player);
+  assert.equal(
+    parseManualCard({ player, setName: 'Topps', grade: '9' }, { grader: 'PSA', now: new Date() })
+      .player,
+    player,
+  );
 });
 
 test('cleaned text can always be stored, and emoji survive', () => {

@@ -1,4 +1,4 @@
-import { isValued } from '../cards.js';
+import { isValued, MAX_TRADED_CENTS } from '../cards.js';
 import { optionalText, parseFields, requiredText } from '../fields.js';
 import { formatMoney, sumOf } from '../money.js';
 import { invalid, Refusal } from '../refusal.js';
@@ -9,8 +9,6 @@ import { cardsSentBy, netOf, valueOf } from './amounts.js';
 export const MIN_CASH_CENTS = 100;
 export const MAX_CASH_CENTS = 10_000_00;
 export const MAX_SIDE_CARDS = 100;
-/** The most that USPS Registered Mail insures. */
-export const MAX_SIDE_VALUE_CENTS = 50_000_00;
 export const MAX_NOTE_LENGTH = 500;
 export const MAX_OFFERS_OUT = 200;
 export const MAX_OFFERS_TO_ONE = 3;
@@ -54,8 +52,8 @@ function checkSide(deal, partyId) {
     throw invalid(`One side can hold at most ${MAX_SIDE_CARDS} cards.`);
   }
   if (!cards.every(isValued)) throw invalid('Each card needs a declared value of at least $1.');
-  if (valueOf(cards) > MAX_SIDE_VALUE_CENTS) {
-    throw invalid(`One side can be insured for at most ${formatMoney(MAX_SIDE_VALUE_CENTS)}.`);
+  if (valueOf(cards) > MAX_TRADED_CENTS) {
+    throw invalid(`One side can be insured for at most ${formatMoney(MAX_TRADED_CENTS)}.`);
   }
 }
 
@@ -97,7 +95,7 @@ export function parseDeal({ nets, note, fieldOf = inLegs }, cards) {
 
 /**
  * Picks an offer's cards from the cards as they stand now, or says why one cannot be had.
- * @template {{id: string, ownerId: string, declaredValueCents: number | null, tradeOpen: boolean, lockedTradeId: string | null}} Card
+ * @template {{id: string, ownerId: string, declaredValueCents: number | null, tradeOpen: boolean, lockedTradeId: string | null, lookupProblem?: string | null}} Card
  * @param {Terms} terms
  * @param {Card[]} cards
  * @param {{authorId: string, offeredIds: string[]}} trade
@@ -120,6 +118,9 @@ export function pickOfferCards(
     if (!isToBeHad && card.lockedTradeId) throw cardLocked();
     if (!isToBeHad) {
       throw invalid('One of their cards is no longer open to trade.', field);
+    }
+    if (card.lookupProblem) {
+      throw invalid("One of these cards does not match its grader's record.", field);
     }
     return { ...card, toId };
   });

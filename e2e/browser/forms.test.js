@@ -23,7 +23,7 @@ test('A cert that is not found, then one entered by hand, keep what was typed', 
   await phone.tap('Look up');
   await phone.type('Player', 'Nikola Jokić');
   await phone.type('Year', '15');
-  await phone.type('Grade', 'MINT 9');
+  await phone.choose('9');
   await phone.tap('Confirm');
   await phone.refuses('Year', '15', 'four-digit year');
   await phone.refuses('Set', '', 'Enter the set.');

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { APP_ROOT, PATHS, pathTo } from '../../domain/paths.js';
 import { inspect } from '../../testkit/browser/inspect.js';
 import { useWorld } from '../../testkit/browser/world.js';
+import { preview } from '../../testkit/collections.js';
 import { addCard, tradeAt } from '../../testkit/trading.js';
 
 const world = useWorld();
@@ -19,6 +20,8 @@ test('Every screen opens from its address, and again after a reload', async () =
   const [ben, hub] = [await world.phone(b), await world.phone(operator)];
   const screens = {
     AddCard: [{}, 'Cert number'],
+    Import: [{ importId: (await preview(b, 'PSA 12345')).id }, 'Nothing new to add'],
+    Trader: [{ traderId: offered.a.id }, 'Joined'],
     Card: [{ cardId: own.id }, 'Rod Carew'],
     EditCard: [{ cardId: own.id }, 'Changing the value withdraws'],
     NewOffer: [{ cardId: offered.x.id }, 'Send offer'],

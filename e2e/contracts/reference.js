@@ -1,5 +1,6 @@
+// Published reference data, which is kept beside the repository and not in it.
 import { readFileSync } from 'node:fs';
 
-/** Reads published reference data, which is kept beside the repository and not in it. */
-export const readReference = (path) =>
-  JSON.parse(readFileSync(new URL(`../../../shared/data/${path}`, import.meta.url), 'utf8'));
+export const referenceUrl = (path) => new URL(`../../../shared/data/${path}`, import.meta.url);
+export const referenceBytes = (path) => readFileSync(referenceUrl(path));
+export const readReference = (path) => JSON.parse(referenceBytes(path));

@@ -21,6 +21,13 @@ const readXml = (path) => parser.parse(read(path), true);
 /** The distinct values that the first group of `pattern` takes in `text`. */
 const valuesOf = (text, pattern) => [...new Set([...text.matchAll(pattern)].map(([, v]) => v))];
 
+const CAMERA_AND_FILES = [
+  'react-native-camera-kit',
+  'react-native-image-picker',
+  'react-native-share',
+  '@react-native-documents/picker',
+];
+
 test('the app tells the server its true version', () => assert.equal(appVersion, version));
 
 describe('Android', () => {
@@ -66,8 +73,18 @@ describe('Android', () => {
     assert.equal(lines.length, 1);
   });
 
-  test('asks only for the network, and backs nothing up', () => {
-    assert.deepEqual(permission, { name: 'android.permission.INTERNET' });
+  test('asks only for the network, the camera and a buzz, and backs nothing up', () => {
+    const nameOf = (entry) => entry.name.replace('android.permission.', '');
+    const asked = permission.filter(({ node }) => node !== 'remove').map(nameOf);
+    assert.deepEqual(asked, ['INTERNET', 'CAMERA', 'VIBRATE']);
+    for (const library of CAMERA_AND_FILES) {
+      const theirs = valuesOf(
+        read(`node_modules/${library}/android/src/main/AndroidManifest.xml`),
+        /permission\.(\w+)/g,
+      );
+      for (const each of theirs)
+        assert.ok(permission.map(nameOf).includes(each), `${library} adds ${each}`);
+    }
     assert.equal(application.allowBackup, 'false');
     assert.equal(application.dataExtractionRules, '@xml/data_extraction_rules');
     const rules = readXml(`${main}/res/xml/data_extraction_rules.xml`)['data-extraction-rules'];
@@ -75,6 +92,25 @@ describe('Android', () => {
       assert.deepEqual(
         rules[route].exclude.map(({ domain }) => domain),
         ['root', 'file', 'database', 'sharedpref'],
+      );
+    }
+  });
+
+  test("builds each library against the app's SDK, for no newer a phone than the app's", () => {
+    const root = read('android/build.gradle');
+    assert.match(
+      root,
+      /finalizeDsl \{ it\.compileSdk = rootProject\.ext\.compileSdkVersion \}[^]*rootproject/,
+    );
+    const [ours] = valuesOf(root, /minSdkVersion = (\d+)/g);
+    for (const library of CAMERA_AND_FILES) {
+      const theirs = valuesOf(
+        read(`node_modules/${library}/android/build.gradle`),
+        /minSdkVersion\D*?(\d+)\)?$/gm,
+      );
+      assert.ok(
+        theirs.every((least) => Number(least) <= Number(ours)),
+        library,
       );
     }
   });
@@ -131,10 +167,10 @@ describe('iOS', () => {
     assert.match(scene, /RCTLinkingManager\.scene\(scene, continue: userActivity\)/);
   });
 
-  test('asks for no permission, requires HTTPS, and backs no token up', () => {
+  test('asks only for the camera and chosen photos, requires HTTPS, and backs no token up', () => {
     assert.deepEqual(
       Object.keys(info).filter((key) => key.endsWith('UsageDescription')),
-      [],
+      ['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription'],
     );
     assert.equal(info.NSAppTransportSecurity.NSAllowsArbitraryLoads, false);
     assert.equal(info.RCTAsyncStorageExcludeFromBackup, true);
@@ -145,7 +181,14 @@ describe('iOS', () => {
     const privacy = plist.parse(read('ios/SlabTrade/PrivacyInfo.xcprivacy'));
     assert.equal(privacy.NSPrivacyTracking, false);
     const declared = privacy.NSPrivacyCollectedDataTypes.map((e) => e.NSPrivacyCollectedDataType);
-    for (const kind of ['Name', 'PhysicalAddress', 'PurchaseHistory', 'DeviceID', 'CrashData']) {
+    for (const kind of [
+      'Name',
+      'PhysicalAddress',
+      'PurchaseHistory',
+      'DeviceID',
+      'CrashData',
+      'PhotosorVideos',
+    ]) {
       assert.ok(declared.includes(`NSPrivacyCollectedDataType${kind}`), kind);
     }
   });

@@ -1,7 +1,9 @@
 import { MINUTE } from '../../domain/time.js';
+import { erasePhotos } from '../cards/photos.js';
 import { eraseCards } from '../cards/rows.js';
 import { eraseRequestKeys } from '../db/createOnce.js';
 import { inTransaction } from '../db/transaction.js';
+import { eraseImports } from '../imports/endings.js';
 import { eraseReceiver, hasMoneyOutstanding } from '../money/receivers.js';
 import { eraseNotifications } from '../notifications/inbox.js';
 import { eraseTickets, hasTicketOutstanding } from '../support/leaving.js';
@@ -18,7 +20,7 @@ const OUTSTANDING = [hasTradeOutstanding, hasMoneyOutstanding, hasTicketOutstand
 /** Amounts, provider ids and card snapshots stay, under a name that says the user has gone. */
 const ERASERS = [
   ...[eraseSignIns, eraseRequestKeys, eraseNotifications, eraseTickets],
-  ...[eraseCards, eraseParty, eraseReceiver, eraseUser],
+  ...[eraseImports, eraseCards, erasePhotos, eraseParty, eraseReceiver, eraseUser],
 ];
 
 /** @type {import('../work/jobs.js').JobKind} */

@@ -2,19 +2,28 @@ import DataLoader from 'dataloader';
 import { createVerifier } from 'fast-jwt';
 import { isOnboarded } from '../../domain/profile.js';
 import { Refusal, wrongRole } from '../../domain/refusal.js';
-import { runSql } from '../db/plainSql.js';
+import { compiledOnce } from '../db/compiledOnce.js';
+import { anyOf } from '../db/fragments.js';
 import { createRateLimiter } from '../http/rateLimits.js';
 import { signedOut } from './sessions.js';
 
 /** @import { FastifyInstance, FastifyRequest } from 'fastify' */
 /** @typedef {{sub: string, sid: string}} Claims */
 
-/** @typedef {Parameters<typeof isOnboarded>[0] & {id: string, sessionId: string}} SessionUser */
+const selectSessionUsers = compiledOnce(
+  (db, /** @type {import('../db/compiledOnce.js').Slots<{sessionIds: string[]}>} */ slot) =>
+    db
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'userId')
+      .select((eb) => [
+        .../** @type {const} */ (['sessions.id as sessionId', 'users.id', 'role', 'displayName']),
+        eb('shipAddress', 'is not', null).as('shipAddress'),
+        eb('termsAcceptedAt', 'is not', null).as('termsAcceptedAt'),
+      ])
+      .where('sessions.id', '=', anyOf(slot('sessionIds', 'uuid[]'))),
+);
 
-const SESSION_USERS = `
-  select sessions.id as session_id, users.id, role, display_name,
-    ship_address is not null as ship_address, terms_accepted_at is not null as terms_accepted_at
-  from sessions join users on users.id = user_id where sessions.id = any($1)`;
+/** @typedef {Awaited<ReturnType<typeof selectSessionUsers>>[number]} SessionUser */
 
 /**
  * The role comes from the database at each request; the token's claim only shapes the screens.
@@ -25,8 +34,7 @@ const SESSION_USERS = `
 const usersBySession = (context) =>
   new DataLoader(
     async (sessionIds) => {
-      /** @type {SessionUser[]} */
-      const users = await runSql(context, SESSION_USERS, [sessionIds]);
+      const users = await selectSessionUsers(context, {}, { sessionIds: [...sessionIds] });
       return sessionIds.map((id) => users.find((user) => user.sessionId === id));
     },
     { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate },

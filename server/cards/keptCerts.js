@@ -1,10 +1,13 @@
-// A cert that staff released is kept for the trader who claimed it.
-import { CERT_KEPT_DAYS, certKey } from '../../domain/cards.js';
+// Whose a cert is. One that staff released is kept for the trader who claimed it.
+import { sql } from 'kysely';
+import { CERT_KEPT_DAYS, certKey, slabKey } from '../../domain/certs.js';
 import { Refusal } from '../../domain/refusal.js';
 import { after, DAY } from '../../domain/time.js';
+import { recordsOf } from '../db/fragments.js';
 
+/** @import { RawBuilder } from 'kysely' */
+/** @import { Cert } from '../../domain/certs.js' */
 /** @import { Context } from '../context.js' */
-/** @typedef {{grader: import('../../domain/types.js').Grader, certNumber: string}} Cert */
 
 /** @param {string} [existingId] Only ever the asker's own card. */
 export const certTaken = (existingId) =>
@@ -12,6 +15,13 @@ export const certTaken = (existingId) =>
 
 /** @param {Cert} cert */
 export const keyOfCert = ({ grader, certNumber }) => ({ grader, certKey: certKey(certNumber) });
+
+/**
+ * The certs as a table of `grader` and `cert_key`.
+ * @param {Cert[]} certs
+ */
+export const keysOfCerts = (certs) =>
+  recordsOf(certs.map(keyOfCert), { grader: 'text', certKey: 'text' });
 
 /**
  * @param {Context} tx
@@ -28,30 +38,37 @@ export function keepCertFor(tx, cert, userId) {
 }
 
 /**
+ * Those of the certs that this user cannot add, by `slabKey`. `ownCardId` is set if they have it already.
  * @param {Context} context
- * @param {Cert} cert
+ * @param {Cert[]} certs
  * @param {string} userId
  */
-export async function requireNotKeptFrom(context, cert, userId) {
-  const kept = await context.db
-    .selectFrom('keptCerts')
-    .select('userId')
-    .where((eb) => eb.and(keyOfCert(cert)))
-    .where('expiresAt', '>', context.now())
-    .executeTakeFirst();
-  if (kept && kept.userId !== userId) throw certTaken();
+export async function findTakenCerts(context, certs, userId) {
+  /** @type {RawBuilder<Cert & {ownCardId: string | null}>} */
+  const taken = sql`select grader, cert_key as cert_number, own_card_id from ${keysOfCerts(certs)} as cert, lateral (
+    select case when owner_id = ${userId} then id end as own_card_id from cards
+    where (cards.grader, cards.cert_key) = (cert.grader, cert.cert_key)
+    union all select null from kept_certs kept where (kept.grader, kept.cert_key) = (cert.grader, cert.cert_key)
+      and user_id <> ${userId} and expires_at > ${context.now()}
+    limit 1) holder`;
+  const { rows } = await taken.execute(context.db);
+  return new Map(rows.map((row) => [slabKey(row), { ownCardId: row.ownCardId ?? undefined }]));
 }
 
 /**
- * Registering a kept cert uses up the claim.
+ * Registering a kept cert uses up the claim. Gives the cards whose certs are kept for someone else.
+ * @template {Cert & {ownerId: string}} Card
  * @param {Context} tx
- * @param {Cert} cert
- * @param {string} userId
+ * @param {Card[]} cards All of one owner.
  */
-export async function takeCert(tx, cert, userId) {
-  await requireNotKeptFrom(tx, cert, userId);
-  await tx.db
-    .deleteFrom('keptCerts')
-    .where((eb) => eb.and(keyOfCert(cert)))
-    .execute();
+export async function takeCerts(tx, cards) {
+  if (cards.length === 0) return [];
+  /** @type {RawBuilder<Cert>} */
+  const claims = sql`with claim as (
+      select grader, cert_key, user_id <> ${cards[0].ownerId} and expires_at > ${tx.now()} as stands
+      from kept_certs join ${keysOfCerts(cards)} as cert using (grader, cert_key)),
+    used as (delete from kept_certs where (grader, cert_key) in (select grader, cert_key from claim where not stands))
+    select grader, cert_key as cert_number from claim where stands`;
+  const kept = (await claims.execute(tx.db)).rows.map(slabKey);
+  return cards.filter((card) => kept.includes(slabKey(card)));
 }

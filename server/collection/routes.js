@@ -1,43 +1,40 @@
 import { Type } from 'typebox';
-import { CARD_PAGE_SIZES, parseCert } from '../../domain/cards.js';
-import { Cents, choiceOf, Id, nullable, pageOf, Text } from '../../domain/shapes/basics.js';
-import { Card, CertPreview } from '../../domain/shapes/cards.js';
-import { listCollection, listFeed } from '../cards/lists.js';
+import { BULK_ACTIONS, MAX_BULK_CARDS } from '../../domain/cards.js';
+import { parseCert } from '../../domain/certs.js';
+import { Cents, choiceOf, Id, nullable, Text } from '../../domain/shapes/basics.js';
+import { BulkResult, Card, CertPreview } from '../../domain/shapes/cards.js';
+import { traitsOf } from '../../domain/traits.js';
 import { lookUpFreeCert, lookupUnavailable } from '../cards/lookup.js';
 import { callerOf, creatorOf, TRADERS } from '../http/caller.js';
-import {
-  CreateHeaders,
-  IdParams,
-  NoContent,
-  OptionalText,
-  PageToken,
-  SearchText,
-} from '../http/shapes.js';
-import { addCard, editCard, readCard, removeCard } from './collection.js';
+import { CreateHeaders, IdParams, NoContent, OptionalText } from '../http/shapes.js';
+import { readCard } from '../market/query.js';
+import { addCard, changeCards, editCard, removeCard } from './collection.js';
+import { adoptRecord, readRecord } from './verification.js';
 
 const CERT = { grader: Text, certNumber: Text };
-const LIST = { q: SearchText, page: PageToken, size: Type.Optional(choiceOf(CARD_PAGE_SIZES)) };
-const LISTING = {
+const OptionalFlag = Type.Optional(Type.Boolean());
+const EDITABLE = {
   declaredValueCents: Type.Optional(nullable(Cents)),
-  tradeOpen: Type.Optional(Type.Boolean()),
+  tradeOpen: OptionalFlag,
+  manual: Type.Optional(
+    Type.Object({
+      player: Type.Optional(Text),
+      year: Type.Optional(Type.Union([Type.Integer(), Text, Type.Null()])),
+      setName: Type.Optional(Text),
+      variety: OptionalText,
+      cardNumber: OptionalText,
+      grade: Type.Optional(Text),
+      sport: OptionalText,
+      rookie: OptionalFlag,
+      autograph: OptionalFlag,
+      autographGrade: OptionalText,
+      serial: OptionalText,
+    }),
+  ),
 };
-const ManualCard = Type.Object({
-  player: Type.Optional(Text),
-  year: Type.Optional(Type.Union([Type.Integer(), Text, Type.Null()])),
-  setName: Type.Optional(Text),
-  variety: OptionalText,
-  cardNumber: OptionalText,
-  grade: Type.Optional(Text),
-});
 
-/**
- * @param {import('fastify').FastifyReply} reply
- * @param {Promise<string>} json
- */
-async function sendJson(reply, json) {
-  const body = await json;
-  await reply.type('application/json; charset=utf-8').send(body);
-}
+/** @param {import('../../domain/types.js').CertPreview} record */
+const asPreview = (record) => ({ ...record, ...traitsOf(record) });
 
 /** @type {import('../http/shapes.js').Routes} */
 export function cardRoutes(app, context) {
@@ -55,9 +52,9 @@ export function cardRoutes(app, context) {
     },
     async (request) => {
       const cert = parseCert(request.params);
-      const details = await lookUpFreeCert(context, cert, callerOf(request).id);
-      if (!details) throw lookupUnavailable();
-      return { ...cert, ...details };
+      const found = await lookUpFreeCert(context, cert, callerOf(request).id);
+      if (!found) throw lookupUnavailable(context, cert.grader);
+      return asPreview({ ...cert, ...found.details });
     },
   );
 
@@ -68,12 +65,7 @@ export function cardRoutes(app, context) {
       schema: {
         summary: 'Add a card by its cert',
         headers: CreateHeaders,
-        body: Type.Object({
-          ...CERT,
-          ...LISTING,
-          manual: Type.Optional(ManualCard),
-          manualOnly: Type.Optional(Type.Boolean()),
-        }),
+        body: Type.Object({ ...CERT, ...EDITABLE, manualOnly: OptionalFlag }),
         response: { 200: Card },
       },
     },
@@ -83,44 +75,13 @@ export function cardRoutes(app, context) {
     },
   );
 
-  app.get(
-    '/feed',
-    {
-      schema: {
-        summary: "Other traders' open cards, newest first",
-        querystring: Type.Object({ ...LIST }),
-        response: { 200: pageOf(Card) },
-      },
-    },
-    (request, reply) => sendJson(reply, listFeed(context, callerOf(request).id, request.query)),
-  );
-
-  app.get(
-    '/cards',
-    {
-      schema: {
-        summary: "Your cards, or another trader's open ones",
-        querystring: Type.Object({ ownerId: Type.Optional(Id), ...LIST }),
-        response: { 200: pageOf(Card) },
-      },
-    },
-    (request, reply) =>
-      sendJson(reply, listCollection(context, callerOf(request).id, request.query)),
-  );
-
-  app.get(
-    '/cards/:id',
-    { schema: { summary: 'One card', params: IdParams, response: { 200: Card } } },
-    (request) => readCard(context, callerOf(request).id, request.params.id),
-  );
-
   app.patch(
     '/cards/:id',
     {
       schema: {
-        summary: "Change your card's value or toggle",
+        summary: "Change your card's value or toggle, or the details that you typed",
         params: IdParams,
-        body: Type.Object(LISTING),
+        body: Type.Object(EDITABLE),
         response: { 200: Card },
       },
     },
@@ -140,5 +101,47 @@ export function cardRoutes(app, context) {
       await removeCard(context, callerOf(request).id, request.params.id);
       return reply.code(204).send(null);
     },
+  );
+
+  app.post(
+    '/cards/bulk',
+    {
+      schema: {
+        summary: 'Open, close or remove many of your cards',
+        body: Type.Object({
+          action: choiceOf(BULK_ACTIONS),
+          cardIds: Type.Array(Id, { maxItems: MAX_BULK_CARDS }),
+        }),
+        response: { 200: BulkResult },
+      },
+    },
+    (request) => changeCards(context, callerOf(request).id, request.body),
+  );
+
+  app.get(
+    '/cards/:id/record',
+    {
+      config: { limit: 'lookup' },
+      schema: {
+        summary: "The grader's record of your card's cert",
+        params: IdParams,
+        response: { 200: CertPreview },
+      },
+    },
+    async (request) =>
+      asPreview(await readRecord(context, callerOf(request).id, request.params.id)),
+  );
+
+  app.post(
+    '/cards/:id/record',
+    {
+      config: { limit: 'lookup' },
+      schema: {
+        summary: "Replace your card's details with that record",
+        params: IdParams,
+        response: { 200: Card },
+      },
+    },
+    (request) => adoptRecord(context, callerOf(request).id, request.params.id),
   );
 }

@@ -25,14 +25,44 @@ const statementNames = new Map();
 /**
  * Names each statement that has parameters, so that a connection plans it once. Lists go in as one
  * array parameter, which keeps the number of different statements small.
+ * @param {pg.PoolClient} client
  * @param {string} text
- * @param {readonly unknown[]} values
+ * @param {unknown[]} values
  */
-function prepared(text, values) {
-  if (values.length === 0) return { text };
-  let name = statementNames.get(text);
-  if (!name) statementNames.set(text, (name = createHash('sha1').update(text).digest('hex')));
-  return { name, text, values: [...values] };
+const runPrepared = (client, text, values) =>
+  new Promise((resolve, reject) => {
+    // Given as an object with its name, the driver would copy it, at a tenth of a list's time.
+    const query = new pg.Query(text, values, (error, result) =>
+      error ? reject(error) : resolve(result),
+    );
+    let name = values.length > 0 ? statementNames.get(text) : '';
+    if (name === undefined)
+      statementNames.set(text, (name = createHash('sha1').update(text).digest('hex')));
+    client.query(Object.assign(query, { name }));
+  });
+
+/**
+ * The pool as Kysely takes it, which would otherwise send each statement unnamed.
+ * @param {pg.Pool} pool
+ */
+function preparing(pool) {
+  /** @type {WeakMap<pg.PoolClient, object>} */
+  const wrappers = new WeakMap();
+  return {
+    options: pool.options,
+    end: () => pool.end(),
+    async connect() {
+      const client = await pool.connect();
+      if (!wrappers.has(client)) {
+        wrappers.set(client, {
+          query: runPrepared.bind(null, client),
+          release: () => client.release(),
+        });
+      }
+      // Nothing here streams, which is the other thing that `query` may be asked for.
+      return /** @type {import('kysely').PostgresPoolClient} */ (wrappers.get(client));
+    },
+  };
 }
 
 /**
@@ -56,13 +86,6 @@ export function connectPostgres(url, { connections = 10, timesOut = false } = {}
   // A lost connection also fails the query that needs it, and the pool then opens another.
   const ignore = () => {};
   pool.on('error', ignore);
-  pool.on('connect', (client) => {
-    client.on('error', ignore);
-    const query = client.query.bind(client);
-    Object.assign(client, {
-      query: (/** @type {string} */ text, /** @type {unknown[]} */ values) =>
-        query(prepared(text, values)),
-    });
-  });
-  return databaseOn(new PostgresDialect({ pool }));
+  pool.on('connect', (client) => client.on('error', ignore));
+  return databaseOn(new PostgresDialect({ pool: preparing(pool) }));
 }

@@ -2,12 +2,14 @@ import { Migrator } from 'kysely/migration';
 import * as initial from './migrations/0001-initial.js';
 import * as sidesMoneyJobs from './migrations/0002-sides-money-jobs.js';
 import * as limits from './migrations/0003-limits.js';
+import * as collections from './migrations/0004-collections.js';
 
 // A released migration never changes. Add the next number instead.
 const MIGRATIONS = {
   '0001-initial': initial,
   '0002-sides-money-jobs': sidesMoneyJobs,
   '0003-limits': limits,
+  '0004-collections': collections,
 };
 
 /**

@@ -10,6 +10,9 @@ export const RATE_LIMITS = {
   general: { max: 2000, timeWindow: MINUTE },
   signIn: { max: 300, timeWindow: MINUTE },
   lookup: { max: 1500, timeWindow: HOUR },
+  photo: { max: 1000, timeWindow: HOUR },
+  /** Imports and exports. */
+  sheet: { max: 120, timeWindow: HOUR },
   message: { max: 600, timeWindow: HOUR },
   /** Each step that has a deadline counts by itself, so nothing else can use up its allowance. */
   step: { max: 600, timeWindow: HOUR },

@@ -1,7 +1,7 @@
 // The parts that requests share. What the API sends is in domain/shapes.
 import { Type } from 'typebox';
-import { MAX_SEARCH_LENGTH } from '../../domain/cards.js';
-import { Id, nullable, Text } from '../../domain/shapes/basics.js';
+import { MAX_SEARCH_LENGTH } from '../../domain/search/terms.js';
+import { choiceOf, Id, nullable, Text } from '../../domain/shapes/basics.js';
 
 /** @import * as Fastify from 'fastify' */
 
@@ -15,6 +15,7 @@ export const OptionalText = Type.Optional(nullable(Text));
 export const IdParams = Type.Object({ id: Id });
 export const PageToken = Type.Optional(Type.String({ pattern: '^[0-9]{1,16}$' }));
 export const SearchText = Type.Optional(Type.String({ maxLength: MAX_SEARCH_LENGTH }));
+export const QueryFlag = Type.Optional(choiceOf(['true', 'false']));
 export const NoContent = Type.Null({ description: 'Done' });
 export const CreateHeaders = Type.Object({
   'idempotency-key': Type.Optional(Type.String({ maxLength: 200 })),

@@ -1,5 +1,4 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import pLimit from 'p-limit';
 import { createFairShare } from './fairShare.js';
 
 /** Well under the pool's size, so that requests which wait on a lock leave others their connections. */
@@ -11,22 +10,9 @@ const AT_ONCE = 4;
  * @param {number} [rateLimitFactor]
  */
 export function takeTurns(app, rateLimitFactor = 1) {
-  /** @type {Map<string, {run: import('p-limit').LimitFunction, size: number}>} */
+  /** @type {Map<string, {size: number, waiting: ((go?: unknown) => void)[]}>} */
   const queues = new Map();
   const fairShare = createFairShare(rateLimitFactor);
-
-  /** @type {(userId: string, handle: () => unknown) => Promise<unknown>} */
-  async function withinShare(userId, handle) {
-    const wait = fairShare.waitFor(userId, performance.now());
-    if (wait > 0) await sleep(wait);
-    const start = performance.now();
-    try {
-      return await handle();
-    } finally {
-      // By then the reply has been written, which can be most of the work.
-      setImmediate(() => fairShare.charge(userId, performance.now() - start, performance.now()));
-    }
-  }
 
   app.addHook('onRoute', (route) => {
     const access = /** @type {import('./caller.js').Access} */ (route.config ?? {});
@@ -35,13 +21,20 @@ export function takeTurns(app, rateLimitFactor = 1) {
     route.handler = async function (request, reply) {
       const { id } = /** @type {{id: string}} */ (request.getDecorator('caller'));
       const key = `${access.limit} ${id}`;
-      const queue = queues.get(key) ?? { run: pLimit(AT_ONCE), size: 0 };
+      const queue = queues.get(key) ?? { size: 0, waiting: [] };
       queues.set(key, queue);
-      queue.size++;
+      // Most requests wait for nothing, and a limiter's promises would cost each a tenth of its time.
+      if (++queue.size > AT_ONCE) await new Promise((go) => queue.waiting.push(go));
+      const wait = fairShare.waitFor(id, performance.now());
+      if (wait > 0) await sleep(wait);
+      const start = performance.now();
       try {
-        return await queue.run(withinShare, id, () => handler.call(this, request, reply));
+        return await handler.call(this, request, reply);
       } finally {
+        queue.waiting.shift()?.();
         if (--queue.size === 0) queues.delete(key);
+        // By then the reply has been written, which can be most of the work.
+        setImmediate(() => fairShare.charge(id, performance.now() - start, performance.now()));
       }
     };
   });

@@ -48,7 +48,7 @@ export async function listNotifications(context, userId, page = NEWEST) {
   const rows = await context.db
     .selectFrom('notifications')
     .select(['id', 'seq', 'kind', 'tradeId', 'ticketId', 'dueAt', 'readAt', 'createdAt'])
-    .select(['cards', 'task'])
+    .select(['cardId', 'importId', 'cards', 'task'])
     .select(subject.as('subject'))
     .where('userId', '=', userId)
     .where('seq', '<', page)

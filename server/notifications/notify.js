@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { recordsOf } from '../db/fragments.js';
 
 /** @import { Context } from '../context.js' */
-/** @typedef {Pick<import('../db/tables.js').Row<'notifications'>, 'kind'> & {tradeId?: string, aboutIds?: string[], cards?: string, ticketId?: string, cert?: string, dueAt?: Date | null}} Notice */
+/** @typedef {Pick<import('../db/tables.js').Row<'notifications'>, 'kind'> & {tradeId?: string, aboutIds?: string[], cards?: string, ticketId?: string, cardId?: string, importId?: string, cert?: string, dueAt?: Date | null}} Notice */
 
 /**
  * @param {Context} tx
@@ -16,13 +16,15 @@ export async function notify(tx, notices) {
     kind: 'text',
     tradeId: 'uuid',
     ticketId: 'uuid',
+    cardId: 'uuid',
+    importId: 'uuid',
     cert: 'text',
     dueAt: 'timestamptz',
     aboutIds: 'text',
     cards: 'text',
   });
-  await sql`insert into notifications (user_id, kind, trade_id, ticket_id, cert, due_at, about_ids, cards, task, created_at)
-    select user_id, kind, trade_id, ticket_id, cert, due_at, about_ids::uuid[], cards,
+  await sql`insert into notifications (user_id, kind, trade_id, ticket_id, card_id, import_id, cert, due_at, about_ids, cards, task, created_at)
+    select user_id, kind, trade_id, ticket_id, card_id, import_id, cert, due_at, about_ids::uuid[], cards,
       case when due_at is not null then 'due' end, ${tx.now()}::timestamptz from ${rows} as notice`.execute(
     tx.db,
   );

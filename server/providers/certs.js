@@ -1,6 +1,8 @@
-import { MAX_LENGTHS, parseYear } from '../../domain/cards.js';
+import { MAX_LENGTHS, parseAutographGrade, parseYear } from '../../domain/cards.js';
 import { cleanLine } from '../../domain/fields.js';
 import { attempt } from '../../domain/refusal.js';
+import { SECOND } from '../../domain/time.js';
+import { parseSerial, sportNamedIn, traitsOf } from '../../domain/traits.js';
 import { addressAt, fetchJson } from './fetchJson.js';
 import { ProviderUnavailable } from './unavailable.js';
 
@@ -29,6 +31,9 @@ function imageOf(value) {
   return protocol === 'https:' && href.length <= LONGEST_IMAGE_URL ? href : null;
 }
 
+/** @param {unknown} value */
+const flagOf = (value) => (typeof value === 'boolean' ? value : undefined);
+
 /**
  * @param {Grader} grader
  * @param {UncheckedDetails} found
@@ -47,37 +52,60 @@ function checked(grader, found) {
     grade,
     imageFront: imageOf(found.imageFront),
     imageBack: imageOf(found.imageBack),
+    sport: sportNamedIn(textOf(found.sport, 100)),
+    rookie: flagOf(found.rookie),
+    autograph: flagOf(found.autograph),
+    autographGrade: attempt(() => parseAutographGrade(textOf(found.autographGrade))).value ?? null,
+    serial: attempt(() => parseSerial(textOf(found.serial))).value ?? null,
+    population: /^\d{1,9}$/.test(String(found.population)) ? Number(found.population) : null,
   };
 }
 
-/** @type {(grader: Grader, status: number) => ProviderUnavailable} */
-const unusable = (grader, status) =>
-  new ProviderUnavailable(`${grader} gave no usable answer (${status})`);
+/**
+ * Retry-After is a number of seconds or a date.
+ * @param {Grader} grader
+ * @param {JsonReply<unknown>} reply
+ */
+function unusable(grader, { status, headers }) {
+  const wait = headers.get('retry-after') ?? '';
+  const retryAfterMs = /^\d+$/.test(wait) ? Number(wait) * SECOND : Date.parse(wait) - Date.now();
+  return new ProviderUnavailable(`${grader} gave no usable answer (${status})`, {
+    retryAfterMs: retryAfterMs || undefined,
+  });
+}
 
 /**
  * @template Body
  * @param {PsaSettings} psa
  * @param {string} path
- * @param {AbortSignal} signal
+ * @param {number} timeoutMs
  * @returns {Promise<JsonReply<Body>>}
  */
-const askPsa = ({ baseUrl, token }, path, signal) =>
+const askPsa = ({ baseUrl, token }, path, timeoutMs) =>
   fetchJson('PSA', addressAt(baseUrl, `/publicapi/cert/${path}`), {
     headers: { authorization: `bearer ${token}`, accept: 'application/json' },
-    signal,
+    signal: AbortSignal.timeout(timeoutMs),
   });
 
+/** @typedef {{IsValidRequest?: boolean, ServerMessage?: string}} PsaVerdict */
+
 /**
- * A cert is of use without its images, so no failure here fails the lookup.
+ * PSA says "not found" in its own words. A bare 404 comes from a wrong address or a proxy.
+ * @param {JsonReply<PsaVerdict>} reply
+ */
+const isPsaMiss = ({ ok, status, body }) =>
+  (ok || status === 404) &&
+  (body?.IsValidRequest === false || body?.ServerMessage === 'No data found');
+
+/**
  * @param {PsaSettings} psa
  * @param {string} certNumber
- * @param {number} timeoutMs
  */
-async function psaImages(psa, certNumber, timeoutMs) {
-  const signal = AbortSignal.timeout(timeoutMs);
-  /** @type {JsonReply<({IsFrontImage?: boolean, ImageURL?: string} | null)[]> | null} */
-  const reply = await askPsa(psa, `GetImagesByCertNumber/${certNumber}`, signal).catch(() => null);
-  const images = Array.isArray(reply?.body) ? reply.body : [];
+async function psaImages(psa, certNumber) {
+  /** @type {JsonReply<PsaVerdict & ({IsFrontImage?: boolean, ImageURL?: string} | null)[]>} */
+  const reply = await askPsa(psa, `GetImagesByCertNumber/${certNumber}`, IMAGES_TIMEOUT_MS);
+  const images = isPsaMiss(reply) ? [] : reply.ok && reply.body;
+  if (!Array.isArray(images)) throw unusable('PSA', reply);
   /** @param {boolean} front */
   const side = (front) => imageOf(images.find((image) => image?.IsFrontImage === front)?.ImageURL);
   return { imageFront: side(true), imageBack: side(false) };
@@ -89,18 +117,12 @@ async function psaImages(psa, certNumber, timeoutMs) {
  * @param {number} timeoutMs
  */
 async function lookUpAtPsa(psa, certNumber, timeoutMs) {
-  const deadline = Date.now() + timeoutMs;
-  const signal = AbortSignal.timeout(timeoutMs);
-  /** @type {JsonReply<{PSACert?: Record<string, unknown>, IsValidRequest?: boolean, ServerMessage?: string}>} */
-  const { status, ok, body } = await askPsa(psa, `GetByCertNumber/${certNumber}`, signal);
-  if (status === 404) return null;
-  if (!ok || !body) throw unusable('PSA', status);
-
-  const cert = body.PSACert;
+  /** @type {JsonReply<PsaVerdict & {PSACert?: Record<string, unknown>}>} */
+  const reply = await askPsa(psa, `GetByCertNumber/${certNumber}`, timeoutMs);
+  const cert = reply.ok && reply.body?.PSACert;
   if (!cert) {
-    // PSA says "not found" with a 200.
-    if (body.IsValidRequest === false || body.ServerMessage === 'No data found') return null;
-    throw unusable('PSA', status);
+    if (isPsaMiss(reply)) return null;
+    throw unusable('PSA', reply);
   }
   const details = checked('PSA', {
     player: cert.Subject,
@@ -109,29 +131,36 @@ async function lookUpAtPsa(psa, certNumber, timeoutMs) {
     variety: cert.Variety,
     cardNumber: cert.CardNumber,
     grade: cert.CardGrade,
+    sport: cert.Category,
+    population: cert.TotalPopulation,
+    autographGrade: cert.AutographGrade,
   });
-  const timeLeft = Math.max(0, Math.min(IMAGES_TIMEOUT_MS, deadline - Date.now()));
-  return { ...details, ...(await psaImages(psa, certNumber, timeLeft)) };
+  const signers = Array.isArray(cert.PrimarySigners) ? cert.PrimarySigners : [];
+  const isSigned =
+    cert.IsDualCert === true || signers.length > 0 || Boolean(textOf(cert.AutographGrade));
+  return { ...details, autograph: isSigned || traitsOf(details).autograph };
 }
 
 /**
  * Only PSA has an API. The other graders are looked up at one address that answers like `/certs`.
  * @param {{psa: PsaSettings, otherGradersUrl?: string | null, timeoutMs?: number}} settings
- * @returns {import('./types.js').CertLookup}
+ * @returns {import('./types.js').Graders}
  */
-export function createCertLookup({ psa, otherGradersUrl, timeoutMs = 7000 }) {
-  return async (grader, certNumber) => {
+export const createGraders = ({ psa, otherGradersUrl, timeoutMs = 6000 }) => ({
+  psaImages: (certNumber) => psaImages(psa, certNumber),
+
+  async lookUp(grader, certNumber) {
     if (grader === 'PSA') return lookUpAtPsa(psa, certNumber, timeoutMs);
     if (!otherGradersUrl) throw new ProviderUnavailable(`No lookup is set up for ${grader}`);
 
     /** @type {JsonReply<UncheckedDetails>} */
-    const { status, ok, body } = await fetchJson(
-      grader,
-      addressAt(otherGradersUrl, `/${grader}/${certNumber}`),
-      { headers: { accept: 'application/json' }, signal: AbortSignal.timeout(timeoutMs) },
-    );
-    if (status === 404) return null;
-    if (!ok || !body) throw unusable(grader, status);
-    return checked(grader, body);
-  };
-}
+    const reply = await fetchJson(grader, addressAt(otherGradersUrl, `/${grader}/${certNumber}`), {
+      headers: { accept: 'application/json' },
+      signal: AbortSignal.timeout(timeoutMs),
+    });
+    // A web page is a proxy's or a web server's answer, not the lookup's.
+    if (reply.status === 404 && !reply.headers.get('content-type')?.includes('html')) return null;
+    if (!reply.ok || !reply.body) throw unusable(grader, reply);
+    return checked(grader, reply.body);
+  },
+});

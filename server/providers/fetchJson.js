@@ -2,7 +2,7 @@ import { ProviderUnavailable } from './unavailable.js';
 
 /**
  * @template Body
- * @typedef {{status: number, ok: boolean, body: Body | null}} JsonReply
+ * @typedef {{status: number, ok: boolean, headers: Headers, body: Body | null}} JsonReply
  */
 
 /**
@@ -17,7 +17,8 @@ import { ProviderUnavailable } from './unavailable.js';
 export async function fetchJson(service, url, request) {
   try {
     const response = await fetch(url, request);
-    return { status: response.status, ok: response.ok, body: parseObject(await response.text()) };
+    const { status, ok, headers } = response;
+    return { status, ok, headers, body: parseObject(await response.text()) };
   } catch {
     const reason = request.signal.aborted ? 'did not answer in time' : 'could not be reached';
     throw new ProviderUnavailable(`${service} ${reason}`);

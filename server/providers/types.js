@@ -50,9 +50,20 @@
  */
 
 /**
- * Resolves to null when the grader has no such cert. Rejects with ProviderUnavailable when there
- * is no usable answer within 7 seconds, which includes an answer without a player or a grade.
- * @typedef {(grader: import('../../domain/types.js').Grader, certNumber: string) => Promise<import('../../domain/types.js').CertDetails | null>} CertLookup
+ * Each is one call. Both reject with ProviderUnavailable when there is no usable answer in time,
+ * which includes a record without a player or a grade.
+ * @typedef {object} Graders
+ * @property {(grader: import('../../domain/types.js').Grader, certNumber: string) => Promise<import('../../domain/types.js').CertDetails | null>} lookUp
+ *   Null when the grader has no such cert. PSA's records come without their images.
+ * @property {(certNumber: string) => Promise<{imageFront: string | null, imageBack: string | null}>} psaImages
+ */
+
+/**
+ * Each rejects with ProviderUnavailable when the store can't be used.
+ * @typedef {object} PhotoStore
+ * @property {(key: string, bytes: Buffer) => Promise<void>} put
+ * @property {(key: string) => Promise<Buffer | null>} get
+ * @property {(key: string) => Promise<void>} remove
  */
 
 /**
@@ -64,6 +75,6 @@
  *   Takes the callback's raw query string. Rejects when the user or the issuer refused.
  */
 
-/** @typedef {{paypal: PayPal, lookUpCert: CertLookup, signIn: SignInService}} Providers */
+/** @typedef {{paypal: PayPal, graders: Graders, photoStore: PhotoStore, signIn: SignInService}} Providers */
 
 export {};

@@ -4,11 +4,13 @@ export class ProviderUnavailable extends Error {
 
   /**
    * @param {string} message
-   * @param {{didNothing?: boolean}} [facts] Whether the call was turned away, or never made.
+   * @param {{didNothing?: boolean, retryAfterMs?: number}} [facts] Whether the call was turned away
+   *   or never made, and how long the service asked to be left alone.
    */
-  constructor(message, { didNothing = false } = {}) {
+  constructor(message, { didNothing = false, retryAfterMs } = {}) {
     super(message);
     this.didNothing = didNothing;
+    this.retryAfterMs = retryAfterMs;
   }
 }
 

@@ -1,4 +1,4 @@
-import { CERT_KEPT_DAYS } from '../../domain/cards.js';
+import { CERT_KEPT_DAYS } from '../../domain/certs.js';
 import { notFound, Refusal, wrongRole } from '../../domain/refusal.js';
 import { MAX_OPEN_TICKETS, parseMessage, parseTicket } from '../../domain/tickets.js';
 import { keepCertFor } from '../cards/keptCerts.js';
@@ -170,7 +170,7 @@ export const releaseCert = (context, actor, ticketId, cardId) =>
     }
     requireUnlocked(card);
     requireAction(ticket, 'release');
-    await removeFromMarket(tx, card);
+    await removeFromMarket(tx, [card]);
     await keepCertFor(tx, card, ticket.userId);
 
     const cert = `${card.grader} ${card.certNumber}`;

@@ -54,7 +54,10 @@ const WHOLE_BODIES = [
 ];
 
 let lastCert = 94_000_000;
-const LABEL = { player: 'P', year: 1990, setName: 'S', variety: 'V', cardNumber: '1', grade: '9' };
+const LABEL = {
+  ...{ player: 'P', year: 1990, setName: 'S', variety: 'V', cardNumber: '1', grade: '9' },
+  ...{ sport: 'golf', rookie: true, autograph: true, autographGrade: '9', serial: '1/5' },
+};
 
 /** Parts that a route reads only when the rest of them is right. */
 const FULLER = {
@@ -84,6 +87,7 @@ for (const [index, [route, [answers, request, stage, prepare]]] of Object.entrie
     let scene = await setScene(world, stage, prepare);
     function usual() {
       const [url, body] = request?.(scene, 0) ?? [pattern];
+      if (Buffer.isBuffer(body)) return { url, body };
       return { url, body: method === 'GET' ? undefined : { ...body, ...FULLER[route]?.() } };
     }
 
@@ -107,10 +111,11 @@ for (const [index, [route, [answers, request, stage, prepare]]] of Object.entrie
       if (isSpent) scene = await setScene(world, stage, prepare);
     }
 
+    const isUpload = Buffer.isBuffer(usual().body);
     const declared = spec?.requestBody?.content['application/json'].schema.properties ?? {};
     const fields = pathsIn({
       ...Object.fromEntries(Object.keys(declared).map((name) => [name, null])),
-      ...usual().body,
+      ...(!isUpload && usual().body),
     });
     const queries = (spec?.parameters ?? [])
       .filter((each) => each.in === 'query')
@@ -122,6 +127,15 @@ for (const [index, [route, [answers, request, stage, prepare]]] of Object.entrie
         (name) =>
           (value, { url }) => ({ url: `${url.split('?')[0]}?${name}=${inUrl(value)}` }),
       ),
+      ...(isUpload
+        ? [
+            (value) => ({
+              body: Buffer.from(
+                `Cert,Grader,Player,Set,Grade\n94000000,PSA,${value},S,9\n${value}`,
+              ),
+            }),
+          ]
+        : []),
       ...segments.map((place) => (value, { url }) => ({
         url: url.split('/').with(place, inUrl(value)).join('/'),
       })),

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MAX_OPEN_TICKETS } from '../../domain/tickets.js';
+import { asCsv, HEADINGS, preview, unknownRows } from '../../testkit/collections.js';
 import {
   addCard,
   answer,
@@ -13,6 +14,7 @@ import {
   track,
 } from '../../testkit/trading.js';
 import { useWorld } from '../../testkit/world.js';
+import { importJob } from '../imports/adding.js';
 
 const world = useWorld();
 
@@ -73,6 +75,17 @@ async function countsWith(rows) {
   const [revalued, removed] = await times(3, async () => withRivals(await addCard(world, b)));
   await counted('revalue', () => b.patch(`/cards/${revalued.id}`, { declaredValueCents: 900 }));
   await counted('remove', () => b.delete(`/cards/${removed.id}`));
+  const many = await times(rows, async () => withRivals(await addCard(world, b)));
+  for (const action of ['close', 'open', 'remove']) {
+    await counted(action, () =>
+      b.post('/cards/bulk', { action, cardIds: many.map(({ id }) => id) }),
+    );
+  }
+  const { id } = await counted('preview', () =>
+    preview(b, asCsv([HEADINGS, ...unknownRows(rows)])),
+  );
+  await counted('confirm', () => b.post(`/imports/${id}/confirm`));
+  await counted('import', () => importJob.run(context, id));
   const [ticket] = await times(Math.min(rows, MAX_OPEN_TICKETS), () =>
     counted('ticket', () => b.post('/tickets', { topic: 'other', body: 'Hi' })),
   );
@@ -83,6 +96,9 @@ async function countsWith(rows) {
     '/feed',
     '/feed?q=ripken',
     '/cards',
+    '/cards/totals',
+    '/cards/export',
+    '/imports',
     '/trades',
     '/tickets',
     '/notifications',

@@ -1,10 +1,13 @@
+import { sql } from 'kysely';
+import { slabKey } from '../../domain/certs.js';
 import { parseFields } from '../../domain/fields.js';
 import { invalid } from '../../domain/refusal.js';
 import { parseNote, parseReason } from '../../domain/trade/terms.js';
-import { keyOfCert } from '../cards/keptCerts.js';
-import { updateCard } from '../cards/rows.js';
+import { keysOfCerts } from '../cards/keptCerts.js';
+import { updateCards } from '../cards/rows.js';
 import { command } from './change.js';
 
+/** @import { Cert } from '../../domain/certs.js' */
 /** @import { Caller, Context } from '../context.js' */
 
 /**
@@ -28,7 +31,7 @@ export function checkCard(context, actor, { tradeId, cardId, result, ...typed })
       .insertInto('authChecks')
       .values({ ...card, result, note, operatorId: actor.id, checkedAt: tx.now() })
       .execute();
-    return updateCard(tx, cardId, { failedCheck: failed });
+    return updateCards(tx, [cardId], { failedCheck: failed });
   });
 }
 
@@ -36,14 +39,13 @@ export function checkCard(context, actor, { tradeId, cardId, result, ...typed })
  * Removing a failed card and adding it again does not wash off its badge.
  * @param {Context} context
  * @param {string} ownerId
- * @param {import('../cards/keptCerts.js').Cert} cert
+ * @param {Cert[]} certs
  */
-export async function failedItsLastCheck({ db }, ownerId, cert) {
-  const last = await db
-    .selectFrom('authChecks')
-    .select('result')
-    .where((eb) => eb.and({ ownerId, ...keyOfCert(cert) }))
-    .orderBy('seq', 'desc')
-    .executeTakeFirst();
-  return last?.result === 'fail';
+export async function findFailedCerts({ db }, ownerId, certs) {
+  /** @type {import('kysely').RawBuilder<Cert>} */
+  const failed = sql`select grader, cert_key as cert_number from ${keysOfCerts(certs)} as cert
+    where (select result from auth_checks where (owner_id, grader, cert_key) = (${ownerId}, cert.grader, cert.cert_key)
+      order by seq desc limit 1) = 'fail'`;
+  const keys = (await failed.execute(db)).rows.map(slabKey);
+  return (/** @type {Cert} */ cert) => keys.includes(slabKey(cert));
 }

@@ -33,13 +33,26 @@ export const latestOffers = (which) =>
     where place <= ${sql.lit(LEAST_OFFERS)} or bytes <= ${sql.lit(PAGE_BYTES)} order by version desc`);
 
 /**
+ * An offer keeps an owner's photo as a path on this server.
+ * @param {Context} context
+ * @param {OfferedCard} card
+ */
+function withAddresses({ settings }, card) {
+  const [imageFront, imageBack] = [card.imageFront, card.imageBack].map((image) =>
+    image?.startsWith('/') ? settings.publicUrl + image : image,
+  );
+  return { ...card, imageFront, imageBack };
+}
+
+/**
+ * @param {Context} context
  * @param {OfferFacts & {cards: DealCard[]}} offer
  * @param {OfferedCard[]} shown
  */
-export const viewOffer = (offer, shown) => ({
+export const viewOffer = (context, offer, shown) => ({
   ...offer,
   ...twoSidedFields(offer),
-  cards: shown,
+  cards: shown.map((card) => withAddresses(context, card)),
   nets: offer.nets.map((net) => ({
     ...net,
     cardsGiven: cardsSentBy(offer, net.partyId).length,
@@ -49,10 +62,12 @@ export const viewOffer = (offer, shown) => ({
 
 /**
  * 0.1.0 stored offers of any size.
+ * @param {Context} context
  * @param {WholeOffer} offer
  */
-export const viewWholeOffer = (offer) =>
+export const viewWholeOffer = (context, offer) =>
   viewOffer(
+    context,
     offer,
     offer.size > MAX_OFFER_BYTES ? fitted(offer.cards, MAX_OFFER_BYTES) : offer.cards,
   );
@@ -76,5 +91,8 @@ export async function listOffers(context, viewer, tradeId, page = NEWEST) {
       latestOffers(sql`trade_id = ${tradeId} and version < ${page}::bigint`).as('offers'),
     )
     .executeTakeFirstOrThrow();
-  return { items: offers.map(viewWholeOffer), nextPage: pageBefore(offers) };
+  return {
+    items: offers.map((offer) => viewWholeOffer(context, offer)),
+    nextPage: pageBefore(offers),
+  };
 }

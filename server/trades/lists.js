@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { certKey } from '../../domain/cards.js';
+import { certKey, readCert } from '../../domain/certs.js';
 import { withoutSeparators } from '../../domain/fields.js';
 import { NEVER_AGREED } from '../../domain/trade/statuses.js';
 import { NEWEST, PAGE_LIMIT, toPage } from '../db/paging.js';
@@ -9,12 +9,13 @@ import { viewSummary } from './view.js';
 /** @import { Caller, Context } from '../context.js' */
 
 /**
+ * @param {Context} context
  * @param {(Awaited<ReturnType<ReturnType<typeof selectTrades>['executeTakeFirstOrThrow']>> & {position: string | number | null})[]} trades
  * @param {Caller} viewer
  */
-function viewPage(trades, viewer) {
+function viewPage(context, trades, viewer) {
   const { items, nextPage } = toPage(trades, (trade) => trade.position);
-  return { items: items.map((trade) => viewSummary(toRecord(trade), viewer)), nextPage };
+  return { items: items.map((trade) => viewSummary(context, toRecord(trade), viewer)), nextPage };
 }
 
 /**
@@ -40,7 +41,8 @@ async function countMovesDue(db, viewer) {
  * @param {Caller} viewer
  * @param {{tab?: import('../../domain/types.js').TradeTab, page?: string}} filter
  */
-export async function listTrades({ db }, viewer, { tab, page = NEWEST }) {
+export async function listTrades(context, viewer, { tab, page = NEWEST }) {
+  const { db } = context;
   const mine = db
     .selectFrom('tradeParties')
     .select(['tradeId', 'position'])
@@ -54,7 +56,7 @@ export async function listTrades({ db }, viewer, { tab, page = NEWEST }) {
     .select('mine.position')
     .orderBy('mine.position', 'desc')
     .execute();
-  return { ...viewPage(trades, viewer), movesDue: await countMovesDue(db, viewer) };
+  return { ...viewPage(context, trades, viewer), movesDue: await countMovesDue(db, viewer) };
 }
 
 /**
@@ -63,7 +65,7 @@ export async function listTrades({ db }, viewer, { tab, page = NEWEST }) {
  */
 function tradesMatching(text) {
   const code = withoutSeparators(text).replace(/^#/, '').toUpperCase();
-  const cert = certKey(code.replace(/^(PSA|BGS|SGC|CGC)#?/, ''));
+  const cert = certKey(readCert(text).certNumber);
   return sql`(
     select trade_id from trade_parties where package_code = ${code}
     union select trade_id from shipments where right(tracking, 12) = ${code.slice(-12)}
@@ -76,8 +78,8 @@ function tradesMatching(text) {
  * @param {Caller} operator
  * @param {{q?: string, page?: string}} filter
  */
-export async function listHubTrades({ db }, operator, { q, page }) {
-  const others = selectTrades(db)
+export async function listHubTrades(context, operator, { q, page }) {
+  const others = selectTrades(context.db)
     .where(
       sql`not exists (select from trade_parties where trade_id = trades.id and user_id = ${operator.id} offset 0)`.$castTo(),
     )
@@ -96,5 +98,5 @@ export async function listHubTrades({ db }, operator, { q, page }) {
         .select('hubPosition as position')
         .where('hubPosition', '>', page ?? '0')
         .orderBy('hubPosition');
-  return viewPage(await query.execute(), operator);
+  return viewPage(context, await query.execute(), operator);
 }

@@ -1,4 +1,5 @@
 // Two hundred cards with the longest names would make one offer more than a megabyte.
+import { photoIdIn } from '../../domain/photos.js';
 
 /** @import { DealCard } from '../../domain/trade/types.js' */
 /** @import { Net, OfferedCard } from '../../domain/types.js' */
@@ -9,7 +10,7 @@
  */
 
 export const MAX_OFFER_BYTES = 180_000;
-/** About 15 cards. */
+/** About a dozen cards. */
 const MAX_ROW_BYTES = 8000;
 const SHORT_LENGTHS = { player: 40, setName: 30, variety: 20, cardNumber: 10, grade: 15 };
 
@@ -39,7 +40,10 @@ export function fitted(cards, maxBytes) {
       const text = card[/** @type {keyof typeof SHORT_LENGTHS} */ (field)];
       return [field, text && shortened(text, length)];
     });
-    return { ...card, ...Object.fromEntries(words), imageFront: null, imageBack: null };
+    const [imageFront, imageBack] = [card.imageFront, card.imageBack].map((address) =>
+      photoIdIn(address) ? address : null,
+    );
+    return { ...card, ...Object.fromEntries(words), imageFront, imageBack };
   });
 }
 

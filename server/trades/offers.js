@@ -5,7 +5,8 @@ import { invalid, notFound, Refusal } from '../../domain/refusal.js';
 import { parseDeal, pickOfferCards } from '../../domain/trade/terms.js';
 import { requireAllowed } from '../../domain/trade/transition.js';
 import { keyOfCert } from '../cards/keptCerts.js';
-import { SNAPSHOT_COLUMNS } from '../cards/rows.js';
+import { keepOfferedPhotos } from '../cards/photos.js';
+import { selectSnapshots } from '../cards/rows.js';
 import { createOnce } from '../db/createOnce.js';
 import { anyOf, recordsOf } from '../db/fragments.js';
 import { isOnMarket, lockUsers } from '../users/rows.js';
@@ -27,15 +28,14 @@ import { loadTrade } from './records.js';
  * @param {string} authorId
  * @param {OfferRecord} [current]
  */
-async function checkTerms({ db }, terms, authorId, current) {
-  const rows = await db
-    .selectFrom('cards')
-    .select([...SNAPSHOT_COLUMNS, 'tradeOpen', 'lockedTradeId'])
+async function checkTerms(tx, terms, authorId, current) {
+  const rows = await selectSnapshots(tx)
+    .select(['tradeOpen', 'lockedTradeId', 'lookupProblem'])
     .where('id', '=', anyOf(terms.legs.map(({ cardId }) => cardId)))
     .execute();
   const offeredIds = current?.cards.map((card) => card.id) ?? [];
   const cards = pickOfferCards(terms, rows, { authorId, offeredIds }).map(
-    ({ tradeOpen: _open, lockedTradeId: _lock, ...snapshot }) => snapshot,
+    ({ tradeOpen: _open, lockedTradeId: _lock, lookupProblem: _problem, ...snapshot }) => snapshot,
   );
   return parseDeal(terms, cards);
 }
@@ -67,6 +67,7 @@ async function insertOffer(tx, identity, deal, current) {
       glance: glance && JSON.stringify(glance),
     })
     .execute();
+  await keepOfferedPhotos(tx, offer.cards);
   if (current) await tx.db.deleteFrom('tradeCards').where('tradeId', '=', tradeId).execute();
   const rows = recordsOf(
     offer.cards.map((card) => ({ ...card, ...keyOfCert(card), tradeId })),

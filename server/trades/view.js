@@ -67,11 +67,12 @@ const withLatestChecks = ({ passedCardIds }, cards) =>
   );
 
 /**
+ * @param {Context} context
  * @param {TradeRecord} trade
  * @param {Caller} viewer
  * @param {Api.OfferedCard[]} [cards] The current offer's, when all are to be shown.
  */
-export function viewSummary(trade, viewer, cards = fittedToRow(trade.offer.shown)) {
+export function viewSummary(context, trade, viewer, cards = fittedToRow(trade.offer.shown)) {
   const { id, revision, currentOfferId, dueAt, updatedAt, endReason, endNote } = trade;
   const isOperator = operates(trade, viewer);
   const parties = trade.sides.map((side) => viewParty(trade, side, viewer));
@@ -81,7 +82,7 @@ export function viewSummary(trade, viewer, cards = fittedToRow(trade.offer.shown
     ...{ id, revision, currentOfferId, dueAt, updatedAt, endReason, endNote, parties },
     ...pairOf(trade.offer),
     status: /** @type {Api.TradeStatus} */ (trade.status),
-    currentOffer: viewOffer(trade.offer, withLatestChecks(trade, cards)),
+    currentOffer: viewOffer(context, trade.offer, withLatestChecks(trade, cards)),
     endCardIds: trade.endCardIds,
     actions: [...actions],
     waitingOn: waitingOn(trade),
@@ -108,7 +109,12 @@ const authChecks = rowsOf(sql`
   select distinct on (card_id) id, trade_id, card_id, result, note, checked_at
   from auth_checks where trade_id = trades.id order by card_id, seq desc`);
 
+/** @type {RawBuilder<Api.Trade['questionedCards']>} */
+const questionedCards = rowsOf(sql`select id, lookup_problem from cards
+  where locked_trade_id = trades.id and lookup_problem is not null`);
+
 const HISTORY = [
+  questionedCards.as('questionedCards'),
   latestOffers(sql`trade_id = trades.id`).as('offers'),
   timeline.as('timeline'),
   authChecks.as('authChecks'),
@@ -145,8 +151,8 @@ export async function viewTrade(context, viewer, tradeId) {
   const maySee = (/** @type {string | null} */ partyId) => !isParty || partyId === viewer.id;
   const isOperator = operates(trade, viewer);
   const { maySendAgain, ...money } = viewMoney(trade.money, { id: viewer.id, isParty, isOperator });
-  const offers = trade.offers.map(viewWholeOffer);
-  const summary = viewSummary(trade, viewer, offers[0].cards);
+  const offers = trade.offers.map((offer) => viewWholeOffer(context, offer));
+  const summary = viewSummary(context, trade, viewer, offers[0].cards);
   if (maySendAgain) summary.actions.push('send_again');
   return {
     ...summary,
@@ -157,6 +163,7 @@ export async function viewTrade(context, viewer, tradeId) {
       ({ event, partyId }) => !PRIVATE_STEPS.includes(event) || maySee(partyId),
     ),
     authChecks: trade.authChecks,
+    questionedCards: isOperator ? trade.questionedCards : [],
     shipments: trade.shipments.filter((shipment) => maySee(shipment.partyId)),
     hubAddress: shippingHasBegun(trade) ? context.settings.hubAddress : null,
   };

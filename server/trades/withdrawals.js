@@ -1,6 +1,6 @@
 // Each function here needs the lock on the user whose cards it touches.
 import { closeAllCards } from '../cards/locks.js';
-import { deleteCard, requireUnlocked } from '../cards/rows.js';
+import { deleteCards, requireUnlocked } from '../cards/rows.js';
 import { anyOf } from '../db/fragments.js';
 import { tradesHolding, voidTrades } from './change.js';
 
@@ -8,29 +8,35 @@ import { tradesHolding, voidTrades } from './change.js';
 
 /**
  * @param {Context} tx
- * @param {{id: string, ownerId: string}} card
+ * @param {{id: string, ownerId?: string}[]} cards An owner who is named needs no notification.
+ * @param {import('../../domain/types.js').EndReason} reason
  */
-export const withdrawOffersOnRevalued = (tx, card) =>
-  voidTrades(tx, tradesHolding(tx, [card.id]), {
-    reason: 'card_revalued',
-    partyId: card.ownerId,
-    cardIds: [card.id],
+export function withdrawOffersOn(tx, cards, reason) {
+  const cardIds = cards.map(({ id }) => id);
+  return voidTrades(tx, tradesHolding(tx, cardIds), {
+    reason,
+    partyId: cards[0]?.ownerId,
+    cardIds,
   });
+}
 
 /**
- * Frees the card's cert. Earlier offers keep their snapshots.
+ * Frees the cards' certs. Earlier offers keep their snapshots.
  * @param {Context} tx
- * @param {{id: string, lockedTradeId: string | null}} card
+ * @param {{id: string, lockedTradeId: string | null}[]} cards
  * @param {string} [removedBy] The owner, who then needs no notification.
  */
-export async function removeFromMarket(tx, card, removedBy) {
-  requireUnlocked(card);
-  await voidTrades(tx, tradesHolding(tx, [card.id]), {
-    reason: 'card_removed',
-    partyId: removedBy,
-    cardIds: [card.id],
-  });
-  await deleteCard(tx, card.id);
+export async function removeFromMarket(tx, cards, removedBy) {
+  cards.forEach(requireUnlocked);
+  await withdrawOffersOn(
+    tx,
+    cards.map(({ id }) => ({ id, ownerId: removedBy })),
+    'card_removed',
+  );
+  await deleteCards(
+    tx,
+    cards.map(({ id }) => id),
+  );
 }
 
 /**

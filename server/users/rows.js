@@ -10,7 +10,7 @@ import { anyOf } from '../db/fragments.js';
 
 const SHOWN_COLUMNS = fieldsOf(User).filter((field) => field !== 'purgeAt');
 
-/** @param {Row<'users'>} user */
+/** @param {Pick<Row<'users'>, 'role' | 'deletionRequestedAt'>} user */
 export const isOnMarket = (user) => user.role === 'trader' && !user.deletionRequestedAt;
 
 /**

@@ -1,3 +1,4 @@
+import { EventEmitter } from 'node:events';
 import { SECOND } from '../../domain/time.js';
 import { claim, release, startRecurring } from './jobs.js';
 
@@ -6,6 +7,13 @@ import { claim, release, startRecurring } from './jobs.js';
 /** @typedef {{error: (details: object, message: string) => void}} Log */
 
 const IDLE_PAUSE = SECOND;
+const nudges = new EventEmitter().setMaxListeners(0);
+
+/**
+ * Spares a job that someone is watching the wait for this process's next look.
+ * @param {JobKind} kind
+ */
+export const nudge = ({ name }) => void nudges.emit(name);
 
 /**
  * Runs one kind of job, each in a slot of its own, so that a slow or failing one holds up no other.
@@ -23,6 +31,11 @@ export function createRunner(context, kind, log) {
   /** @type {(err: unknown, id?: string) => void} */
   const report = (err, id) => log.error({ err, job: kind.name, id }, 'due work failed');
 
+  function lookAgain() {
+    hasNews = true;
+    wake();
+  }
+
   /** @param {Claim} job */
   function start(job) {
     const run = kind
@@ -31,8 +44,7 @@ export function createRunner(context, kind, log) {
       .catch((err) => report(err, job.id))
       .finally(() => {
         running.delete(run);
-        hasNews = true;
-        wake();
+        lookAgain();
       });
     running.add(run);
   }
@@ -68,10 +80,12 @@ export function createRunner(context, kind, log) {
     /** @param {AbortSignal} signal */
     async keepRunning(signal) {
       signal.addEventListener('abort', () => wake());
+      nudges.on(kind.name, lookAgain);
       while (!signal.aborted) {
         await fill().catch(report);
         if (!signal.aborted) await pause();
       }
+      nudges.off(kind.name, lookAgain);
       await Promise.all(running);
     },
   };

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { formatMoney } from '../../domain/money.js';
 import { Badge } from './Badge';
+import { CardChips } from './CardChips';
 import { Row, Stack } from './Layout';
 import { Slab } from './Slab';
 import { Text } from './Text';
@@ -18,8 +19,8 @@ import { gradeLine, setLine } from './wording/cards';
  */
 export function CardBadges({ card }) {
   const isUnverified = card.lookupVerified === false;
-  if (![isUnverified, card.failedCheck, card.lockedTradeId, card.passed, card.flag].some(Boolean))
-    return null;
+  const marks = [card.lookupProblem, card.failedCheck, card.lockedTradeId, card.passed, card.flag];
+  if (!isUnverified && !marks.some(Boolean)) return null;
   return (
     <Row wrap gap="xs">
       {card.flag ? <Badge label={card.flag} icon="warning" tone="warn" /> : null}
@@ -28,6 +29,15 @@ export function CardBadges({ card }) {
       ) : null}
       {card.passed && <Badge label="Authenticated" icon="shield-checkmark" tone="good" />}
       {isUnverified && <Badge label="unverified lookup" icon="help-circle" tone="warn" />}
+      {card.lookupProblem && (
+        <Badge
+          label={
+            card.lookupProblem === 'different' ? 'Record is another card' : 'Cert not on record'
+          }
+          icon="alert-circle"
+          tone="bad"
+        />
+      )}
       {card.failedCheck && <Badge label="Failed hub check" icon="close-circle" tone="bad" />}
     </Row>
   );
@@ -52,6 +62,7 @@ export function CardSummary({ card, note, slabWidth = 64, whole, children }) {
             {setLine(card)}
           </Text>
         </Stack>
+        <CardChips card={card} />
         <Row spread gap="none">
           <Text variant="label">{gradeLine(card)}</Text>
           {card.declaredValueCents ? (

@@ -1,14 +1,12 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatMoney } from '../../domain/money.js';
 import { IconButton } from './Button';
-import { CardBadges } from './CardSummary';
+import { CardTile } from './cardLists/CardTile';
 import { Icon } from './Icon';
 import { Divider, Panel, Row, Stack } from './Layout';
-import { Slab } from './Slab';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { radius, space, tint } from './theme';
-import { gradeLine, setLine } from './wording/cards';
 
 /** @import { ReactNode } from 'react' */
 /** @import { AnyCard } from './CardSummary' */
@@ -18,27 +16,8 @@ import { gradeLine, setLine } from './wording/cards';
 /** @typedef {{onOpen?: (card: DealCard) => void, onRemove?: (card: DealCard) => void}} CardHandlers */
 
 /** @param {{card: DealCard, slabWidth: number} & CardHandlers} props */
-function CardTile({ card, slabWidth, onOpen, onRemove }) {
-  const content = (
-    <Stack gap="sm">
-      <Slab card={card} width={slabWidth} />
-      <Stack gap="none">
-        <Text variant="label" capitals numberOfLines={2}>
-          {card.player}
-        </Text>
-        <Text variant="set" tone="muted" numberOfLines={3}>
-          {setLine(card)}
-        </Text>
-      </Stack>
-      <Row spread gap="none">
-        <Text variant="caption">{gradeLine(card)}</Text>
-        <Text variant="label" digits>
-          {formatMoney(card.declaredValueCents ?? 0)}
-        </Text>
-      </Row>
-      <CardBadges card={card} />
-    </Stack>
-  );
+function DealTile({ card, slabWidth, onOpen, onRemove }) {
+  const content = <CardTile card={card} slabWidth={slabWidth} />;
   if (onOpen) return <Tappable onPress={() => onOpen(card)}>{content}</Tappable>;
   return (
     <View>
@@ -74,7 +53,7 @@ export function DealColumns({ sides, ...handlers }) {
           {cards.map((card, place) => (
             <Stack key={card.id}>
               {place > 0 && <Divider />}
-              <CardTile card={card} slabWidth={slabWidth} {...handlers} />
+              <DealTile card={card} slabWidth={slabWidth} {...handlers} />
             </Stack>
           ))}
           {cards.length === 0 && (

@@ -17,12 +17,15 @@ import { useAction } from './useAction';
  * @typedef {Read & {items: Item[] | null, identity: string, loadedAt?: number, isCut?: boolean, loadMore: (() => Promise<Result<unknown>>) | null}} List
  */
 
+export const GRID_GAP = space.md;
+
 /**
- * A virtualised list with its loading, empty, error and offline states. `toolbar` stays in view.
+ * A virtualised list with its loading, empty, error and offline states. `toolbar` stays in view,
+ * and `header` scrolls away.
  * @template {{id: string}} Item
- * @param {{list: List<Item>, renderItem: (item: Item) => ReactElement, empty: EmptyProps, toolbar?: ReactNode}} props
+ * @param {{list: List<Item>, renderItem: (item: Item) => ReactElement, empty: EmptyProps, toolbar?: ReactNode, header?: ReactElement, columns?: number}} props
  */
-export function PagedList({ list, renderItem, empty, toolbar }) {
+export function PagedList({ list, renderItem, empty, toolbar, header, columns = 1 }) {
   const { items, loadMore } = list;
   const { bottom } = useSafeAreaInsets();
   const pull = useRefresh(list);
@@ -55,16 +58,19 @@ export function PagedList({ list, renderItem, empty, toolbar }) {
       {toolbar ? <Stack style={styles.toolbar}>{toolbar}</Stack> : null}
       {items && <StaleBanner read={list} loadedAt={list.loadedAt} />}
       <FlatList
-        key={list.identity}
+        key={`${list.identity} ${columns}`}
+        numColumns={columns}
+        columnWrapperStyle={columns > 1 ? styles.gridRow : undefined}
+        ListHeaderComponent={header}
         data={items ?? []}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => renderItem(item)}
-        ItemSeparatorComponent={Divider}
+        ItemSeparatorComponent={columns > 1 ? undefined : Divider}
         ListEmptyComponent={items ? <Empty {...empty} /> : <Pending read={list} />}
         ListFooterComponent={end || cut || undefined}
         onEndReached={() => void (loadMore && !more.busy && more.run())}
         onEndReachedThreshold={1}
-        initialNumToRender={12}
+        initialNumToRender={Math.ceil(12 / columns)}
         windowSize={9}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
@@ -81,5 +87,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   toolbar: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   content: { flexGrow: 1 },
+  gridRow: { gap: GRID_GAP, paddingHorizontal: space.lg },
   end: { padding: space.lg },
 });

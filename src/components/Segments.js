@@ -55,15 +55,20 @@ export function Segments({ label: groupLabel, segments, value: chosen, onChange 
 }
 
 /**
- * One of a few choices, all in view. A string is its own label.
+ * One of a few choices, all in view. A string is its own label. `dense` is for many short ones, and an
+ * `optional` choice is taken back by a second tap.
  * @template {FieldValues} Values
- * @param {FieldProps<Values> & {choices: readonly (string | {value: string, label: string})[]}} props
+ * @param {FieldProps<Values> & {choices: readonly (string | {value: string, label: string})[], dense?: boolean, optional?: boolean}} props
  */
-export function ChoiceField({ control, name, label: groupLabel, choices }) {
+export function ChoiceField({ control, name, label: groupLabel, choices, dense, optional }) {
   const { field, fieldState } = useController({ control, name });
   return (
     <Revealable fieldRef={field.ref}>
-      <Labelled label={groupLabel} error={fieldState.error?.message}>
+      <Labelled
+        label={groupLabel}
+        aside={optional ? 'Optional' : undefined}
+        error={fieldState.error?.message}
+      >
         <View role="radiogroup" aria-label={groupLabel} style={[styles.row, styles.choices]}>
           {choices.map((choice) => {
             const { value, label } =
@@ -74,10 +79,10 @@ export function ChoiceField({ control, name, label: groupLabel, choices }) {
                 key={value}
                 role="radio"
                 aria-checked={isChosen}
-                onPress={() => field.onChange(value)}
+                onPress={() => field.onChange(optional && isChosen ? '' : value)}
                 style={[
                   styles.choice,
-                  choices.length > 4 && styles.third,
+                  dense ? styles.dense : choices.length > 4 && styles.third,
                   isChosen && styles.chosenChoice,
                 ]}
               >
@@ -117,6 +122,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     backgroundColor: colors.line,
   },
+  dense: { flexGrow: 0, minWidth: 52, paddingHorizontal: space.md },
   third: { minWidth: '30%' },
   chosenChoice: { backgroundColor: colors.text },
 });

@@ -1,180 +1,42 @@
 import { memo, useState } from 'react';
-import { Image, StyleSheet, Text, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
+import { imageField, thumbnailOf } from '../../domain/photos.js';
+import { ART_HEIGHT, ART_WIDTH, SlabArt } from './SlabArt';
 import { slabColors } from './theme';
-import { gradeParts, initialsOf } from './wording/cards';
 
-/** @import { TextProps } from 'react-native' */
-/** @import { CertPreview } from '../../domain/types.js' */
-
-/** @typedef {Omit<CertPreview, 'imageFront' | 'imageBack'> & Partial<CertPreview>} SlabCard */
-
-// The slab is drawn once at this size and scaled, so its parts keep their proportions.
-const WIDTH = 200;
-const HEIGHT = 320;
-/** Below this width the label's small print could not be read, so it gives way to the grade. */
-const SMALL_PRINT_FROM = 110;
+/** Up to this width a thumbnail is sharp on any screen. */
+const THUMBNAIL_UP_TO = 130;
 
 /** @param {number} width */
-export const slabHeight = (width) => (width * HEIGHT) / WIDTH;
-
-/** @param {TextProps} props */
-const Print = (props) => <Text allowFontScaling={false} numberOfLines={1} {...props} />;
-
-/** @param {string} player */
-function colorOf(player) {
-  const sum = [...player.toLowerCase()].reduce((total, letter) => total + letter.charCodeAt(0), 0);
-  return slabColors.cards[sum % slabColors.cards.length];
-}
-
-/** @param {{card: SlabCard}} props */
-function FullLabel({ card }) {
-  const { mark, words } = gradeParts(card.grade);
-  return (
-    <View style={styles.label}>
-      <View style={[styles.band, { backgroundColor: slabColors.bands[card.grader] }]}>
-        <Print style={styles.grader}>{card.grader}</Print>
-        <Print style={styles.cert}>{card.certNumber}</Print>
-      </View>
-      <View style={styles.paper}>
-        <View style={styles.lines}>
-          <Print style={styles.line}>{[card.year, card.setName].filter(Boolean).join(' ')}</Print>
-          <Print style={[styles.line, styles.player]}>{card.player}</Print>
-          <Print style={styles.line}>
-            {[card.cardNumber && `#${card.cardNumber}`, card.variety].filter(Boolean).join(' ')}
-          </Print>
-        </View>
-        <View style={styles.grade}>
-          <Print style={styles.mark}>{mark}</Print>
-          {words ? <Print style={styles.words}>{words}</Print> : null}
-        </View>
-      </View>
-    </View>
-  );
-}
-
-/** @param {{card: SlabCard}} props */
-function SmallLabel({ card }) {
-  return (
-    <View style={[styles.label, styles.smallLabel]}>
-      <View style={[styles.smallHalf, { backgroundColor: slabColors.bands[card.grader] }]}>
-        <Print style={styles.smallGrader}>{card.grader}</Print>
-      </View>
-      <View style={styles.smallHalf}>
-        <Print style={styles.smallMark}>{gradeParts(card.grade).mark}</Print>
-      </View>
-    </View>
-  );
-}
-
-/** @param {{card: SlabCard, isSmall: boolean}} props */
-function Face({ card, isSmall }) {
-  return (
-    <View style={[styles.face, { backgroundColor: colorOf(card.player) }]}>
-      <View style={styles.stripe} />
-      <View style={[styles.stripe, styles.thinStripe]} />
-      <View style={styles.ring}>
-        <Print style={styles.initials}>{initialsOf(card.player)}</Print>
-      </View>
-      <View style={styles.nameplate}>
-        {!isSmall && <Print style={styles.name}>{card.player}</Print>}
-      </View>
-    </View>
-  );
-}
-
-/** @param {{card: SlabCard}} props */
-function Back({ card }) {
-  return (
-    <View style={[styles.face, styles.back]}>
-      <Print style={[styles.backNumber, { backgroundColor: colorOf(card.player) }]}>
-        {card.cardNumber ?? initialsOf(card.player)}
-      </Print>
-      <Print numberOfLines={3} style={styles.backName}>
-        {card.player}
-      </Print>
-      <Print numberOfLines={3} style={styles.backLine}>
-        {[card.year, card.setName].filter(Boolean).join(' ')}
-      </Print>
-    </View>
-  );
-}
+export const slabHeight = (width) => (width * ART_HEIGHT) / ART_WIDTH;
 
 /**
- * A card in its case: the grader's photo if there is one that loads, and otherwise a drawing.
- * It is decoration, so the same facts must stand beside it as text.
+ * A card in its case: its photo if there is one that loads, and otherwise a drawing. It is
+ * decoration, so the same facts must stand beside it as text.
  */
 export const Slab = memo(
-  /** @param {{card: SlabCard, width: number, side?: 'front' | 'back'}} props */
+  /** @param {{card: import('./SlabArt').SlabCard, width: number, side?: 'front' | 'back'}} props */
   function Slab({ card, width, side = 'front' }) {
-    const photo = side === 'front' ? card.imageFront : card.imageBack;
+    const photo = card[imageField(side)];
     const [brokenPhoto, setBrokenPhoto] = useState('');
-    const isSmall = width < SMALL_PRINT_FROM;
     return (
       <View aria-hidden style={[styles.frame, { width, height: slabHeight(width) }]}>
         {photo && photo !== brokenPhoto ? (
           <Image
-            source={{ uri: photo }}
+            source={{ uri: width <= THUMBNAIL_UP_TO ? thumbnailOf(photo) : photo }}
             resizeMode="contain"
             onError={() => setBrokenPhoto(photo)}
             style={styles.photo}
           />
         ) : (
-          <View style={[styles.case, { transform: [{ scale: width / WIDTH }] }]}>
-            {isSmall ? <SmallLabel card={card} /> : <FullLabel card={card} />}
-            <View style={styles.well}>
-              {side === 'front' ? <Face card={card} isSmall={isSmall} /> : <Back card={card} />}
-            </View>
-          </View>
+          <SlabArt card={card} width={width} side={side} />
         )}
       </View>
     );
   },
 );
 
-const { paper, ink } = slabColors;
-const centred = /** @type {const} */ ({ alignItems: 'center', justifyContent: 'center' });
-const capitals = /** @type {const} */ ({ textTransform: 'uppercase', fontWeight: '700' });
-
-// prettier-ignore
 const styles = StyleSheet.create({
-  frame: { ...centred, overflow: 'hidden' },
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   photo: { width: '100%', height: '100%', borderRadius: 4, backgroundColor: slabColors.well },
-  case: { position: 'absolute', width: WIDTH, height: HEIGHT, padding: 9, gap: 9, borderRadius: 14,
-    borderWidth: 2, borderColor: slabColors.edge, backgroundColor: slabColors.case },
-
-  label: { height: 62, borderRadius: 4, overflow: 'hidden', backgroundColor: paper },
-  band: { height: 16, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between',
-    paddingHorizontal: 6 },
-  grader: { color: paper, fontSize: 10, fontWeight: '900', letterSpacing: 1.5 },
-  cert: { color: paper, fontSize: 8, fontWeight: '600', fontVariant: ['tabular-nums'] },
-  paper: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: 6 },
-  lines: { flex: 1 },
-  line: { ...capitals, color: ink, fontSize: 8, lineHeight: 12, fontWeight: '500' },
-  player: { fontSize: 9, fontWeight: '800' },
-  grade: { alignItems: 'center', maxWidth: 52 },
-  mark: { color: ink, fontSize: 25, lineHeight: 28, fontWeight: '900', letterSpacing: -1 },
-  words: { ...capitals, color: ink, fontSize: 7, lineHeight: 9, maxWidth: 52 },
-  smallLabel: { flexDirection: 'row' },
-  smallHalf: { ...centred, flex: 1 },
-  smallGrader: { color: paper, fontSize: 32, fontWeight: '900' },
-  smallMark: { color: ink, fontSize: 46, lineHeight: 56, fontWeight: '900', letterSpacing: -2 },
-
-  well: { flex: 1, paddingVertical: 7, paddingHorizontal: 11, borderRadius: 7,
-    backgroundColor: slabColors.well },
-  face: { ...centred, flex: 1, overflow: 'hidden', borderRadius: 3, borderWidth: 6, borderColor: paper },
-  stripe: { position: 'absolute', top: 30, width: 320, height: 64, backgroundColor: slabColors.shine,
-    transform: [{ rotate: '-38deg' }] },
-  thinStripe: { top: 128, height: 14 },
-  ring: { ...centred, width: 104, height: 104, marginBottom: 24, borderRadius: 52, borderWidth: 3,
-    borderColor: paper, backgroundColor: slabColors.shade },
-  initials: { color: paper, fontSize: 44, fontWeight: '900', letterSpacing: -1 },
-  nameplate: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 26,
-    justifyContent: 'center', paddingHorizontal: 6, backgroundColor: ink },
-  name: { ...capitals, color: paper, fontSize: 10, letterSpacing: 0.6, textAlign: 'center' },
-
-  back: { gap: 8, padding: 6, backgroundColor: paper },
-  backNumber: { maxWidth: 120, paddingHorizontal: 12, paddingVertical: 6, borderRadius: 4,
-    overflow: 'hidden', color: paper, fontSize: 20, fontWeight: '900' },
-  backName: { ...capitals, maxWidth: 130, color: ink, fontSize: 13, fontWeight: '900', textAlign: 'center' },
-  backLine: { ...capitals, maxWidth: 130, color: ink, fontSize: 9, textAlign: 'center' },
 });

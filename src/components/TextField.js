@@ -134,7 +134,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   input: { padding: space.md },
-  multiline: { minHeight: 112, textAlignVertical: 'top' },
+  multiline: { minHeight: 112, maxHeight: 280, textAlignVertical: 'top' },
 });
 
 /** What every text input has in common. */

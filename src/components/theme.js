@@ -63,5 +63,19 @@ export const slabColors = {
   shine: 'rgba(255, 255, 255, 0.1)',
   shade: 'rgba(0, 0, 0, 0.28)',
   bands: { PSA: '#B3261E', BGS: '#6B5A2E', SGC: '#15171C', CGC: '#145C9E' },
+  pen: '#1B3FA8',
+  /** @type {Record<'paper' | 'gold' | 'black', {ground: string, ink: string, band?: string}>} */
+  labels: {
+    paper: { ground: '#F7F4EC', ink: '#15171C' },
+    gold: { ground: '#E4C878', ink: '#15171C' },
+    black: { ground: '#050506', ink: '#F0CF6B', band: '#050506' },
+  },
+  // prettier-ignore
+  parallels: {
+    gold: '#E3B132', superfractor: '#FFE28A', black: '#050506', red: '#E5323B', orange: '#FF8A1F', purple: '#9B4DE0',
+    green: '#2DBE60', blue: '#2F7BFF', pink: '#FF7AC3', aqua: '#2BD4D9', teal: '#129C9C',
+    yellow: '#F7E23B', bronze: '#B0703C', sepia: '#8A6A48', silver: '#A9B4C4',
+  },
+  rainbow: ['#FF6B6B', '#FFD166', '#6BE39A', '#62B6FF', '#C58BFF'],
   cards: ['#1F4E9C', '#A32A31', '#146A50', '#573A98', '#A2470F', '#0E6377', '#862A5F', '#2D3B66'],
 };

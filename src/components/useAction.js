@@ -31,3 +31,16 @@ export function useAction(send, onDone) {
 
   return { run, busy, failure };
 }
+
+/**
+ * Goes on with what a picker gives. Backing out of it is no failure.
+ * @template Picked, Reply
+ * @param {Promise<Picked | null>} picking
+ * @param {(picked: Picked) => Promise<Result<Reply>>} send
+ * @returns {Promise<Result<Reply>>}
+ */
+export const withPicked = (picking, send) =>
+  picking.then(
+    (picked) => (picked ? send(picked) : null),
+    (error) => ({ failure: { message: error.message } }),
+  );

@@ -31,7 +31,7 @@ const hasDirt = (dirt) => dirt === true || Object.values(dirt ?? {}).some(hasDir
  * @param {(parsed: Parsed, changes: Partial<Parsed>) => Promise<Result<Reply>>} options.send
  * @param {(reply: Reply) => void} [options.onSaved]
  * @param {(id: string) => void} [options.onOpenExisting]
- * @returns {UseFormReturn<Values> & Submission}
+ * @returns {UseFormReturn<Values> & Submission & {leave: (go: () => void) => void}} `leave` asks nothing about unsaved work.
  */
 export function useRuledForm({ defaultValues, isEdit, parse, send, onSaved, onOpenExisting }) {
   // A save that seemed to fail may have gone through, so a field that it held stays changed.
@@ -103,6 +103,7 @@ export function useRuledForm({ defaultValues, isEdit, parse, send, onSaved, onOp
   return {
     ...form,
     submit,
+    leave: bypassGuard,
     isDirty,
     busy: isSubmitting,
     failure: existingId ? null : (failure ?? (hasFaults ? SEE_FIELDS : null)),

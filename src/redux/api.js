@@ -1,14 +1,18 @@
+import { attempt } from '../../domain/refusal.js';
 import { SECOND } from '../../domain/time.js';
+import { checkUploadSize, UPLOAD_SECONDS } from '../../domain/uploads.js';
 import { apiUrl, appVersion } from './device/settings';
 
 /** @import { ErrorReply } from '../../domain/types.js' */
 
 /**
  * @typedef {object} Call
- * @property {'GET' | 'POST' | 'PATCH' | 'DELETE'} [method] GET unless given.
+ * @property {'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} [method] GET unless given.
  * @property {string} path
  * @property {Record<string, string | null | undefined>} [query] Empty values are left out.
  * @property {object} [body]
+ * @property {{kind: import('../../domain/uploads.js').UploadKind, content: Blob | string}} [upload] Sent in place of a body.
+ * @property {boolean} [isDownload] The reply is a CSV, as a Blob.
  * @property {string} [idempotencyKey]
  */
 
@@ -78,9 +82,18 @@ function urlOf({ path, query = {} }) {
  * @returns {Promise<Outcome<unknown>>}
  */
 export async function callApi(call, accessToken) {
-  const { method = 'GET', body, idempotencyKey } = call;
+  const { method = 'GET', body, upload, isDownload, idempotencyKey } = call;
+  if (upload) {
+    const { kind, content } = upload;
+    const size = typeof content === 'string' ? content.length : content.size;
+    const { refusal } = attempt(() => checkUploadSize(kind, size));
+    if (refusal) return { failure: { code: refusal.code, message: refusal.message } };
+  }
   const abort = new AbortController();
-  const timer = setTimeout(() => abort.abort(), TIMEOUT);
+  const timer = setTimeout(
+    () => abort.abort(),
+    upload || isDownload ? UPLOAD_SECONDS * SECOND : TIMEOUT,
+  );
   try {
     const response = await fetch(urlOf(call), {
       method,
@@ -88,11 +101,15 @@ export async function callApi(call, accessToken) {
         'SlabTrade-Version': appVersion,
         ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
         ...(body && { 'Content-Type': 'application/json' }),
+        ...(upload && { 'Content-Type': 'application/octet-stream' }),
         ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
       },
-      body: body && JSON.stringify(body),
+      body: upload ? upload.content : body && JSON.stringify(body),
       signal: abort.signal,
     });
+    if (isDownload && response.headers.get('content-type')?.startsWith('text/csv')) {
+      return { reply: await response.blob() };
+    }
     return outcomeOf(call, response.status, await response.text());
   } catch {
     return { failure: abort.signal.aborted ? TIMED_OUT : OFFLINE };

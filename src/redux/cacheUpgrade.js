@@ -26,6 +26,7 @@ function upgradeTrade(trade) {
     ...trade,
     endCardIds: [],
     earlierPage: null,
+    questionedCards: [],
     currentOffer: upgrade(trade.currentOffer),
     offers: trade.offers.map(upgrade),
     parties: trade.parties.map((party) => ({

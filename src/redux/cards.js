@@ -1,22 +1,19 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
-import { CARD_PAGE_SIZES } from '../../domain/cards.js';
 import { useRead, useSelect } from './hooks';
-import { rowsOf } from './lists';
 import { tradesSlice } from './trades';
 
 /** @import { PayloadAction } from '@reduxjs/toolkit' */
-/** @import { parseManualCard } from '../../domain/cards.js' */
-/** @import { Card, CertPreview, Grader, Page } from '../../domain/types.js' */
+/** @import { Cert } from '../../domain/certs.js' */
+/** @import { Side } from '../../domain/photos.js' */
+/** @import { BULK_ACTIONS, parseManualCard } from '../../domain/cards.js' */
+/** @import { BulkResult, Card, CardPage, CertPreview } from '../../domain/types.js' */
 /** @import { Failure } from './api' */
-/** @import { ListSource } from './lists' */
 /** @import { Request } from './request' */
 /** @import { State } from './store' */
 
-/** @typedef {{grader: Grader, certNumber: string}} Cert */
-/** @typedef {Pick<Card, 'declaredValueCents' | 'tradeOpen'>} Listing */
-
-const OWN_CARDS_LOADED = 500;
+/** @typedef {Pick<Card, 'declaredValueCents' | 'tradeOpen'> & {manual?: ReturnType<typeof parseManualCard>}} Editable */
+/** @typedef {(typeof BULK_ACTIONS)[number]} BulkAction */
 
 export const cardsSlice = createSlice({
   name: 'cards',
@@ -25,13 +22,22 @@ export const cardsSlice = createSlice({
     cardReceived(state, /** @type {PayloadAction<Card>} */ { payload: card }) {
       state[card.id] = card;
     },
-    cardsReceived(state, /** @type {PayloadAction<Page<Card>>} */ { payload }) {
+    cardsReceived(state, /** @type {PayloadAction<CardPage>} */ { payload }) {
       for (const card of payload.items) {
         if (!shallowEqual(state[card.id], card)) state[card.id] = card;
       }
     },
     cardRemoved(state, /** @type {PayloadAction<string>} */ { payload: id }) {
       delete state[id];
+    },
+    cardsChanged(
+      state,
+      /** @type {PayloadAction<{action: BulkAction, ids: string[]}>} */ { payload },
+    ) {
+      for (const card of payload.ids.flatMap((id) => state[id] ?? [])) {
+        if (payload.action === 'remove') delete state[card.id];
+        else card.tradeOpen = payload.action === 'open';
+      }
     },
     cardsInTheWay(state, /** @type {PayloadAction<NonNullable<Failure['cards']>>} */ { payload }) {
       for (const { id, declaredValueCents, isLocked } of payload) {
@@ -52,6 +58,7 @@ export const cardsSlice = createSlice({
 });
 
 export const { cardReceived, cardsReceived, cardRemoved, cardsInTheWay } = cardsSlice.actions;
+const { cardsChanged } = cardsSlice.actions;
 
 /**
  * @param {State} state
@@ -61,27 +68,6 @@ export const selectCard = (state, id) => state.cards[id];
 
 /** @param {Card} card */
 export const isOnTheMarket = ({ tradeOpen, lockedTradeId }) => tradeOpen && !lockedTradeId;
-
-/** What every list of cards has in common. */
-export const CARD_PAGES = { received: cardsReceived, longPage: CARD_PAGE_SIZES[1] };
-
-/**
- * Your own cards, or with `ownerId` another trader's open ones.
- * @param {{q?: string, ownerId?: string}} [query]
- * @returns {ListSource<Card>}
- */
-export const cardList = ({ q, ownerId } = {}) => ({
-  ...CARD_PAGES,
-  name: `cards/${ownerId ?? 'mine'}`,
-  path: '/cards',
-  query: { q, ownerId },
-  least: q || ownerId ? 0 : OWN_CARDS_LOADED,
-  rows: rowsOf(selectCard, (card, { session }) =>
-    ownerId
-      ? card.ownerId === ownerId && isOnTheMarket(card)
-      : card.ownerId === session.account?.id,
-  ),
-});
 
 /**
  * @param {string} id
@@ -115,7 +101,7 @@ export const lookUpCert = ({ grader, certNumber }) => ({ path: `/certs/${grader}
 export const isLookupUnavailable = ({ code, status = 0 }) => code === 'timeout' || status >= 500;
 
 /**
- * @param {Cert & Listing & {manual?: ReturnType<typeof parseManualCard>}} body
+ * @param {Cert & Editable} body
  * @returns {Request<Card>}
  */
 export const addCard = (body) => ({
@@ -129,7 +115,7 @@ export const addCard = (body) => ({
 
 /**
  * @param {string} id
- * @param {Partial<Listing>} body
+ * @param {Partial<Editable>} body
  * @returns {Request<Card>}
  */
 export const editCard = (id, body) => ({ ...readCard(id), method: 'PATCH', body });
@@ -142,4 +128,41 @@ export const removeCard = (id) => ({
   ...readCard(id),
   method: 'DELETE',
   received: () => cardRemoved(id),
+});
+
+/**
+ * @param {BulkAction} action
+ * @param {string[]} cardIds
+ * @returns {Request<BulkResult>}
+ */
+export const changeCards = (action, cardIds) => ({
+  method: 'POST',
+  path: '/cards/bulk',
+  body: { action, cardIds },
+  received: ({ left }) =>
+    cardsChanged({ action, ids: cardIds.filter((id) => left.every((card) => card.id !== id)) }),
+});
+
+/** @type {(id: string, side: Side) => Request<Card>} */
+export const removePhoto = (id, side) => ({
+  ...readCard(id),
+  method: 'DELETE',
+  path: `/cards/${id}/photos/${side}`,
+});
+
+/** @type {(id: string, side: Side, content: Blob) => Request<Card>} */
+export const putPhoto = (id, side, content) => ({
+  ...removePhoto(id, side),
+  method: 'PUT',
+  upload: { kind: 'photo', content },
+});
+
+/** @type {(id: string) => Request<CertPreview>} */
+export const readRecord = (id) => ({ path: `/cards/${id}/record` });
+
+/** @type {(id: string) => Request<Card>} */
+export const adoptRecord = (id) => ({
+  ...readCard(id),
+  method: 'POST',
+  path: `/cards/${id}/record`,
 });

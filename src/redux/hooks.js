@@ -10,7 +10,7 @@ import {
 } from 'react';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { SECOND } from '../../domain/time.js';
-import { listClosed, listKey, readList, readMore, UNREAD_LIST } from './lists';
+import { listClosed, listKey, readList, readMore, searchOf, UNREAD_LIST } from './lists';
 import { watchStarted, watchStopped } from './polling';
 import { requested } from './request';
 
@@ -94,7 +94,7 @@ export function useRead(request, every = 30 * SECOND) {
     const id = nanoid();
     watch(id);
     return () => void dispatch(watchStopped(id));
-  }, [dispatch, identity, isInView]);
+  }, [dispatch, identity, isInView, every]);
 
   return {
     failure: failed?.identity === identity ? failed.failure : null,
@@ -122,7 +122,7 @@ export function useList(source, every) {
   useEffect(() => () => void dispatch(listClosed(key)), [dispatch, key]);
 
   // The last search's results stay up while the next one runs, but not once it has failed.
-  const isCurrent = (list ?? UNREAD_LIST).q === (source.query?.q ?? '');
+  const isCurrent = (list ?? UNREAD_LIST).q === searchOf(source);
   const hasRows = rows.length > 0;
   const nextPage = isCurrent && isInView && list?.nextPage;
   return {

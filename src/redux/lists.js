@@ -12,7 +12,9 @@ import { createSlice } from '@reduxjs/toolkit';
  * @typedef {object} ListSource
  * @property {string} name
  * @property {string} path
- * @property {Record<string, string | undefined>} [query] `q` is the search text.
+ * @property {Record<string, string | undefined>} [query]
+ * @property {string} [search] Tells one search from another, and is empty for the whole list. `query.q` unless given.
+ * @property {(reply: never) => Page<{id: string}>} [asPage] For a reply that is not a page as it comes.
  * @property {number} [least] How many rows are loaded without being scrolled to.
  * @property {string} [longPage] The page size that reads many rows at once, if the route has one.
  * @property {(page: never) => Action} received
@@ -39,11 +41,14 @@ import { createSlice } from '@reduxjs/toolkit';
 /** @type {List} */
 export const UNREAD_LIST = { ids: [], nextPage: null, q: '' };
 
+/** @param {ListSource<unknown>} source */
+export const searchOf = ({ search, query }) => search ?? query?.q ?? '';
+
 /**
  * Search results have a key of their own, so the whole list is still there to read offline.
  * @param {ListSource<unknown>} source
  */
-export const listKey = ({ name, query }) => (query?.q ? `${name}/search` : name);
+export const listKey = (source) => (searchOf(source) ? `${source.name}/search` : source.name);
 
 /**
  * @param {List | undefined} list
@@ -54,9 +59,12 @@ const rowsWanted = (list, { q, least }) => Math.max(least, (list?.q === q && lis
 /** @param {ListSource<unknown>} source */
 const placeOf = (source) => ({
   key: listKey(source),
-  q: source.query?.q ?? '',
+  q: searchOf(source),
   least: source.least ?? 0,
 });
+
+/** @type {(source: ListSource<unknown>, reply: never) => Page<{id: string}>} */
+const pageOf = ({ asPage }, reply) => asPage?.(reply) ?? reply;
 
 /**
  * @param {ListSource<unknown>} source
@@ -67,7 +75,7 @@ const readPage = (source, { page, above, size }) => ({
   path: source.path,
   query: { ...source.query, page, size },
   received: (reply) => ({
-    ...source.received(reply),
+    ...source.received(/** @type {never} */ (pageOf(source, reply))),
     meta: { place: { ...placeOf(source), page, above, at: Date.now() } },
   }),
 });
@@ -100,7 +108,7 @@ export function readList(source) {
       let page = null;
       do {
         /** @type {Page<{id: string}>} */
-        const reply = yield readPage(source, { page, above, size });
+        const reply = pageOf(source, yield readPage(source, { page, above, size }));
         above = [...above, ...reply.items.map(({ id }) => id)];
         page = reply.nextPage;
       } while (page && above.length < rowsWanted(list(), place));

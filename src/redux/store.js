@@ -2,8 +2,9 @@ import { combineSlices, configureStore, Tuple } from '@reduxjs/toolkit';
 import createSagaMiddleware from 'redux-saga';
 import { all, call, fork, race, take } from 'redux-saga/effects';
 import { cacheRestored, serveCache } from './cache';
+import { cardListsSlice } from './cardLists';
 import { cardsSlice } from './cards';
-import { feedSlice } from './feed';
+import { importsSlice } from './imports';
 import { listsSlice } from './lists';
 import { notificationsSlice } from './notifications';
 import { servePolling } from './polling';
@@ -21,7 +22,8 @@ const slices = combineSlices(
   sessionSlice,
   listsSlice,
   cardsSlice,
-  feedSlice,
+  cardListsSlice,
+  importsSlice,
   tradesSlice,
   ticketsSlice,
   notificationsSlice,

@@ -26,6 +26,7 @@ const NO_DETAILS = {
   transfers: [],
   shipments: [],
   authChecks: [],
+  questionedCards: [],
   hubAddress: null,
 };
 

@@ -1,5 +1,6 @@
 import { CardSummary } from '../components/CardSummary';
-import { Panel } from '../components/Layout';
+import { LabelFields, labelValuesOf, parseLabel } from '../components/LabelFields';
+import { Panel, Section } from '../components/Layout';
 import { ListingFields, parseListing } from '../components/ListingFields';
 import { Notice } from '../components/Notice';
 import { Screen, Submit } from '../components/Screen';
@@ -10,16 +11,21 @@ import { editCard, useCard } from '../redux/cards';
 import { useAccount, useSend } from '../redux/hooks';
 
 /** @param {{card: import('../../domain/types.js').Card, onSaved: () => void}} props */
-function ListingForm({ card, onSaved }) {
+function CardForm({ card, onSaved }) {
   const send = useSend();
+  const isTyped = !card.lookupVerified;
   const form = useRuledForm({
     defaultValues: {
       declaredValueCents: amountText(card.declaredValueCents),
       tradeOpen: card.tradeOpen,
+      manual: labelValuesOf(card),
     },
     isEdit: true,
-    parse: parseListing,
-    send: (_listing, changes) => send(editCard(card.id, changes)),
+    parse: (values) => ({
+      ...parseListing(values),
+      ...(isTyped && parseLabel(values.manual, card.grader, card)),
+    }),
+    send: (_card, changes) => send(editCard(card.id, changes)),
     onSaved,
   });
   return (
@@ -29,8 +35,15 @@ function ListingForm({ card, onSaved }) {
       </Panel>
       <ListingFields control={form.control} />
       {card.declaredValueCents ? (
-        <Notice text="Changing the value withdraws any open offer that holds this card." />
+        <Notice
+          text={`Changing the value${isTyped ? ' or the details' : ''} withdraws any open offer that holds this card.`}
+        />
       ) : null}
+      {isTyped && (
+        <Section title="Details">
+          <LabelFields control={form.control} grader={card.grader} storedGrade={card.grade} />
+        </Section>
+      )}
     </Screen>
   );
 }
@@ -41,5 +54,5 @@ export function EditCard({ navigation, route }) {
   const { card, read } = useCard(route.params.cardId);
   if (!card) return <Pending read={read} />;
   if (card.ownerId !== id) return <Empty icon="eye-off-outline" title="This card is not yours" />;
-  return <ListingForm card={card} onSaved={() => navigation.goBack()} />;
+  return <CardForm card={card} onSaved={() => navigation.goBack()} />;
 }

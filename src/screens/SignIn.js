@@ -14,7 +14,7 @@ import { useConfig } from '../redux/profile';
 import { signInAsked } from '../redux/session';
 
 /** @import { IconName } from '../components/Icon' */
-/** @import { SlabCard } from '../components/Slab' */
+/** @import { SlabCard } from '../components/SlabArt' */
 
 const DRAWING = {
   year: null,

@@ -29,5 +29,5 @@ function findChromium() {
   return path;
 }
 
-export const launchChromium = () =>
-  chromium.launch({ executablePath: findChromium(), args: FLAGS });
+export const launchChromium = (flags = []) =>
+  chromium.launch({ executablePath: findChromium(), args: [...FLAGS, ...flags] });

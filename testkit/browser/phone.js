@@ -38,6 +38,14 @@ class Area {
     return this.tap(name, 'radio');
   }
 
+  /** Taps a button, and picks this file in the picker that opens. */
+  async pickFile(name, file) {
+    const opening = this.page.waitForEvent('filechooser');
+    await this.tap(name);
+    await this.explained(opening);
+    await (await opening).setFiles({ mimeType: '', ...file });
+  }
+
   async type(label, text) {
     await this.field(label).tap();
     await this.field(label).fill(text);

@@ -6,7 +6,7 @@ import { launchChromium } from './chromium.js';
 import { Phone } from './phone.js';
 
 /** The demo and a browser, for all the tests of a file. Each test's phones close after it. */
-export function useWorld({ samples = false, settings } = {}) {
+export function useWorld({ samples = false, settings, browserFlags } = {}) {
   const phones = [];
   const timesNamed = new Map();
   let demo;
@@ -64,11 +64,12 @@ export function useWorld({ samples = false, settings } = {}) {
   };
 
   before(async () => {
-    browser = await launchChromium();
+    browser = await launchChromium(browserFlags);
     demo = await startDemo({ port: 0, samples, settings });
     Object.assign(world, { certs: demo.standIns.certs, paypal: demo.standIns.paypal });
   });
   afterEach(async () => {
+    world.certs.failPsa();
     world.paypal.clearFaults();
     world.paypal.setDown(false);
     await Promise.all(phones.splice(0).map((phone) => phone.close()));

@@ -23,14 +23,22 @@ async function exchange(url, { signal: _signal, ...options }, entry, rewrite) {
   const response = await directFetch(url, options);
   const text = await response.text();
   entry.status = response.status;
-  return replyOf(response.status, rewrite(text));
+  const { headers } = response;
+  return {
+    ...replyOf(response.status, rewrite(text)),
+    headers,
+    blob: async () => new Blob([text]),
+  };
 }
 
 function phoneFetch(url, options) {
   // Only the app's calls have a signal. Other people stay online while it is not.
   if (!options?.signal || !url.startsWith(`${API_URL}/`)) return directFetch(url, options);
   const entry = { line: `${options.method} ${url.slice(API_URL.length)}` };
-  entry.body = options.body && JSON.parse(options.body);
+  entry.body =
+    options.headers['Content-Type'] === 'application/json'
+      ? JSON.parse(options.body)
+      : options.body;
   log.push(entry);
   const rule = ruleFor(entry.line);
   const isSent = !isOffline && !rule.isUnsent && !portal;

@@ -31,6 +31,21 @@ jest.mock('@swan-io/react-native-browser', () => ({
   closeBrowser: jest.fn(),
 }));
 
+jest.mock('react-native-camera-kit', () => {
+  const { createElement } = require('react');
+  const { View } = require('react-native');
+  return { CameraType: {}, Camera: (props) => createElement(View, { testID: 'camera', ...props }) };
+});
+jest.mock('react-native-image-picker', () => ({
+  launchCamera: jest.fn(),
+  launchImageLibrary: jest.fn(),
+}));
+jest.mock('@react-native-documents/picker', () => ({
+  ...jest.requireActual('../../node_modules/@react-native-documents/picker/lib/module/errors'),
+  pick: jest.fn(),
+}));
+jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({})) }));
+
 // Only the native half is replaced, so the web view's own JavaScript still runs.
 jest.mock('react-native-webview/lib/NativeRNCWebViewModule', () => ({
   shouldStartLoadWithLockIdentifier: jest.fn(),

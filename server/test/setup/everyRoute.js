@@ -1,5 +1,6 @@
 // A request to each route that works, and the scene that it needs.
 import { DAY } from '../../../domain/time.js';
+import { drawPhoto, preview, putPhoto } from '../../../testkit/collections.js';
 import {
   addCard,
   approve,
@@ -46,6 +47,11 @@ const bothApproved = async ({ world, a, b, trade }) => [
 ];
 const closedCard = async (scene) =>
   (scene.card = await addCard(scene.world, scene.a, { tradeOpen: false }));
+const PHOTO = await drawPhoto({ width: 40, height: 60 }).jpeg().toBuffer();
+const sending = (bytes, type) => [Buffer.from(bytes), { 'content-type': type }];
+const photographed = async (scene) =>
+  (scene.card = await putPhoto(scene.a, scene.x, 'front', PHOTO));
+const previewed = async (scene) => (scene.import = await preview(scene.a, 'PSA 12345'));
 async function refundRefused(scene) {
   const { world } = scene;
   await world.advance();
@@ -101,6 +107,21 @@ export const TABLE = {
   'GET /cards/:id': [OWNER, ({ card }) => [`/cards/${card.id}`], 'proposed', closedCard],
   'PATCH /cards/:id': [OWNER, ({ x }) => [`/cards/${x.id}`, { tradeOpen: false }]],
   'DELETE /cards/:id': [OWNER, ({ x }) => [`/cards/${x.id}`]],
+  'GET /cards/totals': [SIGNED_IN, ({ a }) => [`/cards/totals?ownerId=${a.id}&ids=true`]],
+  'GET /cards/export': [SIGNED_IN],
+  'GET /spelling': [SIGNED_IN, () => ['/spelling?q=ripkin']],
+  'GET /traders/:id': [SIGNED_IN, ({ a }) => [`/traders/${a.id}`]],
+  'POST /cards/bulk': [SIGNED_IN, ({ x }) => ['/cards/bulk', { action: 'close', cardIds: [x.id] }]],
+  'GET /cards/:id/record': [OWNER, ({ x }) => [`/cards/${x.id}/record`]],
+  'POST /cards/:id/record': [OWNER, ({ x }) => [`/cards/${x.id}/record`]],
+  'PUT /cards/:id/photos/:side': [OWNER, ({ x }) => [`/cards/${x.id}/photos/back`, ...sending(PHOTO, 'image/jpeg')]],
+  'DELETE /cards/:id/photos/:side': [OWNER, ({ x }) => [`/cards/${x.id}/photos/front`], 'proposed', photographed],
+  'GET /photos/:id/:file': [ANYONE, ({ card }) => [new URL(card.imageFront).pathname], 'proposed', photographed],
+  'POST /imports': [TRADERS, () => ['/imports', ...sending('PSA 12345601', 'text/plain')]],
+  'GET /imports': [SIGNED_IN],
+  'GET /imports/:id': [OWNER, (scene) => [`/imports/${scene.import.id}`], 'proposed', previewed],
+  'POST /imports/:id/confirm': [OWNER, (scene) => [`/imports/${scene.import.id}/confirm`], 'proposed', previewed],
+  'DELETE /imports/:id': [OWNER, (scene) => [`/imports/${scene.import.id}`], 'proposed', previewed],
   'POST /cards/:id/release': [[401, 403, 403, 403, OK, OK],
     ({ y, ticket }) => [`/cards/${y.id}/release`, { ticketId: ticket.id }], 'proposed', ticketed],
   'GET /trades': [SIGNED_IN, undefined, 'shipping_out'],

@@ -1,15 +1,27 @@
-import { toDecimal } from '../../../domain/money.js';
+import { bareGrade, readGrade } from '../../../domain/grades.js';
+import { formatMoney, toDecimal, withThousands } from '../../../domain/money.js';
 
 /** @import { CertPreview } from '../../../domain/types.js' */
 
-/** @param {Pick<CertPreview, 'year' | 'setName' | 'cardNumber' | 'variety'>} card */
-export function setLine({ year, setName, cardNumber, variety }) {
-  const set = [year, setName, cardNumber && `#${cardNumber}`].filter(Boolean).join(' ');
-  return variety ? `${set} · ${variety}` : set;
-}
+/** @param {Pick<CertPreview, 'year' | 'setName' | 'cardNumber'>} card */
+export const setLine = ({ year, setName, cardNumber }) =>
+  [year, setName, cardNumber && `#${cardNumber}`].filter(Boolean).join(' ');
 
 /** @param {Pick<CertPreview, 'grader' | 'grade'>} card */
-export const gradeLine = ({ grader, grade }) => `${grader} ${grade}`;
+export const gradeLine = (card) => `${card.grader} ${bareGrade(card)}`;
+
+/** @param {string} sport */
+export const sportName = (sport) => sport[0].toUpperCase() + sport.slice(1);
+
+/** @param {number} count */
+export const countInWords = (count) => withThousands(String(count));
+
+/** @param {number} count */
+export const cardsInWords = (count) => `${countInWords(count)} ${count === 1 ? 'card' : 'cards'}`;
+
+/** @param {{count: number, valueCents: number}} totals */
+export const totalsInWords = ({ count, valueCents }) =>
+  cardsInWords(count) + (valueCents > 0 ? ` · ${formatMoney(valueCents)}` : '');
 
 /** @param {string} name */
 export const initialsOf = (name) =>
@@ -22,11 +34,12 @@ export const initialsOf = (name) =>
 
 /**
  * "GEM MT 10" is a large 10 over small words. A grade with no number shows its initials.
- * @param {string} grade
+ * @param {Pick<CertPreview, 'grader' | 'grade'>} card
  */
-export function gradeParts(grade) {
-  const number = /\b(10|\d(\.\d)?)\b/.exec(grade)?.[0];
-  return { mark: number ?? initialsOf(grade), words: grade.replace(number ?? '', '').trim() };
+export function gradeParts(card) {
+  const grade = bareGrade(card);
+  const number = String(readGrade(grade).gradeNumber ?? '');
+  return { mark: number || initialsOf(grade), words: grade.replace(number, '').trim() };
 }
 
 /**
@@ -41,12 +54,6 @@ export function cardNames(cards, count = cards.length) {
   const name = letters.length > 40 ? `${letters.slice(0, 40).join('').trim()}…` : first.player;
   return count > 1 ? `${name} and ${count - 1} more` : name;
 }
-
-export const NO_MATCH = /** @type {const} */ ({
-  icon: 'search-outline',
-  title: 'No cards match.',
-  text: 'Try fewer words, or the start of a name.',
-});
 
 /**
  * An amount as a field starts with it: "80", "19.99", or empty.

@@ -9,8 +9,8 @@ import { launch, launchAs } from '../../../testkit/jest/realStore';
 import { world } from '../../../testkit/jest/world';
 import { termsOf } from '../../../testkit/trading.js';
 import { KEPT_FRESH } from '../cache';
-import { cardList, editCard, readCard, removeCard } from '../cards';
-import { feedList } from '../feed';
+import { cardList, feedList } from '../cardLists';
+import { editCard, readCard, removeCard } from '../cards';
 import { listClosed, listKey, readList, readMore, UNREAD_LIST } from '../lists';
 import { notificationList } from '../notifications';
 import { answerOffer, counterOffer, proposeTrade } from '../offers';
@@ -37,15 +37,9 @@ test('after a refresh each loaded row is as the server has it, and offline each 
     other.call('POST', '/trades', { recipientId: me.id, ...termsOf([], [card], cash(), other) });
   for (let count = 0; count < 26; count++) await bid(others[count % others.length], mine[count]);
 
-  const feed = feedList(PLAYER);
+  const feed = feedList({ q: PLAYER });
   const tabs = TRADE_TABS.map(tradeList);
-  const sources = [
-    feed,
-    cardList(),
-    cardList({ ownerId: others[0].id }),
-    notificationList(),
-    ...tabs,
-  ];
+  const sources = [feed, cardList(), cardList({}, others[0].id), notificationList(), ...tabs];
   let app = await launchAs(me);
   let isOffline = false;
   const seen = { refreshes: 0, deepRefreshes: 0, offlineTrades: 0, lostReplies: 0 };

@@ -1,12 +1,12 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { GRADERS, parseCert, parseManualCard } from '../../../domain/cards.js';
-import { parseFields, withoutSeparators } from '../../../domain/fields.js';
+import { certInWords, GRADERS, parseCert, readCert } from '../../../domain/certs.js';
 import { attempt } from '../../../domain/refusal.js';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { CardSummary } from '../../components/CardSummary';
+import { LabelFields, labelValuesOf, parseLabel } from '../../components/LabelFields';
 import { Panel, Stack } from '../../components/Layout';
 import { ListingFields, parseListing } from '../../components/ListingFields';
 import { FailureNotice, Notice } from '../../components/Notice';
@@ -17,19 +17,20 @@ import { TextField, verbatim } from '../../components/TextField';
 import { useRuledForm } from '../../components/useRuledForm';
 import { addCard, isLookupUnavailable, lookUpCert } from '../../redux/cards';
 import { useSend } from '../../redux/hooks';
+import { previewImport } from '../../redux/imports';
 import { useConfig } from '../../redux/profile';
-import { BLANK_LABEL, ManualFields } from './ManualFields';
+import { ScanSheet } from './ScanSheet';
 
 /** @import { CertPreview } from '../../../domain/types.js' */
 /** @import { Failure } from '../../redux/api' */
-/** @import { Cert } from '../../redux/cards' */
+/** @import { Cert } from '../../../domain/certs.js' */
 
 const BLANK = {
-  grader: GRADERS[0],
+  grader: /** @type {Cert['grader']} */ (GRADERS[0]),
   certNumber: '',
   declaredValueCents: '',
   tradeOpen: false,
-  manual: BLANK_LABEL,
+  manual: labelValuesOf(),
 };
 
 /** @typedef {typeof BLANK} CardValues */
@@ -59,7 +60,8 @@ function lookupFor(lookup, typed) {
 /** @param {import('../../Navigation').ScreenProps<'AddCard'>} props */
 export function AddCard({ navigation }) {
   const send = useSend();
-  const demo = useConfig()?.demo;
+  const config = useConfig();
+  const [isScanning, setScanning] = useState(false);
   const [lookup, setLookup] = useState(/** @type {Lookup | null} */ (null));
 
   /**
@@ -79,7 +81,7 @@ export function AddCard({ navigation }) {
     parse: (values) => ({
       ...parseCert(values),
       ...(lookupFor(lookup, values).isManual &&
-        parseFields({ manual: () => parseManualCard(values.manual) })),
+        parseLabel(values.manual, parseCert(values).grader)),
       ...parseListing(values),
     }),
     async send(card) {
@@ -95,14 +97,36 @@ export function AddCard({ navigation }) {
     onSaved: ({ id }) => navigation.popTo('Home', { tab: 'cards', cardId: id }),
     onOpenExisting: (cardId) => navigation.replace('Card', { cardId }),
   });
-  const { control, formState } = form;
+  const { control, formState, setValue } = form;
   const [grader, certNumber] = useWatch({ control, name: ['grader', 'certNumber'] });
   const { value: cert, refusal } = attempt(() => parseCert({ grader, certNumber }));
   const current = lookupFor(lookup, { grader, certNumber });
   const { reply: preview, failure, isManual } = current;
 
+  const pasted = readCert(certNumber);
+  useEffect(() => {
+    // A pasted address or "BGS 123" names its grader, and the two fields must not disagree.
+    if (!pasted.grader || !/^\d{6,}$/.test(pasted.certNumber)) return;
+    setValue('grader', pasted.grader, { shouldDirty: true });
+    setValue('certNumber', pasted.certNumber, { shouldDirty: true });
+  }, [pasted.grader, pasted.certNumber, setValue]);
+
+  /** @param {Cert[]} certs */
+  async function takeScans(certs) {
+    if (certs.length === 1) {
+      setScanning(false);
+      setValue('grader', certs[0].grader, { shouldDirty: true });
+      setValue('certNumber', certs[0].certNumber, { shouldDirty: true });
+      return lookUp(certs[0]).then(() => null);
+    }
+    const outcome = await send(previewImport(certs.map(certInWords).join('\n')));
+    if (outcome && !outcome.failure)
+      form.leave(() => navigation.replace('Import', { importId: outcome.reply.id }));
+    return outcome;
+  }
+
   // A number that is only short may still be being typed.
-  const isUnfinished = /^\d{0,5}$/.test(withoutSeparators(certNumber));
+  const isUnfinished = /^\d{0,5}$/.test(pasted.certNumber);
   const showsRefusal = certNumber && (!isUnfinished || formState.touchedFields.certNumber);
   const ownCardId = failure?.existingId;
   const certFault = ownCardId ? 'Already in your cards' : failure && CERT_FAULTS[failure.code];
@@ -137,6 +161,14 @@ export function AddCard({ navigation }) {
           error={certFault ?? (showsRefusal ? refusal?.message : undefined)}
           onSubmitEditing={() => lookUp(cert)}
         />
+        {!isReady && (
+          <Button
+            kind="link"
+            icon="barcode-outline"
+            label="Scan slabs"
+            onPress={() => setScanning(true)}
+          />
+        )}
         {ownCardId ? (
           <Button
             kind="link"
@@ -166,9 +198,26 @@ export function AddCard({ navigation }) {
           </CardSummary>
         </Panel>
       )}
-      {isManual && <ManualFields control={control} grader={grader} />}
+      {isManual && (
+        <Stack gap="lg">
+          <Notice
+            tone="warn"
+            icon="help-circle"
+            title="unverified lookup"
+            text={
+              config?.lookupGraders.includes(grader) === false
+                ? `${grader} offers no lookup. Copy the details from the label. The card will carry this mark wherever it is shown.`
+                : `We can't reach ${grader}'s records right now. Copy the details from the label. The card will carry this mark until we have checked them.`
+            }
+          />
+          <LabelFields control={control} grader={grader} />
+        </Stack>
+      )}
       {isReady && <ListingFields control={control} />}
-      {demo && !isReady && <Notice text={demo.certHint} />}
+      {config?.demo && !isReady && <Notice text={config.demo.certHint} />}
+      {isScanning && (
+        <ScanSheet control={control} onDone={takeScans} onClose={() => setScanning(false)} />
+      )}
       <RepeatSheet form={form} title="Already added" confirmLabel="View the card" />
     </Screen>
   );

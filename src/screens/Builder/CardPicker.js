@@ -1,15 +1,11 @@
-import { useState } from 'react';
 import { isValued } from '../../../domain/cards.js';
 import { Button } from '../../components/Button';
+import { CardList, isNarrowed, useCriteria } from '../../components/cardLists/CardList';
 import { CardSummary } from '../../components/CardSummary';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
-import { PagedList } from '../../components/PagedList';
-import { SearchBox } from '../../components/SearchBox';
 import { Sheet } from '../../components/Sheet';
-import { NO_MATCH } from '../../components/wording/cards';
-import { cardList } from '../../redux/cards';
-import { useList } from '../../redux/hooks';
+import { cardList, useCardList } from '../../redux/cardLists';
 
 /** @import { Card } from '../../../domain/types.js' */
 /** @import { DealCard } from '../../components/DealColumns' */
@@ -27,9 +23,9 @@ import { useList } from '../../redux/hooks';
 
 /** @param {PickerProps} props */
 export function CardPicker({ title, ownerId, offered, chosen, onToggle, onSetValue, onClose }) {
-  const [q, setQ] = useState('');
-  const list = useList(cardList({ q, ownerId }));
-  const first = q ? [] : offered;
+  const [criteria, narrow] = useCriteria();
+  const list = useCardList(cardList(criteria, ownerId));
+  const first = isNarrowed(criteria) ? [] : offered;
   const rest = list.items?.filter((card) => !first.some(({ id }) => id === card.id));
 
   /** @param {DealCard} card */
@@ -43,7 +39,7 @@ export function CardPicker({ title, ownerId, offered, chosen, onToggle, onSetVal
       );
     }
     const isChosen = chosen.some(({ id }) => id === card.id);
-    const isLocked = Boolean(card.lockedTradeId) && !isChosen;
+    const isLocked = Boolean(card.lockedTradeId || card.lookupProblem) && !isChosen;
     const emptyMark = isLocked ? 'lock-closed-outline' : 'ellipse-outline';
     return (
       <ListRow
@@ -70,21 +66,19 @@ export function CardPicker({ title, ownerId, offered, chosen, onToggle, onSetVal
       onClose={onClose}
       footer={<Button kind="primary" label={done} onPress={onClose} />}
     >
-      <PagedList
+      <CardList
         list={{ ...list, items: rest ? [...first, ...rest] : null }}
-        toolbar={<SearchBox label="Search these cards" onSearch={setQ} />}
+        criteria={criteria}
+        onNarrow={narrow}
+        label="Search these cards"
         renderItem={renderCard}
-        empty={
-          q
-            ? NO_MATCH
-            : {
-                icon: 'albums-outline',
-                title: 'No cards to pick',
-                text: ownerId
-                  ? 'None of their cards is open to trade.'
-                  : 'Offer cash instead, or add a card in My Cards.',
-              }
-        }
+        empty={{
+          icon: 'albums-outline',
+          title: 'No cards to pick',
+          text: ownerId
+            ? 'None of their cards is open to trade.'
+            : 'Offer cash instead, or add a card in My Cards.',
+        }}
       />
     </Sheet>
   );

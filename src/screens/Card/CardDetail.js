@@ -1,10 +1,14 @@
 import { useState } from 'react';
+import { bareGrade } from '../../../domain/grades.js';
 import { formatMoney } from '../../../domain/money.js';
 import { checkedCards } from '../../../domain/trade/viewpoint.js';
 import { Badge } from '../../components/Badge';
 import { Button, ButtonRow } from '../../components/Button';
+import { CardChips } from '../../components/CardChips';
 import { CardBadges } from '../../components/CardSummary';
-import { Fact, Panel, Stack } from '../../components/Layout';
+import { Fact, Panel, RowGroup, Stack } from '../../components/Layout';
+import { LinkRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ConfirmSheet } from '../../components/Sheet';
 import { Pending, StaleBanner } from '../../components/States';
@@ -13,18 +17,19 @@ import { setLine } from '../../components/wording/cards';
 import { removeCard, useCard } from '../../redux/cards';
 import { useAccount, useSend } from '../../redux/hooks';
 import { useTrade } from '../../redux/trades';
+import { RecordQuestion } from './RecordQuestion';
 import { SlabCarousel } from './SlabCarousel';
 
 /** @import { Card } from '../../../domain/types.js' */
 /** @import { AnyCard } from '../../components/CardSummary' */
 /** @import { ScreenProps } from '../../Navigation' */
 
-/** @param {{card: AnyCard, isOwn?: boolean}} props */
-function CardFacts({ card, isOwn }) {
+/** @param {{card: AnyCard, isOwn?: boolean, editable?: Card}} props */
+function CardFacts({ card, isOwn, editable }) {
   const value = card.declaredValueCents;
   return (
     <>
-      <SlabCarousel card={card} />
+      <SlabCarousel card={card} editable={editable} />
       <Stack gap="sm">
         <Text
           capitals
@@ -37,17 +42,20 @@ function CardFacts({ card, isOwn }) {
         <Text variant="small" tone="muted" capitals>
           {setLine(card)}
         </Text>
-        {card.lookupVerified && <Badge label="Cert found" icon="checkmark-circle" tone="good" />}
+        <CardChips card={card} />
+        {card.lookupVerified && !card.lookupProblem && (
+          <Badge label="Cert found" icon="checkmark-circle" tone="good" />
+        )}
         <CardBadges card={card} />
         {!card.lookupVerified && (
           <Text variant="small" tone="muted">
-            {`${card.grader}'s records could not be reached, so the owner typed these details in. The hub checks them in a trade.`}
+            {`These details are the owner's, and ${card.grader}'s records have not confirmed them. The hub checks them in a trade.`}
           </Text>
         )}
       </Stack>
       <Panel>
         <Fact label="Declared value" value={value ? formatMoney(value) : 'Not set'} />
-        <Fact label="Grade" value={card.grade} />
+        <Fact label="Grade" value={bareGrade(card)} />
         <Fact label="Grader" value={card.grader} />
         <Fact label="Cert number" value={card.certNumber} />
         <Fact label="Owner" value={isOwn ? 'You' : card.ownerName} />
@@ -75,11 +83,22 @@ export function CardDetail({ navigation, route }) {
     return (
       <Screen>
         <CardFacts card={snapshot} />
+        {trade.tab && trade.tab !== 'closed' && (
+          <Notice
+            text="This is the card as it was offered. Its photos may have changed since."
+            action={{
+              label: 'See it as it is now',
+              onPress: () => navigation.navigate('Card', { cardId }),
+            }}
+          />
+        )}
       </Screen>
     );
   }
   if (!card) return <Pending read={read} />;
   const isOwn = card.ownerId === account.id;
+
+  const isEditable = isOwn && account.canTrade && !card.lockedTradeId;
 
   async function remove() {
     const outcome = await send(removeCard(cardId));
@@ -96,6 +115,7 @@ export function CardDetail({ navigation, route }) {
     }
     if (!account.canTrade || lockedTradeId) return null;
     if (!isOwn) {
+      if (!card.tradeOpen) return null;
       const propose = () => navigation.navigate('NewOffer', { cardId });
       return <Button kind="primary" label="Propose trade" onPress={propose} />;
     }
@@ -111,7 +131,19 @@ export function CardDetail({ navigation, route }) {
 
   return (
     <Screen banner={<StaleBanner read={read} />} footer={actionsFor(card)}>
-      <CardFacts card={card} isOwn={isOwn} />
+      {isEditable && card.lookupProblem && (
+        <RecordQuestion card={card} onAskSupport={() => navigation.navigate('NewTicket', {})} />
+      )}
+      <CardFacts card={card} isOwn={isOwn} editable={isEditable ? card : undefined} />
+      {!isOwn && (
+        <RowGroup>
+          <LinkRow
+            icon="albums-outline"
+            label="Their other cards"
+            onPress={() => navigation.navigate('Trader', { traderId: card.ownerId })}
+          />
+        </RowGroup>
+      )}
       {isRemoving && (
         <ConfirmSheet
           danger

@@ -1,59 +1,89 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Carousel } from 'react-native-reanimated-carousel';
+import { imageField, SIDES } from '../../../domain/photos.js';
+import { IconButton } from '../../components/Button';
 import { Stack } from '../../components/Layout';
 import { Segments } from '../../components/Segments';
 import { Slab, slabHeight } from '../../components/Slab';
+import { Tappable } from '../../components/Tappable';
 import { COLUMN_WIDTH, space } from '../../components/theme';
+import { PhotoButtons } from './PhotoButtons';
+import { PhotoZoom, SIDE_TABS } from './PhotoZoom';
 
 /** @import { CarouselRef } from 'react-native-reanimated-carousel' */
-/** @import { CertPreview } from '../../../domain/types.js' */
+/** @import { Side } from '../../../domain/photos.js' */
+/** @import { Card, CertPreview } from '../../../domain/types.js' */
 
-/** @type {{value: 'front' | 'back', label: string}[]} */
-const SIDES = [
-  { value: 'front', label: 'Front' },
-  { value: 'back', label: 'Back' },
-];
-
-/** @param {{card: CertPreview}} props */
-export function SlabCarousel({ card }) {
+/**
+ * `editable` is the same card, when its owner may change its photos.
+ * @param {{card: CertPreview, editable?: Card}} props
+ */
+export function SlabCarousel({ card, editable }) {
   const window = useWindowDimensions();
   const carousel = useRef(/** @type {CarouselRef | null} */ (null));
-  const [shown, setShown] = useState(0);
+  const [shown, setShown] = useState(/** @type {Side} */ ('front'));
+  const [isZoomed, setZoomed] = useState(false);
   const width = Math.min(window.width, COLUMN_WIDTH) - 2 * space.lg;
   const slabWidth = Math.round(Math.max(140, Math.min(220, window.height / 4)));
+  const hasPhoto = Boolean(card[imageField(shown)]);
 
-  /** @param {'front' | 'back'} side */
+  /** @param {Side} side */
   function turnTo(side) {
-    const index = SIDES.findIndex(({ value }) => value === side);
-    setShown(index);
-    carousel.current?.scrollTo({ index, animated: true });
+    setShown(side);
+    carousel.current?.scrollTo({ index: SIDES.indexOf(side), animated: true });
   }
 
   return (
-    <Stack gap="xs" style={styles.centred}>
-      <Carousel
-        // It does not follow a change of size, such as a rotation.
-        key={`${width} ${slabWidth}`}
-        defaultIndex={shown}
-        ref={carousel}
-        data={SIDES}
-        loop={false}
-        style={{ width, height: slabHeight(slabWidth) }}
-        onSnapToItem={setShown}
-        // An upward swipe belongs to the screen.
-        onConfigurePanGesture={(gesture) => void gesture.activeOffsetX([-10, 10])}
-        renderItem={({ item }) => (
-          <View style={styles.centred}>
-            <Slab card={card} width={slabWidth} side={item.value} />
+    <Stack>
+      <Stack gap="xs" style={styles.centred}>
+        <Carousel
+          // It does not follow a change of size, such as a rotation.
+          key={`${width} ${slabWidth}`}
+          defaultIndex={SIDES.indexOf(shown)}
+          ref={carousel}
+          data={[...SIDES]}
+          loop={false}
+          style={{ width, height: slabHeight(slabWidth) }}
+          onSnapToItem={(index) => setShown(SIDES[index])}
+          // An upward swipe belongs to the screen.
+          onConfigurePanGesture={(gesture) => void gesture.activeOffsetX([-10, 10])}
+          renderItem={({ item }) => (
+            <View style={styles.centred}>
+              {/* The button in the corner does the same for a screen reader or a keyboard. */}
+              <Tappable
+                aria-hidden
+                tabIndex={-1}
+                disabled={!card[imageField(item)]}
+                onPress={() => setZoomed(true)}
+              >
+                <Slab card={card} width={slabWidth} side={item} />
+              </Tappable>
+            </View>
+          )}
+        />
+        <View style={{ minWidth: slabWidth }}>
+          <Segments label="Side" segments={SIDE_TABS} value={shown} onChange={turnTo} />
+        </View>
+        {hasPhoto && (
+          <View style={styles.corner}>
+            <IconButton
+              label="Enlarge the photo"
+              icon="expand-outline"
+              onPress={() => setZoomed(true)}
+            />
           </View>
         )}
-      />
-      <View style={{ minWidth: slabWidth }}>
-        <Segments label="Side" segments={SIDES} value={SIDES[shown].value} onChange={turnTo} />
-      </View>
+      </Stack>
+      {editable && <PhotoButtons card={editable} onChoose={turnTo} />}
+      {isZoomed && hasPhoto && (
+        <PhotoZoom card={card} side={shown} onTurn={turnTo} onClose={() => setZoomed(false)} />
+      )}
     </Stack>
   );
 }
 
-const styles = StyleSheet.create({ centred: { alignItems: 'center' } });
+const styles = StyleSheet.create({
+  centred: { alignItems: 'center' },
+  corner: { position: 'absolute', top: 0, right: 0 },
+});

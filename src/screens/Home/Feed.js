@@ -1,45 +1,62 @@
 import { useCallback } from 'react';
+import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { MINUTE } from '../../../domain/time.js';
+import { CardList } from '../../components/cardLists/CardList';
 import { CardSummary } from '../../components/CardSummary';
-import { ListRow } from '../../components/ListRow';
-import { PagedList } from '../../components/PagedList';
-import { SearchBox } from '../../components/SearchBox';
-import { NO_MATCH } from '../../components/wording/cards';
-import { feedList, feedSearched } from '../../redux/feed';
-import { useList, useSelect } from '../../redux/hooks';
+import { Divider } from '../../components/Layout';
+import { LinkRow, ListRow } from '../../components/ListRow';
+import { countInWords } from '../../components/wording/cards';
+import { feedList, feedNarrowed, useCardList } from '../../redux/cardLists';
+import { useSelect } from '../../redux/hooks';
 
 /** @param {import('./Home').TabProps} props */
 export function Feed({ navigation }) {
   const dispatch = useDispatch();
-  const q = useSelect((state) => state.feed.q);
+  const { feedCriteria, folds } = useSelect((state) => state.cardLists);
+  const source = feedList(feedCriteria);
   // New cards push the rows down, so the feed seldom refreshes under a reader.
-  const list = useList(feedList(q), 5 * MINUTE);
-  const search = useCallback(
-    (/** @type {string} */ text) => dispatch(feedSearched(text)),
+  const list = useCardList(source, 5 * MINUTE);
+  const narrow = useCallback(
+    (/** @type {import('../../redux/cardLists').Criteria} */ change) =>
+      dispatch(feedNarrowed(change)),
     [dispatch],
   );
-  return (
-    <PagedList
-      list={list}
-      toolbar={
-        <SearchBox
-          label="Search the feed"
-          placeholder="Player, year, set or cert"
-          initialText={q}
-          onSearch={search}
-        />
-      }
-      empty={
-        q
-          ? NO_MATCH
-          : { ...NO_MATCH, text: 'Cards that other collectors open to trade appear here.' }
-      }
-      renderItem={(card) => (
+
+  /** @param {import('../../../domain/types.js').Card} card */
+  function renderCard(card) {
+    const folded = !source.search && folds[card.id];
+    return (
+      <View>
         <ListRow onPress={() => navigation.navigate('Card', { cardId: card.id })}>
           <CardSummary card={card} note={card.ownerName} />
         </ListRow>
-      )}
+        {folded ? (
+          <>
+            <Divider />
+            <LinkRow
+              icon="albums-outline"
+              label={`${countInWords(folded)} more from ${card.ownerName}`}
+              onPress={() => navigation.navigate('Trader', { traderId: card.ownerId })}
+            />
+          </>
+        ) : null}
+      </View>
+    );
+  }
+
+  return (
+    <CardList
+      list={list}
+      criteria={feedCriteria}
+      onNarrow={narrow}
+      label="Search the feed"
+      empty={{
+        icon: 'search-outline',
+        title: 'No cards match.',
+        text: 'Cards that other collectors open to trade appear here.',
+      }}
+      renderItem={renderCard}
     />
   );
 }

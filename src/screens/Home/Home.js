@@ -19,7 +19,7 @@ import { useConfig, useProfile } from '../../redux/profile';
 import { Feed } from './Feed';
 import { HubQueue } from './HubQueue';
 import { Inbox } from './Inbox';
-import { MyCards } from './MyCards';
+import { MyCards } from './MyCards/MyCards';
 import { Profile } from './Profile';
 import { Trades, useMovesDue } from './Trades';
 

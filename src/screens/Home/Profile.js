@@ -26,7 +26,7 @@ const GROUP_NAMES = {
   offers: 'Offers',
   payments: 'Payments',
   shipping: 'Shipping and the hub',
-  support: 'Support',
+  support: 'Support and your cards',
 };
 
 /** @param {{user: User}} props */

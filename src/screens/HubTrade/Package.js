@@ -1,5 +1,5 @@
 import { Linking } from 'react-native';
-import { graderPageUrl } from '../../../domain/cards.js';
+import { graderPageUrl } from '../../../domain/certs.js';
 import { formatMoney } from '../../../domain/money.js';
 import { amountsFor, cardsSentBy } from '../../../domain/trade/amounts.js';
 import { checkedCards } from '../../../domain/trade/viewpoint.js';
@@ -34,7 +34,11 @@ function CardCheck({ trade, card, nextId, onStep }) {
     <Stack gap="xs" role="group" aria-label={`Cert ${card.certNumber}`}>
       <CardSummary
         whole
-        card={{ ...card, passed: card.passed && (!isChecking || hadFailed) }}
+        card={{
+          ...card,
+          ...trade.questionedCards?.find(({ id }) => id === card.id),
+          passed: card.passed && (!isChecking || hadFailed),
+        }}
         note={`Cert ${card.certNumber}`}
       />
       <Button

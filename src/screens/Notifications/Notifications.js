@@ -50,9 +50,11 @@ export function Notifications({ navigation }) {
   const markAll = useAction(() => send(markRead()));
 
   /** @param {Notification} notification */
-  function open({ id, unread, kind, tradeId, ticketId }) {
+  function open({ id, unread, kind, tradeId, ticketId, cardId, importId }) {
     if (unread) send(markRead(id));
     if (kind === 'card_released') navigation.navigate('Support');
+    else if (cardId) navigation.navigate('Card', { cardId });
+    else if (importId) navigation.navigate('Import', { importId });
     else if (ticketId) navigation.navigate('Ticket', { ticketId });
     else if (tradeId) navigation.navigate(kind === 'hub_work' ? 'HubTrade' : 'Trade', { tradeId });
   }

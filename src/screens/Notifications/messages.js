@@ -77,6 +77,9 @@ const MESSAGES = {
   ticket_closed: { icon: 'checkmark-done', tone: 'muted', text: () => 'Support closed your ticket.' },
   ticket_waiting: { icon: 'chatbubble-ellipses', tone: 'info', text: () => 'A ticket is waiting for an answer.' },
   cert_released: { icon: 'albums', tone: 'good', text: (cert) => `${cert} has been released, and is kept for you to add.` },
+  card_questioned: { icon: 'albums', tone: 'warn',
+    text: (cert) => `${cert} did not match its grader's record, so it was closed to trade. Please check it.` },
+  import_finished: { icon: 'albums', tone: 'good', text: () => 'The last lookups of your import are in.' },
   card_released: { icon: 'albums', tone: 'warn',
     text: (cert) => `After a dispute, ${cert} was removed from your cards. If it is yours, ask Support.` },
 };

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { CERT_KEPT_DAYS } from '../../../domain/cards.js';
+import { CERT_KEPT_DAYS } from '../../../domain/certs.js';
 import { MAX_MESSAGE_LENGTH, parseMessage } from '../../../domain/tickets.js';
 import { SECOND } from '../../../domain/time.js';
 import { Badge } from '../../components/Badge';

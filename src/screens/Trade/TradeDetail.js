@@ -31,6 +31,8 @@ import { Aftermath, HeldAddress, Standing } from './Whereabouts';
 const CARD_AT_ISSUE = {
   card_locked: 'Went into another trade',
   card_revalued: 'Value changed',
+  card_corrected: 'Details changed',
+  card_questioned: 'Did not match its record',
   card_removed: 'Removed',
   card_at_hub: 'In an earlier box',
 };

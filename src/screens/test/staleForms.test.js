@@ -130,7 +130,7 @@ test('when the grader recovers, its record is shown before it replaces what was 
   const user = await startCard(certNumber);
   await phone.type('Player', 'Michael Jordan');
   await phone.type('Set', 'Fleer');
-  await phone.type('Grade', '7');
+  await phone.tap('7', 'radio');
   await world.addCert('PSA', certNumber, CAREW);
   await phone.tap('Confirm');
   phone.sees('PSA has answered');
@@ -181,7 +181,7 @@ test('three switches that are turned off on a slow line all hold', async () => {
   const user = await world.user();
   await phone.launchAs(user);
   await phone.goTo('Profile');
-  const names = ['Offers', 'Payments', 'Support'];
+  const names = ['Offers', 'Payments', 'Support and your cards'];
   const releases = names.map(() => network.holdNextReply('PATCH /me'));
   for (const name of names) await emit(phone.find(name, 'switch'), 'onChange', { value: false });
   for (const release of releases.reverse()) await settle(release);

@@ -1,0 +1,175 @@
+// `npm run test:s3` runs this file again, with photos in a real S3 server.
+import assert from 'node:assert/strict';
+import { randomBytes } from 'node:crypto';
+import { Readable } from 'node:stream';
+import { after, test } from 'node:test';
+import sharp from 'sharp';
+import { photoIdIn, thumbnailOf } from '../../domain/photos.js';
+import { DAY } from '../../domain/time.js';
+import { MEGABYTE } from '../../domain/uploads.js';
+import { refused } from '../../testkit/client.js';
+import { drawPhoto, putPhoto } from '../../testkit/collections.js';
+import { startSeaweed } from '../../testkit/seaweed.js';
+import { addCard, answer, propose, tradeAt } from '../../testkit/trading.js';
+import { PUBLIC_URL, useWorld } from '../../testkit/world.js';
+import { photosInFolder, photosInS3 } from '../providers/photoStore.js';
+
+const s3 = process.env.TEST_PHOTO_STORE === 's3' && (await startSeaweed());
+const world = useWorld({ providers: s3 && { photoStore: photosInS3(s3.settings) } });
+after(() => s3 && s3.stop());
+
+const jpeg = await drawPhoto().jpeg().toBuffer();
+const load = (address) => world.app.inject(address.replace(PUBLIC_URL, ''));
+const isStored = async (address) => (await load(address)).statusCode === 200;
+
+async function ownerAndCard(details) {
+  const ana = await world.user();
+  return [ana, await addCard(world, ana, details)];
+}
+
+test('a photo is stored upright, in two sizes, with no metadata, and loads without a token', async () => {
+  const [ana, card] = await ownerAndCard();
+  const sideways = await drawPhoto({ width: 4000, height: 3000 })
+    .withExif({
+      IFD0: { Artist: 'Zqx Home' },
+      IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '39/1 45/1 0/1' },
+    })
+    .withMetadata({ orientation: 6 })
+    .withXmp('<x:xmpmeta xmlns:x="adobe:ns:meta/">Zqx Street</x:xmpmeta>')
+    .jpeg()
+    .toBuffer();
+  assert.ok(sideways.includes('Zqx Home') && sideways.includes('Zqx Street'));
+
+  const { imageFront, imageBack } = await putPhoto(ana, card, 'front', sideways);
+  assert.ok(imageFront.startsWith(PUBLIC_URL));
+  assert.equal(imageBack, null);
+  for (const [address, size] of [
+    [imageFront, [1800, 2400]],
+    [thumbnailOf(imageFront), [360, 480]],
+  ]) {
+    const { rawPayload, headers } = await load(address);
+    const { width, height, exif, xmp, icc, orientation } = await sharp(rawPayload).metadata();
+    assert.deepEqual([headers['content-type'], width, height], ['image/jpeg', ...size]);
+    assert.deepEqual([exif, xmp, icc, orientation].filter(Boolean), []);
+    assert.ok(!rawPayload.includes('Zqx'));
+    const corner = { left: width - 5, top: 4, width: 1, height: 1 };
+    const [red, , blue] = await sharp(rawPayload).extract(corner).raw().toBuffer();
+    assert.ok(red > 200 && blue < 60, 'the top left corner has turned to the top right');
+  }
+});
+
+test("PNG and WebP are taken whatever type they are sent as, and hide the grader's picture", async () => {
+  const graders = 'https://example.com/front.jpg';
+  const [ana, card] = await ownerAndCard({ imageFront: graders });
+  await putPhoto(
+    ana,
+    card,
+    'front',
+    await drawPhoto().png().toBuffer(),
+    'application/octet-stream',
+  );
+  const shown = await putPhoto(ana, card, 'back', await drawPhoto().webp().toBuffer());
+  assert.ok(photoIdIn(shown.imageFront) && photoIdIn(shown.imageBack));
+  assert.deepEqual((await (await world.user()).get('/feed')).items[0], shown);
+  assert.equal((await ana.delete(`/cards/${card.id}/photos/front`)).imageFront, graders);
+});
+
+test('what is no photo, broken or too large is refused by its cause, and the old photo stays', async () => {
+  const [ana, card] = await ownerAndCard();
+  const { imageFront } = await putPhoto(ana, card, 'front', jpeg);
+  const noisy = await sharp(randomBytes(3 * 500 * 500), {
+    raw: { width: 500, height: 500, channels: 3 },
+  })
+    .jpeg()
+    .toBuffer();
+  const svg =
+    '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"><script>1</script></svg>';
+  const endless = Readable.from(Array(21).fill(Buffer.alloc(MEGABYTE)));
+  for (const [bytes, code, cause] of [
+    [Buffer.from('Dear diary'), 'invalid', /not a JPEG, PNG or WebP/],
+    [Buffer.from(svg), 'invalid', /not a JPEG, PNG or WebP/],
+    [await drawPhoto().tiff().toBuffer(), 'invalid', /not a JPEG, PNG or WebP/],
+    [noisy.subarray(0, noisy.length / 2), 'invalid', /damaged or cut short/],
+    [Buffer.alloc(0), 'invalid', /empty/],
+    [Buffer.concat([jpeg, Buffer.alloc(20 * MEGABYTE)]), 'too_large', /over 20 MB/],
+    [endless, 'too_large', /over 20 MB/],
+    [
+      await drawPhoto({ width: 7200, height: 7200 }).jpeg().toBuffer(),
+      'too_large',
+      /over 50 megapixels/,
+    ],
+  ]) {
+    await assert.rejects(putPhoto(ana, card, 'front', bytes), { code, message: cause });
+  }
+  await world.advance(2 * DAY);
+  assert.equal((await ana.get(`/cards/${card.id}`)).imageFront, imageFront);
+  assert.ok(await isStored(imageFront));
+});
+
+test("a locked card's photos cannot change", async () => {
+  const { a, x } = await tradeAt(world, 'awaiting_payment');
+  await refused(putPhoto(a, x, 'front', jpeg), 'card_locked');
+  await refused(a.delete(`/cards/${x.id}/photos/front`), 'card_locked');
+});
+
+test('a photo that nothing shows is deleted, and an offer keeps the one that it was made with', async () => {
+  const [[ana, card], ben] = [await ownerAndCard(), await world.user()];
+  const put = async (side) =>
+    (await putPhoto(ana, card, side, jpeg))[side === 'front' ? 'imageFront' : 'imageBack'];
+  const [replaced, offered] = [await put('front'), await put('front')];
+  const trade = await propose(ben, ana, [], [card], 500, ben);
+  const [present, back] = [await put('front'), await put('back')];
+  await world.advance(2 * DAY);
+
+  for (const seen of [await ben.get(`/trades/${trade.id}`), (await ben.get('/trades')).items[0]]) {
+    assert.deepEqual([seen.status, seen.currentOffer.cards[0].imageFront], ['proposed', offered]);
+  }
+  assert.equal((await ben.get(`/cards/${card.id}`)).imageFront, present);
+  const stored = () =>
+    Promise.all([replaced, thumbnailOf(replaced), offered, present, back].map(isStored));
+  assert.deepEqual(await stored(), [false, false, true, true, true]);
+
+  await answer(ana, trade, 'decline');
+  await ana.delete(`/cards/${card.id}`);
+  await world.advance(2 * DAY);
+  assert.deepEqual(await stored(), [false, false, true, false, false]);
+});
+
+test('the purge deletes every photo that the user took, on a card that they traded away too', async () => {
+  const deal = await tradeAt(world, 'proposed');
+  const { a, b, x } = deal;
+  const kept = (await putPhoto(a, await addCard(world, a), 'front', jpeg)).imageFront;
+  const traded = (await putPhoto(a, x, 'front', jpeg)).imageFront;
+  await deal.goOn('completed');
+  assert.equal((await b.get(`/cards/${x.id}`)).imageFront, traded);
+  const own = (await putPhoto(b, x, 'back', jpeg)).imageBack;
+
+  await world.advance();
+  await a.delete('/me');
+  await world.advance(31 * DAY);
+  assert.deepEqual(await Promise.all([kept, traded, own].map(isStored)), [false, false, true]);
+  const { imageFront, imageBack } = await b.get(`/cards/${x.id}`);
+  assert.deepEqual([imageFront, imageBack], [null, own]);
+});
+
+test('while the store refuses, a photo is refused and the card is as it was', async () => {
+  const [ana, card] = await ownerAndCard();
+  const { imageFront } = await putPhoto(ana, card, 'front', jpeg);
+  const { providers } = world.context;
+  const working = providers.photoStore;
+  providers.photoStore = s3
+    ? photosInS3({ ...s3.settings, secretAccessKey: 'wrong' })
+    : photosInFolder(import.meta.filename);
+  await refused(putPhoto(ana, card, 'front', jpeg), 'photos_unavailable');
+  assert.equal((await load(imageFront)).statusCode, 503);
+
+  providers.photoStore = working;
+  await world.advance(2 * DAY);
+  assert.equal((await ana.get(`/cards/${card.id}`)).imageFront, imageFront);
+  const rows = await world.context.db
+    .selectFrom('photos')
+    .select('id')
+    .where('cardId', '=', card.id)
+    .execute();
+  assert.deepEqual(rows, [{ id: photoIdIn(imageFront) }]);
+});

@@ -1,0 +1,168 @@
+// The feed and traders' collections, with their searches and filters.
+import { createSlice } from '@reduxjs/toolkit';
+import { CARD_PAGE_SIZES } from '../../domain/cards.js';
+import { cardsReceived, isOnTheMarket, selectCard } from './cards';
+import { useList, useRead, useSelect } from './hooks';
+import { rowsOf } from './lists';
+
+/** @import { PayloadAction } from '@reduxjs/toolkit' */
+/** @import { Card, CardTotals, Trader } from '../../domain/types.js' */
+/** @import { ListSource } from './lists' */
+/** @import { Request } from './request' */
+
+/** @typedef {Record<string, string | undefined>} Criteria A list's query: its search, filters and sort. */
+
+const OWN_CARDS_LOADED = 500;
+
+export const cardListsSlice = createSlice({
+  name: 'cardLists',
+  initialState: {
+    // These two are kept here, so that they are still there after a look at another tab.
+    feedCriteria: /** @type {Criteria} */ ({}),
+    isGrid: false,
+    /** How many cards the feed leaves out after a card. */
+    folds: /** @type {Record<string, number | undefined>} */ ({}),
+    /** The latest of each, with the question that it answers. */
+    totals: /** @type {Record<string, CardTotals & {asked: string} | undefined>} */ ({}),
+    spelling: { asked: '', q: /** @type {string | null} */ (null) },
+    traders: /** @type {Record<string, Trader | undefined>} */ ({}),
+  },
+  reducers: {
+    feedNarrowed(state, /** @type {PayloadAction<Criteria>} */ { payload }) {
+      Object.assign(state.feedCriteria, payload);
+    },
+    layoutSwitched(state) {
+      state.isGrid = !state.isGrid;
+    },
+    totalsReceived(
+      state,
+      /** @type {PayloadAction<CardTotals & {name: string, asked: string}>} */ { payload },
+    ) {
+      state.totals[payload.name] = payload;
+    },
+    spellingReceived(
+      state,
+      /** @type {PayloadAction<{asked: string, q: string | null}>} */ { payload },
+    ) {
+      state.spelling = payload;
+    },
+    traderReceived(state, /** @type {PayloadAction<Trader>} */ { payload }) {
+      state.traders[payload.id] = payload;
+    },
+  },
+  extraReducers: (builder) =>
+    builder.addCase(cardsReceived, (state, action) => {
+      if (/** @type {{meta?: {place?: {key: string}}}} */ (action).meta?.place?.key !== 'feed')
+        return;
+      for (const { id } of action.payload.items) delete state.folds[id];
+      for (const { afterId, count } of action.payload.folds ?? []) state.folds[afterId] = count;
+    }),
+});
+
+export const { feedNarrowed, layoutSwitched } = cardListsSlice.actions;
+const { totalsReceived, spellingReceived, traderReceived } = cardListsSlice.actions;
+
+/**
+ * Empty for the whole list in its usual order.
+ * @param {Criteria} criteria
+ */
+function searchOf(criteria) {
+  const given = Object.entries(criteria).filter(([, value]) => value);
+  return given.length > 0 ? JSON.stringify(given.sort()) : '';
+}
+
+const CARD_PAGES = { received: cardsReceived, longPage: CARD_PAGE_SIZES[1] };
+
+/**
+ * @param {Criteria} [criteria]
+ * @returns {ListSource<Card>}
+ */
+export const feedList = (criteria = {}) => ({
+  ...CARD_PAGES,
+  name: 'feed',
+  path: '/feed',
+  query: searchOf(criteria) ? criteria : { fold: 'true' },
+  search: searchOf(criteria),
+  rows: rowsOf(
+    selectCard,
+    (card, { session }) => isOnTheMarket(card) && card.ownerId !== session.account?.id,
+  ),
+});
+
+/**
+ * Your own cards, or with `ownerId` another trader's open ones.
+ * @param {Criteria} [criteria]
+ * @param {string} [ownerId]
+ * @returns {ListSource<Card>}
+ */
+export const cardList = (criteria = {}, ownerId = undefined) => ({
+  ...CARD_PAGES,
+  name: `cards/${ownerId ?? 'mine'}`,
+  path: '/cards',
+  query: { ...criteria, ownerId },
+  search: searchOf(criteria),
+  least: searchOf(criteria) || ownerId ? 0 : OWN_CARDS_LOADED,
+  rows: rowsOf(selectCard, (card, { session }) =>
+    ownerId
+      ? card.ownerId === ownerId && isOnTheMarket(card)
+      : card.ownerId === session.account?.id,
+  ),
+});
+
+/**
+ * A list of cards. When its search finds nothing, `spelling` is the nearest one that would.
+ * @param {ListSource<Card>} source
+ * @param {number} [every]
+ */
+export function useCardList(source, every) {
+  const list = useList(source, every);
+  const viewerId = useSelect((state) => state.session.account?.id);
+  const asked = `${source.name} ${source.search}`;
+  const ownerId = source.path === '/cards' ? (source.query?.ownerId ?? viewerId) : undefined;
+  useRead(
+    source.query?.q && list.items?.length === 0
+      ? {
+          path: '/spelling',
+          query: { ...source.query, ownerId },
+          received: (/** @type {{q: string | null}} */ { q }) => spellingReceived({ asked, q }),
+        }
+      : null,
+    every,
+  );
+  const { spelling } = useSelect((state) => state.cardLists);
+  return { ...list, spelling: spelling.asked === asked ? spelling.q : null };
+}
+
+/**
+ * The count and value of all that a trader's list has, loaded or not.
+ * @param {ListSource<Card>} source
+ * @param {number} [every]
+ */
+export function useTotals({ name, query, search: asked = '' }, every) {
+  useRead(
+    {
+      key: `${name}/totals`,
+      path: '/cards/totals',
+      query,
+      received: (/** @type {CardTotals} */ totals) => totalsReceived({ ...totals, name, asked }),
+    },
+    every,
+  );
+  const totals = useSelect((state) => state.cardLists.totals[name]);
+  return totals?.asked === asked ? totals : undefined;
+}
+
+/**
+ * @param {ListSource<Card>} source
+ * @returns {Request<Required<CardTotals>>}
+ */
+export const readAllIds = ({ query }) => ({
+  path: '/cards/totals',
+  query: { ...query, ids: 'true' },
+});
+
+/** @param {string} id */
+export function useTrader(id) {
+  const read = useRead({ path: `/traders/${id}`, received: traderReceived });
+  return { trader: useSelect((state) => state.cardLists.traders[id]), read };
+}
