@@ -17,6 +17,9 @@ export const MAX_LENGTHS = {
   cardNumber: 40,
   grade: MAX_GRADE_LENGTH,
 };
+export const MAX_SEARCH_LENGTH = 200;
+/** The filters that are on or off. */
+export const FLAGS = /** @type {const} */ (['rookie', 'autograph', 'numbered']);
 /** The longer page is for reading again all that has been loaded. */
 export const CARD_PAGE_SIZES = /** @type {const} */ (['20', '100']);
 export const CARD_SORTS = /** @type {const} */ (['newest', 'value_low', 'value_high']);

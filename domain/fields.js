@@ -7,6 +7,8 @@ const UNPRINTABLE =
 
 // No script stacks more marks than this on a letter, and normalising a longer run takes quadratic time.
 const PILE_OF_MARKS = /(\p{M}{30})\p{M}+/gu;
+/** Most cells of a sheet, which then need no work. */
+const IS_CLEAN = /^(?:[!-~]+(?: [!-~]+)*)?$/;
 /** Longer than any number or choice, however it is spaced. */
 const MAX_CODE_LENGTH = 200;
 
@@ -20,7 +22,8 @@ export const cleanParagraphs = (text) =>
     .trim();
 
 /** @param {string} text */
-export const cleanLine = (text) => cleanParagraphs(text).replace(/\s+/g, ' ');
+export const cleanLine = (text) =>
+  IS_CLEAN.test(text) ? text : cleanParagraphs(text).replace(/\s+/g, ' ');
 
 /**
  * For a number, code or choice. Text that is too long to be one is left for its rule to refuse.

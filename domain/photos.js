@@ -1,7 +1,7 @@
 export const SIDES = /** @type {const} */ (['front', 'back']);
 export const MAX_PHOTO_MEGAPIXELS = 50;
 /** The longer edge of each stored size, in pixels. */
-export const PHOTO_EDGES = { 'large.jpg': 2400, 'small.jpg': 480 };
+export const PHOTO_EDGES = { 'large.jpg': 2000, 'small.jpg': 480 };
 
 /** @typedef {(typeof SIDES)[number]} Side */
 /** @typedef {keyof typeof PHOTO_EDGES} PhotoFile */

@@ -1,4 +1,5 @@
 // What a collector means by a search and its filters.
+import { FLAGS } from '../cards.js';
 import { certKey, GRADERS, readCert } from '../certs.js';
 import { GRADE_NUMBERS } from '../grades.js';
 import { invalid } from '../refusal.js';
@@ -26,9 +27,7 @@ import { cardNumberKey, CERT_DIGITS, MARKS, plain, wordsIn } from './words.js';
  * @property {boolean} [numbered]
  */
 
-export const MAX_SEARCH_LENGTH = 200;
 const MAX_SEARCH_WORDS = 40;
-export const FLAGS = /** @type {const} */ (['rookie', 'autograph', 'numbered']);
 
 const GRADER = `(${GRADERS.join('|').toLowerCase()})`;
 const GRADE = '(10|[1-9](?:\\.5)?)(?:\\.0)?';

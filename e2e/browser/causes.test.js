@@ -187,12 +187,9 @@ test("Add card shows the grader's late answer, and a card that is already yours"
   const ana = await openAt(await world.user(), 'AddCard');
   await ana.type('Cert number', certNumber);
   await ana.tap('Look up');
-  for (const [label, text] of Object.entries({
-    Player: 'Michael Jordan',
-    Set: 'Fleer',
-    Grade: '7',
-  }))
-    await ana.type(label, text);
+  await ana.type('Player', 'Michael Jordan');
+  await ana.type('Set', 'Fleer');
+  await ana.choose('7');
   world.certs.addCert('PSA', certNumber, { player: 'Rod Carew', setName: 'Topps', grade: '9' });
   await ana.tap('Confirm');
   await ana.sees('PSA has answered');

@@ -96,7 +96,17 @@ export async function retryLater(context, items) {
       tries: sql`least(tries + 1, 10)`,
       dueAt: sql`${context.now()}::timestamptz + interval '1 millisecond' * least(${sql.lit(FIRST_RETRY)} * 4 ^ tries, ${sql.lit(DAY)})`,
     })
-    .where('id', '=', anyOf(items.map(({ id }) => id)))
+    // One that is locked is being deleted, with others that this would wait for.
+    .where('id', '=', (eb) =>
+      eb.fn.any(
+        eb
+          .selectFrom('lookupQueue')
+          .select('id')
+          .where('id', '=', anyOf(items.map(({ id }) => id)))
+          .forUpdate()
+          .skipLocked(),
+      ),
+    )
     .execute();
 }
 

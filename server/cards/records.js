@@ -132,10 +132,13 @@ async function askAndKeep(context, grader, asker, numbers) {
     details: 'text',
     fetchedAt: 'timestamptz',
   };
-  await sql`update cert_lookups kept set asking_until = null, calls = kept.calls + new.calls,
+  // Locked in the order that claims are made, so that neither waits on the other.
+  await sql`with locked as (select cert_key, cert_number from cert_lookups where grader = ${grader}
+      and cert_key = ${anyOf(numbers.map(certKey))} order by cert_number for update)
+    update cert_lookups kept set asking_until = null, calls = kept.calls + new.calls,
       details = new.details::jsonb, fetched_at = coalesce(new.fetched_at, kept.fetched_at),
       has_images = ${grader !== 'PSA'}, expires_at = ${after(new Date(), KEEP_ANSWER_FOR)}
-    from ${recordsOf(outcomes, types)} as new
+    from ${recordsOf(outcomes, types)} as new, (select count(*) from locked) all_locked
     where (kept.grader, kept.cert_key, kept.cert_number) = (${grader}, new.cert_key, new.cert_number)`.execute(
     context.db,
   );

@@ -21,7 +21,8 @@ const fitTo = (bytes, edge) =>
   sharp(bytes, { limitInputPixels: MAX_PIXELS, autoOrient: true })
     .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg({ quality: 82 })
+    // Optimising would hold the whole picture again, to save a few percent of its size.
+    .jpeg({ quality: 82, optimiseCoding: false })
     .toBuffer();
 
 /**

@@ -1,6 +1,6 @@
 // The parts that requests share. What the API sends is in domain/shapes.
 import { Type } from 'typebox';
-import { MAX_SEARCH_LENGTH } from '../../domain/search/terms.js';
+import { MAX_SEARCH_LENGTH } from '../../domain/cards.js';
 import { choiceOf, Id, nullable, Text } from '../../domain/shapes/basics.js';
 
 /** @import * as Fastify from 'fastify' */

@@ -3,19 +3,15 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { barToTrading } from '../../domain/cards.js';
 import { GRADERS, slabKey } from '../../domain/certs.js';
-import { MAX_COLLECTION } from '../../domain/imports.js';
-import { Refusal } from '../../domain/refusal.js';
 import { findTakenCerts } from '../cards/keptCerts.js';
 import { answerNext } from '../cards/lookupJob.js';
 import { queueLookups, takeOffQueue, URGENCY } from '../cards/lookupQueue.js';
-import { leavingMarket, registerCards } from '../collection/collection.js';
+import { registerCards } from '../collection/collection.js';
 import { anyOf, recordsOf } from '../db/fragments.js';
 import { inTransaction } from '../db/transaction.js';
 import { notify } from '../notifications/notify.js';
 import { isOnMarket, lockUsers } from '../users/rows.js';
-import { schedule } from '../work/jobs.js';
 import { describeRow, noRecordInWords, readKeptAnswers, takenInWords } from './preview.js';
-import { findImport } from './view.js';
 
 /** @import { Cert } from '../../domain/certs.js' */
 /** @import { CertDetails } from '../../domain/types.js' */
@@ -160,9 +156,10 @@ export const importJob = {
     const step = await withImport(context, importId, async (tx, held) => {
       const rows = await selectCardRows(tx, importId)
         .where('place', '>=', held.nextPlace)
-        .where('place', '<', held.nextPlace + BATCH)
+        .where('place', '<=', held.nextPlace + BATCH)
         .execute();
-      if (rows.length === 0) return { ownerId: held.ownerId, isRead: true };
+      const hasMore = rows.splice(BATCH).length > 0;
+      if (rows.length === 0) return { ownerId: held.ownerId, hasMore };
       const [ready, waiting] = ['ready', 'waiting'].map((status) =>
         rows.filter((row) => row.status === status),
       );
@@ -189,10 +186,10 @@ export const importJob = {
         .set({ nextPlace: held.nextPlace + BATCH })
         .where('id', '=', importId)
         .execute();
-      return { ownerId: held.ownerId, isRead: false };
+      return { ownerId: held.ownerId, hasMore };
     });
     if (!step) return null;
-    if (!step.isRead) return context.now();
+    if (step.hasMore) return context.now();
 
     // It is done once every lookup has had the turn that it can have today.
     for (const grader of GRADERS) {
@@ -206,47 +203,3 @@ export const importJob = {
     return null;
   },
 };
-
-/**
- * @param {Context} tx
- * @param {string} ownerId
- * @param {string} importId
- */
-async function requireRoom({ db }, ownerId, importId) {
-  /** @type {import('kysely').RawBuilder<{total: number}>} */
-  const count = sql`select ((select count(*) from cards where owner_id = ${ownerId}) + (select count(*) from import_rows
-    where import_id = any(array(select id from imports where owner_id = ${ownerId} and (state <> 'preview' or id = ${importId})))
-      and status in ('ready', 'waiting') and card_id is null))::integer as total`;
-  if ((await count.execute(db)).rows[0].total > MAX_COLLECTION) {
-    const limit = MAX_COLLECTION.toLocaleString('en-US');
-    throw new Refusal('limit_reached', `An import can't take a collection past ${limit} cards.`);
-  }
-}
-
-/**
- * @param {Context} context
- * @param {string} ownerId
- * @param {string} importId
- * @param {boolean} [tradeOpen] Opens each card that has a value.
- */
-export const confirmImport = (context, ownerId, importId, tradeOpen) =>
-  inTransaction(context, async (tx) => {
-    const [owner] = await lockUsers(tx, [ownerId]);
-    const found = await findImport(tx, ownerId, importId);
-    if (found.state !== 'preview') {
-      if ((tradeOpen ?? found.tradeOpen) === found.tradeOpen) return;
-      const cards = found.tradeOpen
-        ? 'opens the cards that have a value'
-        : 'leaves its cards closed';
-      const message = `This import has already begun, and ${cards}. Change that in My Cards.`;
-      throw new Refusal('duplicate', message, { existingId: importId });
-    }
-    if (!isOnMarket(owner)) throw leavingMarket();
-    await requireRoom(tx, ownerId, importId);
-    await tx.db
-      .updateTable('imports')
-      .set({ state: 'adding', tradeOpen })
-      .where('id', '=', importId)
-      .execute();
-    await schedule(tx, importJob.name, [{ id: importId, dueAt: tx.now() }]);
-  });

@@ -5,7 +5,8 @@ import { Refusal } from '../../domain/refusal.js';
 import { HOUR, SECOND } from '../../domain/time.js';
 import { MEGABYTE } from '../../domain/uploads.js';
 
-/** @import { Answers, understand } from './understand.js' */
+/** @import { Answers } from './table.js' */
+/** @import { understand } from './understand.js' */
 
 const LONGEST_READ = 8 * SECOND;
 const HEAP_MB = 160;
@@ -36,7 +37,9 @@ export function createReader() {
     thread ??= new Worker(new URL('readerThread.js', import.meta.url), {
       resourceLimits: { maxOldGenerationSizeMb: HEAP_MB },
       execArgv: [],
-    });
+      // One that fails while it is being ended must not take the server with it.
+    }).on('error', () => {});
+    thread.ref();
     thread.postMessage({ bytes, answers });
     const [{ reading, refusal }] = await once(thread, 'message', {
       signal: AbortSignal.timeout(LONGEST_READ),

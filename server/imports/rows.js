@@ -24,6 +24,12 @@ const NAMES = {
   grade: 'Grade', serial: 'Serial', autographGrade: 'Autograph grade',
 };
 
+/**
+ * Some programs write every number with a point.
+ * @param {string} cell
+ */
+const wholeOf = (cell) => cell.replace(/^(\d+)[.,]00?$/, '$1');
+
 /** @param {string} cell */
 export const isFilled = (cell) => Boolean(cell?.trim()) && !EMPTY.test(cell.trim());
 
@@ -32,9 +38,8 @@ export const isFilled = (cell) => Boolean(cell?.trim()) && !EMPTY.test(cell.trim
  * @param {string} cell
  */
 export const certTextOf = (cell) =>
-  cleanCode(cell)
+  wholeOf(cleanCode(cell))
     .replace(/^="(.*)"$|^'/, '$1')
-    .replace(/^(\d+)[.,]00?$/, '$1')
     .replace(/^\d{1,3}([.,]\d{3}){2,}$/, (grouped) => grouped.replace(/\D/g, ''));
 
 /** @param {string} cell */
@@ -49,7 +54,9 @@ function centsOf(cell) {
   const hasDecimalComma = /,(\d{1,2}|\d{4,})\D*$/.test(amount);
   const dotted = hasDecimalComma ? amount.replace(/[. ](?=\d{3})/g, '').replace(',', '.') : amount;
   // A computed value has digits beyond its cents.
-  const rounded = dotted.replace(/\d*\.\d{3,}/, (digits) => Number(digits).toFixed(2));
+  const rounded = dotted.replace(/\d(\.\d+)?e\+?\d\d?$|\d*\.\d{3,}/i, (digits) =>
+    Number(digits).toFixed(2),
+  );
   const declaredValueCents = parseAmount(rounded) || null;
   checkListing({ declaredValueCents, tradeOpen: false });
   return declaredValueCents ?? undefined;
@@ -83,7 +90,7 @@ function detailsIn(cells, { isOwnExport, ...about }) {
         `${NAMES[field]}: A spreadsheet has turned this into the date ${cell.slice(0, 30)}. Format the column as text and enter it again.`,
       );
     }
-    return isOwnExport ? unguarded(cell) : cell;
+    return isOwnExport ? unguarded(cell) : wholeOf(cell);
   }
   const flag = (/** @type {Field} */ field) => cells(field).map((cell) => !NO.test(cell))[0];
   if (!text('player') || !text('setName') || !text('grade')) return undefined;
@@ -103,7 +110,9 @@ function detailsIn(cells, { isOwnExport, ...about }) {
     const [field] = /** @type {(keyof typeof NAMES)[]} */ (Object.keys(refusal.fields ?? {}));
     throw invalid(`${NAMES[field]}: ${refusal.message}`);
   }
-  const population = /^\d{1,7}$/.exec(cells('population')[0]?.replace(/[,. ]/g, '') ?? '')?.[0];
+  const population = /^\d{1,7}$/.exec(
+    wholeOf(cells('population')[0] ?? '').replace(/[,. ](?=\d{3})/g, ''),
+  )?.[0];
   return {
     ...value,
     population: population ? Number(population) : null,
@@ -122,7 +131,10 @@ function reasonToSkip(cells) {
     cells('sold').some((cell) => !NO.test(cell));
   if (isSold) return 'Marked as sold.';
   const [[grader], [cert]] = [cells('grader'), cells('cert')];
-  const said = [...cells('grader'), ...cells('grade'), cert ?? ''].join(' ').slice(0, 500);
+  const said = [...cells('grader'), ...cells('grade'), cert ?? '']
+    .map(cleanCode)
+    .join(' ')
+    .slice(0, 500);
   if (NOT_GRADED.test(said)) return 'A raw card.';
   if (OTHER_GRADER.test(said) || (grader && !graderNamedIn(said))) {
     const name = OTHER_GRADER.exec(said)?.[0].toUpperCase() ?? grader.slice(0, 30);
@@ -141,7 +153,7 @@ export function readRow(cells, sheet) {
   if (reason) return { status: 'skipped', message: reason };
 
   const certText = certTextOf(cells('cert')[0] ?? '');
-  const named = graderNamedIn([...cells('grader'), ...cells('grade')].join(' '));
+  const named = graderNamedIn([...cells('grader'), ...cells('grade')].map(cleanCode).join(' '));
   const grader = readCert(certText).grader ?? named ?? sheet.grader;
   // CGC's certs are the longest, so its rule refuses nothing that another grader's would take.
   const { value: cert, refusal: certFault } = attempt(() => {
@@ -154,7 +166,9 @@ export function readRow(cells, sheet) {
     return parseCert({ grader: grader ?? 'CGC', certNumber: certText });
   });
   if (certFault) {
-    const message = grader ? certFault.message : certFault.message.replace('CGC ', '');
+    const cause = grader ? certFault.message : certFault.message.replace('CGC ', '');
+    const message =
+      certText && !cause.includes('spreadsheet') ? `"${certText.slice(0, 40)}": ${cause}` : cause;
     return { status: 'fault', grader, message };
   }
   if (!grader) {

@@ -38,7 +38,7 @@ async function wordsNear({ db }, word) {
 /**
  * Words come from everyone's cards, so only a spelling that finds one for this viewer is given.
  * @param {Context} context
- * @param {import('./query.js').Scope} scope
+ * @param {import('./clauses.js').Scope} scope
  * @param {import('./criteria.js').CriteriaQuery} criteria
  */
 export async function suggestSpelling(context, scope, criteria) {

@@ -98,6 +98,18 @@ test('a sheet gives the same cards however it was saved', async () => {
     assert.deepEqual(cardsOf(await read(file)), expected, way);
 });
 
+test('numbers with a needless point stay whole, and a total is no card', async () => {
+  const { rows } = await read(
+    'Player,Set,Year,Number,PSA grade,Pop,Cert,Value\nA,B,2018.0,280.0,10.0,412.0,94200020.0,1.4999E+02\nTotal,,,,,412,94200021,150',
+  );
+  const { year, cardNumber, grade, population } = rows[0].details;
+  assert.deepEqual(
+    [year, cardNumber, grade, population, rows[0].declaredValueCents],
+    [2018, '280', '10', 412, 14999],
+  );
+  assert.deepEqual([rows[1].status, rows[1].message], ['skipped', 'A total.']);
+});
+
 test('pasted certs are read with or without their graders, one or many to a line', async () => {
   const pasted =
     'Cert #20000001\nsgc 2000002-001\n20000003, 20000004\nBGS 20000005 20000006 CGC 20000007\n2000 0008\nTAG X1234567\nhttps://www.beckett.com/grading/card-lookup?item_type=BGS&item_id=0020000009';

@@ -1,7 +1,7 @@
 import debounce from 'lodash.debounce';
 import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
-import { MAX_SEARCH_LENGTH } from '../../domain/search/terms.js';
+import { MAX_SEARCH_LENGTH } from '../../domain/cards.js';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Row } from './Layout';

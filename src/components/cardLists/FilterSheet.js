@@ -1,5 +1,5 @@
 import { GRADERS } from '../../../domain/certs.js';
-import { FLAGS } from '../../../domain/search/terms.js';
+import { FLAGS } from '../../../domain/cards.js';
 import { Button } from '../Button';
 import { SPORT_CHOICES } from '../LabelFields';
 import { Row, Stack } from '../Layout';

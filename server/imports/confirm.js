@@ -1,0 +1,55 @@
+import { sql } from 'kysely';
+import { MAX_COLLECTION } from '../../domain/imports.js';
+import { Refusal } from '../../domain/refusal.js';
+import { leavingMarket } from '../collection/collection.js';
+import { inTransaction } from '../db/transaction.js';
+import { isOnMarket, lockUsers } from '../users/rows.js';
+import { schedule } from '../work/jobs.js';
+import { importJob } from './adding.js';
+import { findImport } from './view.js';
+
+/** @import { Context } from '../context.js' */
+
+/**
+ * @param {Context} tx
+ * @param {string} ownerId
+ * @param {string} importId
+ */
+async function requireRoom({ db }, ownerId, importId) {
+  /** @type {import('kysely').RawBuilder<{total: number}>} */
+  const count = sql`select ((select count(*) from cards where owner_id = ${ownerId}) + (select count(*) from import_rows
+    where import_id = any(array(select id from imports where owner_id = ${ownerId} and (state <> 'preview' or id = ${importId})))
+      and status in ('ready', 'waiting') and card_id is null))::integer as total`;
+  if ((await count.execute(db)).rows[0].total > MAX_COLLECTION) {
+    const limit = MAX_COLLECTION.toLocaleString('en-US');
+    throw new Refusal('limit_reached', `An import can't take a collection past ${limit} cards.`);
+  }
+}
+
+/**
+ * @param {Context} context
+ * @param {string} ownerId
+ * @param {string} importId
+ * @param {boolean} [tradeOpen] Opens each card that has a value.
+ */
+export const confirmImport = (context, ownerId, importId, tradeOpen) =>
+  inTransaction(context, async (tx) => {
+    const [owner] = await lockUsers(tx, [ownerId]);
+    const found = await findImport(tx, ownerId, importId);
+    if (found.state !== 'preview') {
+      if ((tradeOpen ?? found.tradeOpen) === found.tradeOpen) return;
+      const cards = found.tradeOpen
+        ? 'opens the cards that have a value'
+        : 'leaves its cards closed';
+      const message = `This import has already begun, and ${cards}. Change that in My Cards.`;
+      throw new Refusal('duplicate', message, { existingId: importId });
+    }
+    if (!isOnMarket(owner)) throw leavingMarket();
+    await requireRoom(tx, ownerId, importId);
+    await tx.db
+      .updateTable('imports')
+      .set({ state: 'adding', tradeOpen })
+      .where('id', '=', importId)
+      .execute();
+    await schedule(tx, importJob.name, [{ id: importId, dueAt: tx.now() }]);
+  });
