@@ -60,6 +60,10 @@ export function readGrade(grade) {
   };
 }
 
+/** @type {(grade: string, qualifier: string) => string} */
+export const withQualifier = (grade, qualifier) =>
+  `${grade.replace(QUALIFIER, '').replace('()', '').trim()} (${qualifier})`;
+
 /**
  * A grade without a grader's name in it, as it stands beside that name.
  * @param {{grader: Grader, grade: string}} card

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { parseManualCard } from '../cards.js';
 import { GRADERS, parseCert, parseScannedCert } from '../certs.js';
-import { parseGrade, readGrade, scaleOf } from '../grades.js';
+import { parseGrade, readGrade, scaleOf, withQualifier } from '../grades.js';
 import { attempt } from '../refusal.js';
 import { numberingOf, parseSerial, traitsOf } from '../traits.js';
 
@@ -70,6 +70,13 @@ test("a typed grade is one on its grader's scale, without the grader's name", ()
     assert.ok(attempt(() => parseGrade('PSA', typed)).refusal, typed);
   }
   assert.ok(attempt(() => parseGrade('SGC', '8 OC')).refusal);
+});
+
+test('a new qualifier takes the place of the old', () => {
+  assert.deepEqual(
+    ['8', 'NM-MT 8 (OC)'].map((grade) => withQualifier(grade, 'MK')),
+    ['8 (MK)', 'NM-MT 8 (MK)'],
+  );
 });
 
 test('a year is not in the future', () => {

@@ -175,12 +175,15 @@ test('a kept record counts at once, unless the row describes another card', asyn
     [certs[1], 'PSA', 5, 'Nolan Ryan', 1968, 'Topps', 9],
     [certs[2], 'PSA', 5, 'Tom Seaver', 1968, 'Topps', 9],
   ]);
-  const { rows } = await preview(ana, file);
+  const { id, rows } = await preview(ana, file);
   assert.deepEqual(
     rows.map((row) => row.details.player),
     ['NOLAN RYAN', 'NOLAN RYAN', 'Tom Seaver'],
   );
-  await importAll(world, ana, file, { tradeOpen: true });
+  await ana.post(`/imports/${id}/confirm`, { tradeOpen: true });
+  await importJob.run(world.context, id);
+  assert.equal((await ana.get('/cards')).items[0].tradeOpen, false);
+  await world.advance();
   assert.deepEqual(
     (await ana.get('/cards')).items.map((card) => [
       card.lookupVerified,

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { parseManualCard } from '../../domain/cards.js';
 import { parseFields } from '../../domain/fields.js';
-import { QUALIFIERS, readGrade, scaleOf } from '../../domain/grades.js';
+import { QUALIFIERS, scaleOf, withQualifier } from '../../domain/grades.js';
 import { SPORTS } from '../../domain/traits.js';
 import { Button } from './Button';
 import { Stack } from './Layout';
@@ -39,11 +39,10 @@ export const labelValuesOf = (card = {}) => ({
  * @param {Card} [stored]
  */
 export function parseLabel({ qualifier, ...values }, grader, stored) {
-  const takesQualifier =
-    grader === 'PSA' && qualifier && values.grade && !readGrade(values.grade).qualifier;
+  const takesQualifier = grader === 'PSA' && qualifier && values.grade;
   const label = {
     ...values,
-    grade: takesQualifier ? `${values.grade} (${qualifier})` : values.grade,
+    grade: takesQualifier ? withQualifier(values.grade, qualifier) : values.grade,
     // On a new card, a switch that was left off does not overrule "Rookie" or "Auto" on its label.
     ...(!stored && {
       rookie: values.rookie || undefined,
